@@ -1,0 +1,56 @@
+// Finds a Chromium or Chrome for the tests and benchmarks, and installs one if there is none.
+import { chromium } from '@playwright/test';
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const PLACES = [
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+// Liberation has Arial's widths. The Noto fonts cover the other scripts that the PDF tests print.
+const FONTS = ['fonts-liberation', 'fonts-noto-core', 'fonts-noto-cjk'];
+
+export function findBrowser() {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
+  return [process.env.CHROME_PATH, ...onPath, ...PLACES, chromium.executablePath()].find(
+    (file) => file && existsSync(file),
+  );
+}
+
+function isInstalled(name) {
+  try {
+    return execSync(`dpkg -s ${name}`, { stdio: 'pipe' }).includes('install ok installed');
+  } catch {
+    return false;
+  }
+}
+
+/** Installs those of Debian's packages that are missing. */
+export function aptInstall(names) {
+  const missing = names.filter((name) => !isInstalled(name));
+  if (missing.length === 0) return;
+  const sudo = process.getuid?.() === 0 ? '' : 'sudo ';
+  const apt = `${sudo}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
+  console.log(`Installing ${missing.join(', ')}`);
+  execSync(`${apt} update && ${apt} install -y --no-install-recommends ${missing.join(' ')}`, {
+    stdio: ['inherit', 'ignore', 'inherit'],
+  });
+}
+
+export function ensureBrowser() {
+  const hasApt = existsSync('/etc/debian_version');
+  const isRoot = process.getuid?.() === 0;
+  if (hasApt && (isRoot || !findBrowser())) {
+    aptInstall(findBrowser() ? FONTS : ['chromium', ...FONTS]);
+  }
+  if (!findBrowser()) execSync('playwright install chromium', { stdio: 'inherit' });
+}
+
+export const launchOptions = () => ({
+  executablePath: findBrowser(),
+  args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+});
