@@ -1,0 +1,48 @@
+import type { Layout, Paper, ReceiptFilter, Settings, Template } from './records';
+
+/** What a fresh install takes from the device. */
+export interface RegionDefaults {
+  currency: string;
+  paper: Paper;
+}
+
+const starter = (n: number, name: string, layout: Layout, accentColor: string): Template => ({
+  id: `00000000-0000-4000-8000-00000000000${n}`,
+  name,
+  builtIn: true,
+  layout,
+  accentColor,
+  logoPath: null,
+  footer: 'Thank you for your business.',
+});
+
+export const CLASSIC = starter(1, 'Classic', 'classic', '#1F3A5F');
+export const STARTER_TEMPLATES: readonly Template[] = [
+  CLASSIC,
+  starter(2, 'Compact', 'compact', '#33393F'),
+  starter(3, 'Modern', 'modern', '#006C4C'),
+];
+
+export const firstSettings = (region: RegionDefaults): Omit<Settings, 'schemaVersion'> => ({
+  business: { name: '', address: '', taxId: '', contact: '' },
+  prefix: 'R-',
+  nextNumber: 1,
+  padding: 4,
+  defaultCurrency: region.currency,
+  defaultTaxBp: 0,
+  paymentMethods: ['Cash', 'Card', 'Bank transfer'],
+  theme: 'system',
+  paper: region.paper,
+  isPro: false,
+});
+
+export const NO_FILTER: ReceiptFilter = {
+  statuses: [],
+  from: null,
+  to: null,
+  minTotal: null,
+  maxTotal: null,
+  customerId: null,
+  paymentMethod: null,
+  query: '',
+};

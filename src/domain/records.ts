@@ -1,0 +1,179 @@
+import * as z from 'zod/mini';
+import { colorField, currencyField, dayField } from './fields';
+import { optionalText, prefixField, requiredText } from './fields';
+import { FULL_RATE, MAX_QUANTITY_MILLI, MAX_TOTAL, MAX_UNIT_PRICE } from './money';
+import { problem } from './problems';
+import { STATUSES } from './status';
+import { LIMITS } from './text';
+import { DISCOUNT_TYPES } from './totals';
+
+// One schema for each stored record gives both its type and its check.
+
+export const LAYOUTS = ['classic', 'compact', 'modern'] as const;
+export const PAPERS = ['a4', 'letter', 'roll'] as const;
+export const THEMES = ['system', 'light', 'dark'] as const;
+export type Layout = (typeof LAYOUTS)[number];
+export type Paper = (typeof PAPERS)[number];
+export type ThemeChoice = (typeof THEMES)[number];
+
+const integer = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
+const id = z.guid();
+const money = integer(0, MAX_TOTAL);
+const rate = integer(0, FULL_RATE);
+const status = z.enum(STATUSES);
+export const timestampSchema = z.iso.datetime();
+/** The SHA-256 of the image, which is also its file's name. */
+export const logoNameSchema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
+
+export const partySchema = z.object({
+  name: optionalText(),
+  email: optionalText(),
+  phone: optionalText(),
+  address: optionalText(LIMITS.address),
+});
+export type Party = z.infer<typeof partySchema>;
+
+export const businessSchema = z
+  .object({
+    name: optionalText(),
+    address: optionalText(LIMITS.address),
+    taxId: optionalText(),
+    contact: optionalText(),
+  })
+  .check(
+    // Issued receipts copy the details once, so a copy must never lack the name.
+    z.refine(({ name, ...rest }) => name !== '' || !Object.values(rest).some(Boolean), {
+      path: ['name'],
+      error: problem('needsName'),
+    }),
+  );
+export type Business = z.infer<typeof businessSchema>;
+
+const lookSchema = z.object({
+  layout: z.enum(LAYOUTS),
+  accentColor: colorField,
+  logoPath: z.nullable(logoNameSchema),
+  footer: optionalText(LIMITS.footer),
+});
+/** What a template decides about the page. */
+export type Look = z.infer<typeof lookSchema>;
+
+export const templateSchema = z.extend(lookSchema, {
+  id,
+  name: requiredText(),
+  builtIn: z.boolean(),
+});
+export type Template = z.infer<typeof templateSchema>;
+
+export const customerSchema = z.object({
+  id,
+  name: requiredText(),
+  email: z.nullable(partySchema.shape.email),
+  phone: z.nullable(partySchema.shape.phone),
+  address: z.nullable(partySchema.shape.address),
+  createdAt: timestampSchema,
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+export const lineContentSchema = z.object({
+  description: requiredText(LIMITS.description),
+  quantityMilli: integer(1, MAX_QUANTITY_MILLI),
+  unitPrice: integer(0, MAX_UNIT_PRICE),
+});
+export type LineContent = z.infer<typeof lineContentSchema>;
+
+export const lineItemSchema = z.extend(lineContentSchema, {
+  id,
+  receiptId: id,
+  position: integer(1, LIMITS.lines),
+  lineTotal: money,
+});
+export type LineItem = z.infer<typeof lineItemSchema>;
+
+export const receiptFieldsSchema = z.object({
+  number: requiredText(LIMITS.number),
+  issueDate: dayField,
+  currency: currencyField,
+  paymentMethod: optionalText(),
+  customerId: z.nullable(id),
+  customerSnapshot: partySchema,
+  templateId: id,
+  discountType: z.enum(DISCOUNT_TYPES),
+  discountValue: money,
+  taxRateBp: rate,
+  notes: optionalText(LIMITS.notes),
+});
+
+export const contentSchema = z.extend(receiptFieldsSchema, {
+  lines: z.array(lineContentSchema),
+  /** Keeps `customerSnapshot` as a customer, under `customerId`. */
+  saveCustomer: z.boolean(),
+});
+/** All that a user decides about a Draft. */
+export type ReceiptContent = z.infer<typeof contentSchema>;
+
+export const receiptSchema = z.extend(receiptFieldsSchema, {
+  id,
+  status,
+  subtotal: money,
+  discountAmt: money,
+  taxAmt: money,
+  total: money,
+  businessSnapshot: z.nullable(businessSchema),
+  templateSnapshot: z.nullable(lookSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const statusEventSchema = z.object({
+  id,
+  receiptId: id,
+  from: status,
+  to: status,
+  at: timestampSchema,
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+export const filterSchema = z.object({
+  statuses: z.array(status),
+  from: z.nullable(dayField),
+  to: z.nullable(dayField),
+  minTotal: z.nullable(money),
+  maxTotal: z.nullable(money),
+  customerId: z.nullable(id),
+  paymentMethod: z.nullable(optionalText()),
+  query: optionalText(),
+});
+export type ReceiptFilter = z.infer<typeof filterSchema>;
+
+export const savedViewSchema = z.object({ id, name: requiredText(), filter: filterSchema });
+export type SavedView = z.infer<typeof savedViewSchema>;
+
+export const settingsSchema = z.object({
+  business: businessSchema,
+  prefix: prefixField,
+  nextNumber: integer(0, LIMITS.nextNumber + 1),
+  padding: integer(0, LIMITS.padding),
+  defaultCurrency: currencyField,
+  defaultTaxBp: rate,
+  paymentMethods: z
+    .array(requiredText())
+    .check(z.maxLength(LIMITS.paymentMethods, problem('tooManyMethods', LIMITS.paymentMethods))),
+  theme: z.enum(THEMES),
+  paper: z.enum(PAPERS),
+  isPro: z.boolean(),
+  schemaVersion: z.int(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const allRecordsSchema = z.object({
+  settings: settingsSchema,
+  customers: z.array(customerSchema),
+  templates: z.array(templateSchema),
+  receipts: z.array(receiptSchema),
+  lineItems: z.array(lineItemSchema),
+  statusEvents: z.array(statusEventSchema),
+  savedViews: z.array(savedViewSchema),
+});
+export type AllRecords = z.infer<typeof allRecordsSchema>;

@@ -1,0 +1,82 @@
+/** Why an action did not happen. Each has a message under `refusal` in the strings. */
+export type RefusalCode =
+  | 'freeLimit'
+  | 'proOnly'
+  | 'numberTaken'
+  | 'numbersUsedUp'
+  | 'notDraft'
+  | 'forbiddenMove'
+  | 'noLines'
+  | 'tooManyLines'
+  | 'subtotalTooLarge'
+  | 'invalid'
+  | 'missing'
+  | 'starterTemplate'
+  | 'templateInUse'
+  | 'diskFull'
+  | 'readFailed'
+  | 'writeFailed'
+  | 'fileFailed'
+  | 'leftovers'
+  | 'databaseNewer'
+  | 'databaseUnreadable'
+  | 'openElsewhere'
+  | 'printFailed'
+  | 'printTimeout'
+  | 'shareFailed'
+  | 'busy'
+  | 'nothingToExport'
+  | 'photosDenied'
+  | 'imageUnreadable'
+  | 'backupTooLarge'
+  | 'backupUnreadable'
+  | 'backupEmpty'
+  | 'backupCutOff'
+  | 'backupNotJson'
+  | 'backupFormat'
+  | 'backupNewer'
+  | 'backupVersion'
+  | 'backupChecksum'
+  | 'backupReference'
+  | 'backupRecord'
+  | 'backupDuplicate'
+  | 'backupTotals'
+  | 'backupHistory'
+  | 'backupCounts'
+  | 'backupLogo'
+  | 'backupNotMade';
+
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    /** The record, value or system message that the refusal names. */
+    readonly detail = '',
+    /** The refusal behind this one, whose message is shown as its reason. */
+    readonly reason?: Refusal,
+  ) {
+    super(detail ? `${code}: ${detail}` : code);
+  }
+}
+
+export const isRefusal = (error: unknown, code: RefusalCode): boolean =>
+  error instanceof Refusal && error.code === code;
+
+export const messageOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
+const NO_SPACE = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
+
+/** Names a failure of the system by what was being done, unless the cause is better known. */
+export function asRefusal(error: unknown, code: RefusalCode): Refusal {
+  if (error instanceof Refusal) return error;
+  const message = messageOf(error);
+  return new Refusal(NO_SPACE.test(message) ? 'diskFull' : code, message);
+}
+
+export async function failingAs<T>(code: RefusalCode, work: () => T | Promise<T>): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    throw asRefusal(error, code);
+  }
+}

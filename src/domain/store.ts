@@ -1,0 +1,100 @@
+import type { Hundredths } from './money';
+import type { ReceiptWithLines } from './receipt';
+import type { AllRecords, Customer, Party, Receipt, ReceiptContent } from './records';
+import type { ReceiptFilter, SavedView, Settings, StatusEvent, Template } from './records';
+import type { Move } from './status';
+
+export type ReceiptSummary = Pick<
+  Receipt,
+  'id' | 'number' | 'status' | 'issueDate' | 'currency' | 'total' | 'createdAt'
+> & { customerName: string };
+
+export interface ReceiptWithHistory extends ReceiptWithLines {
+  history: StatusEvent[];
+}
+
+export interface ItemSuggestion {
+  description: string;
+  /** Null if the item was never sold in the currency asked for. */
+  unitPrice: Hundredths | null;
+}
+
+export interface CustomerSuggestion {
+  customerId: string | null;
+  party: Party;
+}
+
+export interface RecordCounts {
+  receipts: number;
+  customers: number;
+  templates: number;
+}
+
+export type SettingsChange = Partial<Omit<Settings, 'isPro' | 'schemaVersion'>>;
+
+/** Hears how far a long job has come, from 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
+/** Every method is one transaction, and rejects with a `Refusal`. */
+export interface Store {
+  getSettings(): Promise<Settings>;
+  updateSettings(change: SettingsChange): Promise<void>;
+  setPro(isPro: boolean): Promise<void>;
+  /** The number that New would give under this numbering, skipping any in use. */
+  peekNumber(numbering: Pick<Settings, 'prefix' | 'nextNumber' | 'padding'>): Promise<string>;
+
+  /** Makes a Draft that stays provisional until it is first saved. */
+  createDraft(): Promise<string>;
+  duplicate(id: string): Promise<string>;
+  /** Saves the Draft, then makes each move in turn. */
+  saveDraft(id: string, content: ReceiptContent, moves?: readonly Move[]): Promise<void>;
+  changeStatus(id: string, to: Move): Promise<void>;
+  deleteDraft(id: string): Promise<void>;
+
+  /** Keeps what is typed in the editor, or forgets it if `form` is null. */
+  keepRecovery(id: string, form: string | null): Promise<void>;
+  getRecovery(id: string): Promise<string | null>;
+  /** Forgets unsaved work. A provisional Draft goes too, and gives its number back. */
+  abandonEdit(id: string): Promise<void>;
+  /** For launch: removes provisional Drafts in which nothing was typed, and finds one that has work. */
+  findUnsavedWork(): Promise<Pick<Receipt, 'id' | 'number'> | null>;
+
+  getReceipt(id: string): Promise<ReceiptWithHistory | null>;
+  listReceipts(
+    filter: ReceiptFilter,
+    limit: number,
+    after?: ReceiptSummary,
+  ): Promise<ReceiptSummary[]>;
+  /** Every receipt that matches, in the list's order. */
+  readReceipts(filter: ReceiptFilter): Promise<ReceiptWithLines[]>;
+  countReceipts(filter: ReceiptFilter): Promise<number>;
+  isNumberTaken(number: string, exceptId: string): Promise<boolean>;
+
+  suggestItems(text: string, currency: string): Promise<ItemSuggestion[]>;
+  suggestCustomers(text: string): Promise<CustomerSuggestion[]>;
+  recentCurrencies(): Promise<string[]>;
+  usedPaymentMethods(): Promise<string[]>;
+
+  listCustomers(query: string): Promise<Customer[]>;
+  saveCustomer(id: string, party: Party): Promise<void>;
+  deleteCustomer(id: string): Promise<void>;
+
+  listTemplates(): Promise<Template[]>;
+  saveTemplate(template: Omit<Template, 'builtIn'>): Promise<void>;
+  deleteTemplate(id: string): Promise<void>;
+  logosInUse(): Promise<string[]>;
+
+  listViews(): Promise<SavedView[]>;
+  /** Replaces any view of the same name. */
+  saveView(name: string, filter: ReceiptFilter): Promise<void>;
+  deleteView(id: string): Promise<void>;
+
+  countRecords(): Promise<RecordCounts>;
+  readAll(onProgress?: OnProgress): Promise<AllRecords>;
+  /** Replaces everything but `isPro`. */
+  replaceAll(records: AllRecords, onProgress?: OnProgress): Promise<void>;
+  /** Leaves a fresh install's records, with `isPro` as it was. */
+  eraseAll(): Promise<void>;
+  /** Rewrites the file, so that no deleted row can be read from it. */
+  compact(): Promise<void>;
+}

@@ -1,0 +1,52 @@
+import deburr from 'lodash/deburr';
+
+export const LIMITS = {
+  lines: 500,
+  description: 1000,
+  notes: 4000,
+  address: 500,
+  footer: 500,
+  text: 200,
+  number: 40,
+  prefix: 24,
+  padding: 12,
+  nextNumber: 999_999_999,
+  paymentMethods: 20,
+  backupBytes: 200_000_000,
+  logoPixels: 512,
+} as const;
+
+/* eslint-disable no-control-regex -- these find control characters in order to remove them */
+const UNUSUAL = /[\0-\x08\v-\x1f\x7f-\x9f\u2028\u2029\ud800-\udfff]/;
+const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
+const CONTROL = /[\0-\x08\x0e-\x1f\x7f-\x9f]/g;
+/* eslint-enable no-control-regex */
+
+/** One kind of line break, and nothing that SQLite on iOS would cut or that UTF-8 can't hold. */
+export function cleanText(text: string): string {
+  if (!UNUSUAL.test(text)) return text;
+  return text
+    .replace(LINE_BREAK, '\n')
+    .replace(CONTROL, '')
+    .replace(/[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g, (units) =>
+      units.length === 2 ? units : '\ufffd',
+    );
+}
+
+/** Counts code points, so that an emoji is not two characters. */
+export const fitsLength = (text: string, max: number): boolean =>
+  text.length <= max || (text.length <= 2 * max && [...text].length <= max);
+
+const OPTIONAL_VOWELS = /[\u0591-\u05bd\u05bf-\u05c7\u064b-\u0652]/g;
+
+/** The form in which text is searched: blind to case, accents, curly quotes and spacing. */
+export function fold(text: string): string {
+  const plain = /^[ -~]*$/.test(text)
+    ? text
+    : deburr(text.normalize('NFKD').toLowerCase())
+        .replace(OPTIONAL_VOWELS, '')
+        .replace(/ς/g, 'σ')
+        .replace(/[‘’]/g, "'")
+        .replace(/[“”]/g, '"');
+  return plain.toLowerCase().replace(/\s+/g, ' ').trim();
+}

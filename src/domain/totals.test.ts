@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import cases from '../../test/cases/totals.json';
+import { MAX_QUANTITY_MILLI, MAX_SUBTOTAL, MAX_UNIT_PRICE, plainAmount } from './money';
+import { computeTotals } from './totals';
+import { readNumber } from './typedNumber';
+
+const read = (text, kind) => readNumber(text, kind, '.').value;
+
+test.each(cases)('$what', ({ lines, discount, taxRate, expected }) => {
+  const { totals } = computeTotals(
+    lines.map(({ qty, price }) => ({
+      quantityMilli: read(qty, 'quantity'),
+      unitPrice: read(price, 'amount'),
+    })),
+    {
+      discountType: discount.type,
+      discountValue: read(discount.value, discount.type === 'fixed' ? 'total' : 'percent'),
+      taxRateBp: read(taxRate, 'tax'),
+    },
+  );
+  expect({
+    subtotal: plainAmount(totals.subtotal),
+    discount: plainAmount(totals.discountAmt),
+    tax: plainAmount(totals.taxAmt),
+    total: plainAmount(totals.total),
+  }).toEqual(expected);
+});
+
+/** Rounds as on paper: drop the last digits, and look at the first that was dropped. */
+function dropDigits(product, count) {
+  const digits = String(product).padStart(count + 1, '0');
+  return BigInt(digits.slice(0, -count)) + (digits.at(-count) >= '5' ? 1n : 0n);
+}
+
+// Spread over every order of magnitude, and not only over the largest.
+const upTo = (min, max) =>
+  fc
+    .integer({ min: 1, max: String(max).length })
+    .chain((digits) => fc.integer({ min, max: Math.min(max, 10 ** digits) }));
+
+test('totals agree with a calculation on digits, over the whole allowed range', () => {
+  const lines = fc.array(
+    fc.record({ quantityMilli: upTo(1, MAX_QUANTITY_MILLI), unitPrice: upTo(0, MAX_UNIT_PRICE) }),
+    { maxLength: 20 },
+  );
+  const terms = fc.record({
+    discountType: fc.constantFrom('none', 'fixed', 'percent'),
+    discountValue: upTo(0, MAX_SUBTOTAL),
+    taxRateBp: upTo(0, 10_000),
+  });
+  fc.assert(
+    fc.property(lines, terms, (given, { discountType, discountValue, taxRateBp }) => {
+      const each = given.map((it) =>
+        dropDigits(BigInt(it.quantityMilli) * BigInt(it.unitPrice), 3),
+      );
+      const subtotal = each.reduce((sum, value) => sum + value, 0n);
+      const { totals, lineTotals } = computeTotals(given, {
+        discountType,
+        discountValue,
+        taxRateBp,
+      });
+      if (subtotal > MAX_SUBTOTAL) return void expect(lineTotals).toContain(null);
+
+      const discount = {
+        none: 0n,
+        fixed: discountValue > subtotal ? subtotal : BigInt(discountValue),
+        percent: dropDigits(subtotal * BigInt(Math.min(discountValue, 10_000)), 4),
+      }[discountType];
+      const tax = dropDigits((subtotal - discount) * BigInt(taxRateBp), 4);
+      expect(lineTotals.map(BigInt)).toEqual(each);
+      expect(Object.values(totals).map(BigInt)).toEqual([
+        subtotal,
+        discount,
+        tax,
+        subtotal - discount + tax,
+      ]);
+    }),
+    { numRuns: 5000 },
+  );
+});
+
+test('the largest subtotal with 100% tax is exact, and a hundredth more is not counted', () => {
+  const lines = [
+    { quantityMilli: 100_000_000, unitPrice: MAX_UNIT_PRICE },
+    { quantityMilli: 1000, unitPrice: 99_999 },
+    { quantityMilli: 1000, unitPrice: 1 },
+  ];
+  const pricing = computeTotals(lines, {
+    discountType: 'none',
+    discountValue: 0,
+    taxRateBp: 10_000,
+  });
+  expect(pricing.lineTotals[2]).toBeNull();
+  expect(plainAmount(pricing.totals.total)).toBe('19999999999999.98');
+});

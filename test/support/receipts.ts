@@ -1,0 +1,54 @@
+import { receiptPages } from '../../src/documents/pdf/receiptPages';
+import { firstSettings, STARTER_TEMPLATES } from '../../src/domain/defaults';
+import { blankContent, newDraft, withContent } from '../../src/domain/receipt';
+import { formatsOf } from '../../src/i18n/formats';
+import { pageLabels } from '../../src/i18n/pageLabels';
+
+export const US = {
+  regionCode: 'US',
+  decimalSeparator: '.',
+  digitGroupingSeparator: ',',
+  currencyCode: 'USD',
+};
+
+export const BUSINESS = {
+  name: 'Harbour Plumbing',
+  address: '12 Quay Street\nPortland, ME 04101',
+  taxId: '01-2345678',
+  contact: 'hello@harbour.example',
+};
+
+export const line = (description, unitPrice = 1000, quantityMilli = 1000) => ({
+  description,
+  quantityMilli,
+  unitPrice,
+});
+
+/** The sale of the first acceptance check: 25.50 − 2.55 + 1.89 = 24.84. */
+export const SALE = {
+  lines: [line('Copper pipe', 1000, 2000), line('Sealant', 550)],
+  discountType: 'percent',
+  discountValue: 1000,
+  taxRateBp: 825,
+};
+
+export const party = (name, more = {}) => ({ name, email: '', phone: '', address: '', ...more });
+
+export const content = (change = {}) => ({
+  ...blankContent(firstSettings({ currency: 'USD', paper: 'a4' })),
+  number: 'R-0001',
+  issueDate: '2027-01-06',
+  ...change,
+});
+
+export const receipt = ({ status = 'issued', ...change } = {}) =>
+  withContent({ ...newDraft('id', '2027-01-06T12:00:00.000Z'), status }, content(change));
+
+export function pagesFor(
+  shown,
+  { layout = 'classic', paper = 'a4', business = BUSINESS, logo = null, ...look } = {},
+) {
+  const starter = STARTER_TEMPLATES.find((template) => template.layout === layout);
+  const source = { receipt: shown, business, look: { ...starter, ...look }, logo, paper };
+  return receiptPages(source, pageLabels, formatsOf(US));
+}
