@@ -1,0 +1,50 @@
+import { configure } from 'safe-stable-stringify';
+import type { AllRecords } from '../../domain/records';
+import type { RecordCounts } from '../../domain/store';
+
+export const BACKUP_FORMAT = 'receipt-backup';
+export const BACKUP_VERSION = 1;
+
+export interface Backup {
+  createdAt: string;
+  data: AllRecords;
+  /** Each logo's PNG in base64, under its name. */
+  logos: Record<string, string>;
+}
+
+/** SHA-256 in lower-case hex. */
+export interface Hasher {
+  ofText(text: string): Promise<string>;
+  ofBase64(base64: string): Promise<string>;
+}
+
+/** Sorted keys and no spaces, so that the checksum survives an editor's reformatting. */
+export const canonicalJson = configure({ maximumDepth: 8 }) as (value: unknown) => string;
+
+export const countsOf = ({ receipts, customers, templates }: AllRecords): RecordCounts => ({
+  receipts: receipts.length,
+  customers: customers.length,
+  templates: templates.length,
+});
+
+export const looksIn = ({ templates, receipts }: AllRecords) => [
+  ...templates,
+  ...receipts.flatMap(({ templateSnapshot }) => templateSnapshot ?? []),
+];
+
+export const logosOf = (data: AllRecords): string[] => [
+  ...new Set(looksIn(data).flatMap(({ logoPath }) => logoPath ?? [])),
+];
+
+export async function writeBackup({ createdAt, data, logos }: Backup, hasher: Hasher) {
+  const body = canonicalJson(data);
+  const head = JSON.stringify({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    createdAt,
+    counts: countsOf(data),
+    checksum: await hasher.ofText(body),
+  });
+  // The data is spliced in as it was hashed, which spares serialising it twice.
+  return `${head.slice(0, -1)},"data":${body},"logos":${JSON.stringify(logos)}}`;
+}
