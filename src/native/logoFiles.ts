@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { failingAs } from '../domain/refusal';
+import type { LogoFiles } from './ports';
+
+// Worked out on each use, because iOS moves the container when the app is updated.
+const folder = () => new Directory(Paths.document, 'logos');
+
+export const logoFiles: LogoFiles = {
+  write: (name, png) =>
+    failingAs('fileFailed', async () => {
+      const file = new File(folder(), name);
+      if (file.exists) return;
+      folder().create({ idempotent: true });
+      const partial = new File(folder(), `${name}.part`);
+      partial.create({ overwrite: true });
+      await partial.write(png, { encoding: 'base64' });
+      await partial.move(file);
+    }),
+
+  read: (name) =>
+    failingAs('readFailed', () => {
+      const file = new File(folder(), name);
+      return file.exists ? file.base64() : null;
+    }),
+
+  keepOnly: (names) =>
+    failingAs('fileFailed', () => {
+      for (const entry of folder().exists ? folder().list() : []) {
+        if (!names.includes(entry.name)) entry.delete();
+      }
+    }),
+};

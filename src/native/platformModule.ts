@@ -1,0 +1,10 @@
+import { requireOptionalNativeModule } from 'expo';
+import type { StoreModule } from './storeBilling';
+
+interface PlatformModule extends StoreModule {
+  /** iOS only. */
+  excludeFromBackup?(folderUri: string): Promise<void>;
+}
+
+/** The module in modules/receipt-platform. It is null on web and in Expo Go. */
+export const platformModule = requireOptionalNativeModule<PlatformModule>('ReceiptPlatform');

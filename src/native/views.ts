@@ -1,0 +1,25 @@
+import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
+import type { ReceiptPages } from '../documents/pdf/receiptPages';
+import type { Day } from '../domain/day';
+
+// The props of the views that have a twin for web.
+
+export interface DayInputProps {
+  /** Empty if no day is chosen. */
+  value: Day;
+  /** The value, or a placeholder, as the app words it. */
+  shown: string;
+  label: string;
+  testID: string;
+  style: StyleProp<ViewStyle>;
+  textStyle: StyleProp<TextStyle>;
+  onChange(day: Day): void;
+}
+
+export interface PagesViewProps {
+  pages: ReceiptPages;
+  label: string;
+  testID: string;
+  /** For web, where a frame can't be pinched. 1 fits the width. */
+  zoom?: number;
+}
