@@ -1,0 +1,73 @@
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { fileOf, quietly, testKit } from '../../test/support/kit';
+import { line, SALE } from '../../test/support/receipts';
+import { stockedKit } from '../../test/support/shop';
+import { checkBackup, restoreBackup } from '../services/backup';
+import { eraseEverything } from '../services/erase';
+
+const folder = mkdtempSync(path.join(tmpdir(), 'receipts-'));
+const fileNamed = (name) => path.join(folder, name);
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function expectRefusedUntouched(file, code) {
+  const before = readFileSync(file);
+  await expect(testKit({ file })).rejects.toMatchObject({ code });
+  expect(readFileSync(file).equals(before)).toBe(true);
+}
+
+test('a newer database is refused and left as it is', async () => {
+  const file = fileNamed('newer.db');
+  (await stockedKit({ file })).database.exec('PRAGMA user_version = 2');
+  await expectRefusedUntouched(file, 'databaseNewer');
+});
+
+test('a damaged database is refused and left as it is', async () => {
+  const file = fileNamed('damaged.db');
+  writeFileSync(file, 'not a database '.repeat(500));
+  await expectRefusedUntouched(file, 'databaseUnreadable');
+});
+
+test('a full disk is named, and the Store goes on working', async () => {
+  const { store, sell, edit, database } = await testKit();
+  const id = await sell(SALE);
+  database.exec('PRAGMA max_page_count = 1');
+  const long = { lines: Array(500).fill(line('x'.repeat(1000))) };
+  await expect(edit(id, long)).rejects.toMatchObject({ code: 'diskFull' });
+  expect((await store.getReceipt(id)).total).toBe(2484);
+});
+
+test('after delete-all nothing can be read from the file, and Pro stands', async () => {
+  const file = fileNamed('erased.db');
+  const kit = await stockedKit({ file });
+  await kit.store.keepRecovery(kit.draft, 'Half-typed secret');
+  const SECRETS = /lena|harbour|copper|secret|old footer/i;
+  expect(readFileSync(file, 'latin1')).toMatch(SECRETS);
+
+  await eraseEverything(kit);
+  expect(readFileSync(file, 'latin1')).not.toMatch(SECRETS);
+  expect(kit.logoFiles.size).toBe(0);
+  expect(await kit.store.readAll()).toEqual(await (await testKit({ isPro: true })).store.readAll());
+});
+
+// These two files stand for what users have stored. They are never made again.
+const BACKUP_V1 = readFileSync('test/fixtures/backup-v1.json', 'utf8');
+
+test('the version 1 database opens whole', async () => {
+  const file = fileNamed('v1.db');
+  copyFileSync('test/fixtures/database-v1.db', file);
+  const { store } = await testKit({ file });
+  expect(await store.readAll()).toMatchObject(JSON.parse(BACKUP_V1).data);
+  const { id } = await store.findUnsavedWork();
+  expect(await store.getRecovery(id)).toContain('Half typed');
+});
+
+test('the version 1 backup restores whole', async () => {
+  const kit = await testKit({ isPro: true });
+  await restoreBackup(kit, await checkBackup(kit, fileOf(BACKUP_V1), quietly), quietly);
+  const { data, logos } = JSON.parse(BACKUP_V1);
+  expect(await kit.store.readAll()).toMatchObject(data);
+  expect(Object.fromEntries(kit.logoFiles)).toEqual(logos);
+});

@@ -1,0 +1,91 @@
+import groupBy from 'lodash/groupBy';
+import type { ReceiptWithLines } from '../domain/receipt';
+import type { ReceiptFilter } from '../domain/records';
+import { searchTerms } from '../domain/search';
+import type { ReceiptSummary, Store } from '../domain/store';
+import type { Sql, SqlValue } from '../native/ports';
+import type { StoreContext } from './common';
+import { isTaken } from './numbers';
+import { countRows } from './table';
+import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
+
+const BY_DATE = 'INDEXED BY receiptsByDate';
+const NEWEST_FIRST = 'ORDER BY issueDate DESC, createdAt DESC, id DESC';
+
+function matching(filter: ReceiptFilter, after?: ReceiptSummary): [string, SqlValue[]] {
+  const conditions = ['true'];
+  const params: SqlValue[] = [];
+  const add = (condition: string, ...given: (SqlValue | undefined)[]) => {
+    if (given[0] == null) return;
+    conditions.push(condition);
+    params.push(...(given as SqlValue[]));
+  };
+
+  add(`status IN (${filter.statuses.map(() => '?').join()})`, ...filter.statuses);
+  add('issueDate >= ?', filter.from);
+  add('issueDate <= ?', filter.to);
+  add('total >= ?', filter.minTotal);
+  add('total <= ?', filter.maxTotal);
+  add('customerId = ?', filter.customerId);
+  add('paymentMethod = ?', filter.paymentMethod);
+  add('(issueDate, createdAt, id) < (?, ?, ?)', after?.issueDate, after?.createdAt, after?.id);
+
+  // instr() has no wildcards, so "50%" and "a_b" are plain text.
+  const { words, days } = searchTerms(filter.query);
+  const hasWords = words.map(() => 'instr(searchText, ?)').join(' AND ');
+  add(`(${[hasWords, ...days.map(() => 'issueDate LIKE ?')].join(' OR ')})`, ...words, ...days);
+
+  return [`${BY_DATE} WHERE ${conditions.join(' AND ')}`, params];
+}
+
+export async function readReceipt(sql: Sql, id: string): Promise<ReceiptWithLines | null> {
+  const [receipt] = await receiptsTable.select(sql, 'WHERE id = ?', [id]);
+  if (!receipt) return null;
+  const lines = await lineItemsTable.select(sql, 'WHERE receiptId = ? ORDER BY position', [id]);
+  return { ...receipt, lines };
+}
+
+export function countMatching(sql: Sql, filter: ReceiptFilter): Promise<number> {
+  const [where, params] = matching(filter);
+  return countRows(sql, `receipts ${where}`, params);
+}
+
+export const receiptQueryMethods = ({ db }: StoreContext) =>
+  ({
+    getReceipt: (id) =>
+      db.read(async (sql) => {
+        const receipt = await readReceipt(sql, id);
+        const history = await statusEventsTable.select(sql, 'WHERE receiptId = ? ORDER BY seq', [
+          id,
+        ]);
+        return receipt && { ...receipt, history };
+      }),
+
+    listReceipts: (filter, limit, after) =>
+      db.read((sql) => {
+        const [where, params] = matching(filter, after);
+        return sql.all<ReceiptSummary>(
+          `SELECT id, number, status, issueDate, currency, total, createdAt,
+             customerSnapshot ->> 'name' AS customerName
+           FROM receipts ${where} ${NEWEST_FIRST} LIMIT ?`,
+          [...params, limit],
+        );
+      }),
+
+    readReceipts: (filter) =>
+      db.read(async (sql) => {
+        const [where, params] = matching(filter);
+        const receipts = await receiptsTable.select(sql, `${where} ${NEWEST_FIRST}`, params);
+        const lines = await lineItemsTable.select(
+          sql,
+          `WHERE receiptId IN (SELECT id FROM receipts ${where}) ORDER BY receiptId, position`,
+          params,
+        );
+        const linesOf = groupBy(lines, (line) => line.receiptId);
+        return receipts.map((receipt) => ({ ...receipt, lines: linesOf[receipt.id] ?? [] }));
+      }),
+
+    countReceipts: (filter) => db.read((sql) => countMatching(sql, filter)),
+
+    isNumberTaken: (number, exceptId) => db.read((sql) => isTaken(sql, number, exceptId)),
+  }) satisfies Partial<Store>;

@@ -1,0 +1,150 @@
+import { ACTIVE_FILTER, hasFreeSlot } from '../domain/allowance';
+import { dayOf } from '../domain/day';
+import { CLASSIC } from '../domain/defaults';
+import { receiptNumber } from '../domain/numbering';
+import { blankContent, contentOf, lookOf, newDraft, withContent } from '../domain/receipt';
+import type { ReceiptWithLines } from '../domain/receipt';
+import { contentSchema, type ReceiptContent, type Settings } from '../domain/records';
+import { Refusal } from '../domain/refusal';
+import { canMove, needsLines, type Move } from '../domain/status';
+import type { Store } from '../domain/store';
+import type { Sql } from '../native/ports';
+import { checked, found, readSettings, requirePro, type StoreContext } from './common';
+import { putCustomer } from './customers';
+import { freeCounter, isTaken } from './numbers';
+import { countMatching, readReceipt } from './receiptQueries';
+import { countRows } from './table';
+import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
+import { readTemplate } from './templates';
+
+type Seed = Omit<ReceiptContent, 'number' | 'issueDate'>;
+
+async function readDraft(sql: Sql, id: string): Promise<ReceiptWithLines> {
+  const receipt = found(await readReceipt(sql, id));
+  if (receipt.status !== 'draft') throw new Refusal('notDraft');
+  return receipt;
+}
+
+async function markSaved(sql: Sql, id: string): Promise<void> {
+  await sql.all('DELETE FROM provisionalDrafts WHERE receiptId = ?', [id]);
+  await sql.all('DELETE FROM recovery WHERE receiptId = ?', [id]);
+}
+
+/** New starts with the last-used template and payment method. */
+async function blankSeed(sql: Sql, settings: Settings): Promise<Seed> {
+  const blank = blankContent(settings);
+  const [last] = await receiptsTable.select(sql, 'ORDER BY seq DESC LIMIT 1');
+  if (!last) return blank;
+  const { paymentMethod } = settings.paymentMethods.includes(last.paymentMethod) ? last : blank;
+  return { ...blank, paymentMethod, templateId: last.templateId };
+}
+
+export function receiptWriteMethods({ db, now, newId }: StoreContext) {
+  async function putReceipt(sql: Sql, receipt: ReceiptWithLines): Promise<void> {
+    await receiptsTable.put(sql, receipt);
+    await sql.all('DELETE FROM lineItems WHERE receiptId = ?', [receipt.id]);
+    await lineItemsTable.insert(
+      sql,
+      receipt.lines.map((line, index) => ({
+        ...line,
+        id: newId(),
+        receiptId: receipt.id,
+        position: index + 1,
+      })),
+    );
+  }
+
+  /** The one way that a receipt comes to be, so the free limit has no way round it. */
+  async function insertDraft(sql: Sql, settings: Settings, seed: Seed) {
+    if (!settings.isPro && !hasFreeSlot(await countMatching(sql, ACTIVE_FILTER))) {
+      throw new Refusal('freeLimit');
+    }
+    const counter = await freeCounter(sql, settings);
+    await sql.all('UPDATE settings SET nextNumber = ?', [counter + 1]);
+
+    const allowed = settings.isPro || found(await readTemplate(sql, seed.templateId)).builtIn;
+    const instant = now();
+    const receipt = withContent(newDraft(newId(), instant.toISOString()), {
+      ...seed,
+      number: receiptNumber({ ...settings, nextNumber: counter }),
+      issueDate: dayOf(instant),
+      templateId: allowed ? seed.templateId : CLASSIC.id,
+    });
+    await putReceipt(sql, receipt);
+    return { id: receipt.id, counter };
+  }
+
+  async function linkCustomer(sql: Sql, content: ReceiptContent): Promise<string | null> {
+    if (content.saveCustomer) {
+      const id = content.customerId ?? newId();
+      await putCustomer(sql, id, content.customerSnapshot, now());
+      return id;
+    }
+    const exists = await countRows(sql, 'customers WHERE id = ?', [content.customerId]);
+    return exists ? content.customerId : null;
+  }
+
+  async function move(sql: Sql, receipt: ReceiptWithLines, to: Move): Promise<ReceiptWithLines> {
+    if (!canMove(receipt.status, to)) throw new Refusal('forbiddenMove');
+    if (needsLines(to) && receipt.lines.length === 0) throw new Refusal('noLines');
+
+    const at = now().toISOString();
+    const moved = { ...receipt, status: to, updatedAt: at };
+    if (receipt.status === 'draft') {
+      const { business } = await readSettings(sql);
+      moved.businessSnapshot = business.name ? business : null;
+      moved.templateSnapshot = lookOf(found(await readTemplate(sql, receipt.templateId)));
+    }
+    await receiptsTable.put(sql, moved);
+    await statusEventsTable.insert(sql, [
+      { id: newId(), receiptId: receipt.id, from: receipt.status, to, at },
+    ]);
+    return moved;
+  }
+
+  return {
+    createDraft: () =>
+      db.write(async (sql) => {
+        const settings = await readSettings(sql);
+        const { id, counter } = await insertDraft(sql, settings, await blankSeed(sql, settings));
+        await sql.all('INSERT INTO provisionalDrafts VALUES (?, ?)', [id, counter]);
+        return id;
+      }),
+
+    duplicate: (id) =>
+      db.write(async (sql) => {
+        const original = contentOf(found(await readReceipt(sql, id)));
+        return (await insertDraft(sql, await readSettings(sql), original)).id;
+      }),
+
+    saveDraft: (id, typed, moves = []) =>
+      db.write(async (sql) => {
+        const draft = await readDraft(sql, id);
+        const content = checked(contentSchema, typed);
+        if (await isTaken(sql, content.number, id))
+          throw new Refusal('numberTaken', content.number);
+        const template = found(await readTemplate(sql, content.templateId));
+        if (!template.builtIn && template.id !== draft.templateId) await requirePro(sql);
+
+        let receipt = withContent(
+          { ...draft, updatedAt: now().toISOString() },
+          { ...content, customerId: await linkCustomer(sql, content) },
+        );
+        await putReceipt(sql, receipt);
+        await markSaved(sql, id);
+        for (const to of moves) receipt = await move(sql, receipt, to);
+      }),
+
+    changeStatus: (id, to) =>
+      db.write(async (sql) => {
+        await move(sql, found(await readReceipt(sql, id)), to);
+        await markSaved(sql, id);
+      }),
+
+    deleteDraft: (id) =>
+      db.write(async (sql) => {
+        await readDraft(sql, id);
+        await sql.all('DELETE FROM receipts WHERE id = ?', [id]);
+      }),
+  } satisfies Partial<Store>;
+}

@@ -1,0 +1,87 @@
+import chunk from 'lodash/chunk';
+import type { Sql, SqlValue } from '../native/ports';
+
+interface TableSpec<Row, Written> {
+  name: string;
+  /** The record's fields, each of which is a column. */
+  shape: Record<keyof Row, unknown>;
+  json?: (keyof Row)[];
+  booleans?: (keyof Row)[];
+  /** Columns that exist for look-up only, and are worked out on each write. */
+  derived?: Record<string, (row: Written) => string>;
+}
+
+export interface Table<Row, Written = Row> {
+  name: string;
+  /** `clause` is all that follows `FROM table`. */
+  select(sql: Sql, clause: string, params?: SqlValue[]): Promise<Row[]>;
+  insert(sql: Sql, rows: readonly Written[], onRows?: (count: number) => void): Promise<void>;
+  /** Updates in place if the key exists, so that nothing cascades. */
+  put(sql: Sql, row: Written, key?: string): Promise<void>;
+}
+
+const ROWS_PER_INSERT = 2000;
+const quoted = (column: string) => `"${column}"`;
+
+// Rows cross to and from SQLite as JSON: it is far faster than a value at a time on web, and
+// integers stay integers on iOS, which binds every number as a double.
+export function defineTable<Row extends object, Written extends Row = Row>(
+  spec: TableSpec<Row, Written>,
+): Table<Row, Written> {
+  const { name, json = [], booleans = [], derived = {} } = spec;
+  const fields = Object.keys(spec.shape) as (keyof Row & string)[];
+  const derivations = Object.values(derived);
+  const columns = [...fields, ...Object.keys(derived)].map(quoted);
+
+  const asJson = (field: keyof Row & string) => {
+    if (booleans.includes(field)) return `json(iif("${field}", 'true', 'false'))`;
+    return json.includes(field) ? `json("${field}")` : quoted(field);
+  };
+  const record = `json_object(${fields.map((field) => `'${field}', ${asJson(field)}`).join()})`;
+  const insertion = `INSERT INTO ${name} (${columns.join()})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true`;
+
+  const encode = (rows: readonly Written[]) =>
+    JSON.stringify(
+      rows.map((row) => [
+        ...fields.map((field) => row[field]),
+        ...derivations.map((derive) => derive(row)),
+      ]),
+    );
+
+  return {
+    name,
+    async select(sql, clause, params) {
+      const rows = await sql.all<{ record: string }>(
+        `SELECT ${record} AS record FROM ${name} ${clause}`,
+        params,
+      );
+      return rows.map((row) => JSON.parse(row.record) as Row);
+    },
+    async insert(sql, rows, onRows) {
+      for (const part of chunk(rows, ROWS_PER_INSERT)) {
+        await sql.all(insertion, [encode(part)]);
+        onRows?.(part.length);
+      }
+    },
+    async put(sql, row, key = 'id') {
+      const updates = columns
+        .filter((column) => column !== quoted(key))
+        .map((column) => `${column} = excluded.${column}`);
+      await sql.all(`${insertion} ON CONFLICT (${key}) DO UPDATE SET ${updates.join()}`, [
+        encode([row]),
+      ]);
+    },
+  };
+}
+
+/** The first column of each row, which the query must call `value`. */
+export async function values<T>(sql: Sql, query: string, params?: SqlValue[]): Promise<T[]> {
+  return (await sql.all<{ value: T }>(query, params)).map((row) => row.value);
+}
+
+/** `from` is all that follows `FROM`. */
+export async function countRows(sql: Sql, from: string, params?: SqlValue[]): Promise<number> {
+  const [count = 0] = await values<number>(sql, `SELECT count(*) AS value FROM ${from}`, params);
+  return count;
+}

@@ -1,0 +1,34 @@
+import { receiptPages, type ReceiptPages } from '../documents/pdf/receiptPages';
+import { presentationOf, type ReceiptWithLines } from '../domain/receipt';
+import { Refusal } from '../domain/refusal';
+import { pageLabels } from '../i18n/pageLabels';
+import type { Delivery, Destination } from '../native/ports';
+import type { Kit } from './kit';
+
+export async function pagesOf(kit: Kit, receipt: ReceiptWithLines): Promise<ReceiptPages> {
+  const { store, device, formats } = kit;
+  const settings = await store.getSettings();
+  const { business, look } = presentationOf(receipt, settings, await store.listTemplates());
+  const logo = look.logoPath && (await device.logos.read(look.logoPath));
+  return receiptPages(
+    { receipt, business, look, logo, paper: settings.paper },
+    pageLabels,
+    formats,
+  );
+}
+
+export async function storedReceipt({ store }: Kit, id: string): Promise<ReceiptWithLines> {
+  const receipt = await store.getReceipt(id);
+  if (!receipt) throw new Refusal('missing');
+  return receipt;
+}
+
+/** A PDF is always made from what is stored, so what leaves the phone is on record. */
+export async function sendPdf(
+  kit: Kit,
+  id: string,
+  to: Destination | 'print',
+): Promise<{ delivery: Delivery; name: string }> {
+  const pages = await pagesOf(kit, await storedReceipt(kit, id));
+  return { delivery: await kit.device.outbox.sendPages(pages, to), name: pages.fileName };
+}
