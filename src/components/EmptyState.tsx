@@ -1,0 +1,63 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../design/tokens';
+import { failureText, t } from '../i18n';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Column } from './Layout';
+import { IconTile } from './ListRow';
+import { Txt } from './Txt';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  body: string;
+  children?: ReactNode;
+}
+
+export const EmptyState = ({ icon, title, body, children }: EmptyStateProps) => (
+  <Column gap="sm" style={styles.state}>
+    <IconTile icon={icon} tone="good" size={64} />
+    <Txt kind="title" align="center" role="heading" aria-level={2}>
+      {title}
+    </Txt>
+    <Txt color="soft" align="center">
+      {body}
+    </Txt>
+    {children}
+  </Column>
+);
+
+interface FailureProps {
+  title?: string;
+  body: string;
+  onRetry(): void;
+}
+
+export const Failure = ({ title = t('common.crashTitle'), body, onRetry }: FailureProps) => (
+  <EmptyState icon="alert" title={title} body={body}>
+    <Button icon="retry" label={t('common.tryAgain')} testID="try-again" onPress={onRetry} />
+  </EmptyState>
+);
+
+type Query = Pick<UseQueryResult, 'error' | 'refetch'>;
+
+/** Stands in for what is still being read. That takes too little time for a spinner. */
+export function Unread({ queries }: { queries: Query[] }) {
+  const failed = queries.find((query) => query.error);
+  return failed ? (
+    <Failure body={failureText(failed.error)} onRetry={() => void failed.refetch()} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  state: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    alignItems: 'center',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxl,
+  },
+});

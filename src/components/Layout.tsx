@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { themedStyles, useTwoColumns } from '../design/theme';
+import { radius, space } from '../design/tokens';
+import { Txt } from './Txt';
+
+interface SpacedProps extends ViewProps {
+  gap?: keyof typeof space;
+  fill?: boolean;
+}
+
+export const Column = ({ gap, fill, style, ...rest }: SpacedProps) => (
+  <View {...rest} style={[gap && gaps[gap], fill && styles.fill, style]} />
+);
+
+export const Row = ({ gap = 'xs', wrap, style, ...rest }: SpacedProps & { wrap?: boolean }) => (
+  <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />
+);
+
+/** Side by side on a wide screen, and one above the other on a phone. */
+export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }) {
+  const isWide = useTwoColumns();
+  return (
+    <Column gap="lg" style={isWide && styles.columns}>
+      <Column gap="lg" fill={isWide}>
+        {first}
+      </Column>
+      <Column gap="lg" fill={isWide}>
+        {second}
+      </Column>
+    </Column>
+  );
+}
+
+/** A flush card has no padding, for rows that bring their own. */
+export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
+  const look = useCardLook();
+  return <View {...rest} style={[look.card, flush ? styles.flush : styles.padded, style]} />;
+}
+
+export const Heading = ({ children }: { children: string }) => (
+  <Txt kind="heading" role="heading" aria-level={2}>
+    {children}
+  </Txt>
+);
+
+export const Group = ({ title, children }: { title: string; children: ReactNode }) => (
+  <Column gap="xs">
+    <Heading>{title}</Heading>
+    {children}
+  </Column>
+);
+
+const useCardLook = themedStyles((palette) => ({
+  card: {
+    backgroundColor: palette.card,
+    borderColor: palette.hairline,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+}));
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  padded: { padding: space.sm, gap: space.sm },
+  flush: { overflow: 'hidden' },
+});

@@ -1,0 +1,101 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../design/theme';
+import { radius, space } from '../design/tokens';
+import { Tap, type TapProps } from './Button';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { pageStyles, Screen } from './Page';
+import { Txt } from './Txt';
+
+interface RecordListProps<Item> {
+  /** Stays in view above the list. */
+  top: ReactNode;
+  items: readonly Item[];
+  /** The search or filter. When it changes, the list goes back to its top. */
+  showing: unknown;
+  renderRow(item: Item, first: boolean): ReactNode;
+  empty: ReactElement;
+  onEndReached?(): void;
+  create: Pick<TapProps, 'label' | 'testID' | 'onPress'> & { text: string };
+}
+
+/** A tab's long list, drawn as one card, with the floating button that adds to it. */
+export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
+  const { top, items, showing, renderRow, empty, onEndReached, create } = props;
+  const { text, ...tap } = create;
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [showing]);
+
+  return (
+    <Screen>
+      <Column gap="xs" style={[pageStyles.column, styles.top]}>
+        {top}
+      </Column>
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <View style={pageStyles.column}>
+            <View
+              style={[
+                styles.row,
+                index === 0 && styles.first,
+                index === items.length - 1 && styles.last,
+              ]}
+            >
+              {renderRow(item, index === 0)}
+            </View>
+          </View>
+        )}
+        ListEmptyComponent={empty}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        // Otherwise a new first row would be added above what is in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      <Tap {...tap} style={styles.create}>
+        <Icon name="add" color="onPrimary" size={24} />
+        <Txt kind="strong" color="onPrimary">
+          {text}
+        </Txt>
+      </Tap>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  top: { paddingTop: space.md, paddingBottom: space.sm },
+  content: { paddingBottom: 3 * space.xxl },
+  row: {
+    backgroundColor: palette.card,
+    borderColor: palette.hairline,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  create: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 60,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    borderRadius: 20,
+    backgroundColor: palette.primary,
+    boxShadow: '0 4px 10px rgba(0, 0, 0, 0.22)',
+  },
+}));

@@ -1,0 +1,96 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useMemo, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { themedStyles, usePalette } from '../design/theme';
+import { space } from '../design/tokens';
+import { optionalText } from '../domain/fields';
+import { problemText, t } from '../i18n';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { FieldMessage, useFieldStyles } from './TextField';
+
+const DEBOUNCE_MS = 120;
+const queryField = optionalText();
+
+export interface Search {
+  text: string;
+  /** The text, once the typing has paused. */
+  query: string;
+  error?: string;
+  onType(text: string): void;
+  /** Changes both at once. */
+  set(text: string): void;
+}
+
+export function useSearch(): Search {
+  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
+  const settle = useMemo(() => debounce(setQuery, DEBOUNCE_MS), []);
+  useEffect(() => () => settle.cancel(), [settle]);
+  const problem = queryField.safeParse(text).error?.issues[0]?.message;
+
+  function onType(typed: string) {
+    setText(typed);
+    const { data } = queryField.safeParse(typed);
+    if (data !== undefined) settle(data);
+  }
+
+  return {
+    text,
+    query,
+    error: problem && problemText(problem),
+    onType,
+    set(given) {
+      onType(given);
+      settle.flush();
+    },
+  };
+}
+
+interface SearchBoxProps {
+  search: Search;
+  label: string;
+  placeholder?: string;
+  testID: string;
+}
+
+export function SearchBox({ search, label, placeholder = label, testID }: SearchBoxProps) {
+  const field = useFieldStyles();
+  const styles = useStyles();
+  return (
+    <View style={styles.wrapper}>
+      <View style={[field.box, styles.box]}>
+        <Icon name="search" color="soft" size={18} />
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          testID={testID}
+          value={search.text}
+          onChangeText={search.onType}
+          placeholder={placeholder}
+          placeholderTextColor={usePalette().soft}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          style={[field.text, field.input, styles.input]}
+        />
+        {search.text !== '' && (
+          <IconButton
+            icon="close"
+            label={t('common.clear', { label })}
+            style={styles.clear}
+            onPress={() => search.set('')}
+          />
+        )}
+      </View>
+      <FieldMessage testID={testID} text={search.error} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  wrapper: { flexGrow: 1, flexShrink: 1 },
+  box: { paddingLeft: space.sm, borderColor: palette.hairline },
+  input: { paddingHorizontal: space.xs },
+  clear: { marginVertical: -1 },
+}));

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../design/theme';
+import { radius, space } from '../design/tokens';
+import { t } from '../i18n';
+
+const SLIDE_MS = 180;
+
+interface SheetFrameProps {
+  isOpen: boolean;
+  onDismiss(): void;
+  onClosed(): void;
+  children: ReactNode;
+}
+
+/** The app's one modal. react-native-modal needs its patch, and is imported nowhere else. */
+export function SheetFrame({ isOpen, onDismiss, onClosed, children }: SheetFrameProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // The second half of a double tap must neither confirm nor dismiss what the first half opened.
+  const [isSettled, setSettled] = useState(false);
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={t('common.appName')}
+      style={styles.modal}
+      statusBarTranslucent
+      backdropOpacity={0.5}
+      animationInTiming={SLIDE_MS}
+      animationOutTiming={SLIDE_MS}
+      backdropTransitionInTiming={SLIDE_MS}
+      backdropTransitionOutTiming={1}
+      onModalShow={() => setSettled(true)}
+      onModalWillHide={() => setSettled(false)}
+      // On iOS the modal is still there when onModalHide fires, and would block a share sheet.
+      {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
+      onBackdropPress={() => isSettled && onDismiss()}
+      onBackButtonPress={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.avoider, { paddingTop: top + space.xl }]}
+      >
+        <View style={[styles.sheet, !isSettled && styles.inert]} onAccessibilityEscape={onDismiss}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  modal: { margin: 0 },
+  avoider: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.card,
+  },
+  inert: { pointerEvents: 'box-only' },
+  content: { padding: space.lg },
+}));

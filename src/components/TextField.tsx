@@ -1,0 +1,135 @@
+import { useState, type Ref } from 'react';
+import { Platform, TextInput, View } from 'react-native';
+import type {
+  StyleProp,
+  TextInputInstance,
+  TextInputProps,
+  TextStyle,
+  ViewStyle,
+} from 'react-native';
+import { themedStyles, usePalette } from '../design/theme';
+import { radius, space, TOUCH } from '../design/tokens';
+import { FieldLabel } from './Chips';
+import { Txt } from './Txt';
+
+const IS_WEB = Platform.OS === 'web';
+
+const KEYPADS = {
+  decimal: { inputMode: 'decimal' },
+  whole: { inputMode: 'numeric' },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** For a field whose meaning is plain from its place. A screen reader still says the label. */
+  hideLabel?: boolean;
+  testID: string;
+  error?: string;
+  /** Marks the field without a message, for one that is shown elsewhere. */
+  invalid?: boolean;
+  hint?: string;
+  /** A unit, shown inside the field. */
+  suffix?: string;
+  keypad?: keyof typeof KEYPADS;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInputInstance>;
+}
+
+interface FieldMessageProps {
+  testID: string;
+  text: string | undefined;
+  /** For what the user is still in the middle of typing. */
+  gentle?: boolean;
+}
+
+export const FieldMessage = ({ testID, text, gentle }: FieldMessageProps) =>
+  text ? (
+    <Txt kind="caption" color={gentle ? 'soft' : 'danger'} role="alert" testID={`${testID}-error`}>
+      {text}
+    </Txt>
+  ) : null;
+
+// No field has a maxLength: text past a limit gets a message, and is never cut.
+export function TextField(props: TextFieldProps) {
+  const { label, hideLabel, error, invalid, hint, suffix, keypad, style, ...input } = props;
+  const styles = useFieldStyles();
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const selectsAll = input.selectTextOnFocus ?? (keypad === 'decimal' || keypad === 'whole');
+  const isInvalid = invalid ?? Boolean(error);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={isInvalid}
+          autoComplete="off"
+          placeholderTextColor={palette.soft}
+          numberOfLines={input.multiline && IS_WEB ? 1 : undefined}
+          {...(keypad && KEYPADS[keypad])}
+          {...input}
+          selectTextOnFocus={selectsAll && !IS_WEB}
+          style={[styles.text, styles.input, input.multiline && styles.tall]}
+          onFocus={(event) => {
+            // react-native-web would select a moment later, and so swallow a quick first key.
+            if (selectsAll && IS_WEB) (event.target as unknown as HTMLInputElement).select();
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+        />
+        {suffix ? (
+          <Txt kind="label" color="soft" style={styles.suffix}>
+            {suffix}
+          </Txt>
+        ) : null}
+      </View>
+      <FieldMessage testID={input.testID} text={error} />
+      {hint && !error ? (
+        <Txt kind="caption" color="soft">
+          {hint}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+// A text area grows with its text on phones. A browser's has to be told to.
+const GROWS = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
+
+export const useFieldStyles = themedStyles((palette) => ({
+  field: { gap: space.xxs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
+  invalid: { borderColor: palette.danger, boxShadow: `0 0 0 1px ${palette.danger}` },
+  text: { fontSize: 16, color: palette.text },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH - 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  tall: { paddingTop: 13, paddingBottom: 13, maxHeight: 180, ...GROWS },
+  suffix: { paddingRight: space.sm },
+  inset: { paddingHorizontal: space.sm },
+}));

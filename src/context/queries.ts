@@ -1,0 +1,56 @@
+import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { createContext } from 'react';
+import type { Settings } from '../domain/records';
+import type { Store } from '../domain/store';
+import { useProvided, useServices } from './services';
+
+/** Nothing is kept once no screen shows it, so no screen can start from stale records. */
+export const newQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+    },
+  });
+
+export const LIST_KEY = 'list';
+const STORED_KEY = 'stored';
+
+/**
+ * Runs after each write, which waits for it, so the next screen never shows the old record. The
+ * list may have many pages to read again, and is not waited for.
+ */
+export function refreshQueries(client: QueryClient): Promise<void> {
+  void client.invalidateQueries({ queryKey: [LIST_KEY] });
+  return client.invalidateQueries({ queryKey: [STORED_KEY] });
+}
+
+/** Reads from the Store, and again after each write. While `key` changes, the last answer stays. */
+export function useStored<T>(
+  key: readonly unknown[],
+  read: (store: Store) => Promise<T>,
+  enabled = true,
+): UseQueryResult<T> {
+  const { store } = useServices();
+  return useQuery({
+    queryKey: [STORED_KEY, ...key],
+    queryFn: () => read(store),
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+}
+
+export const useReceipt = (id: string) =>
+  useStored(['receipt', id], (store) => store.getReceipt(id));
+export const useTemplates = () => useStored(['templates'], (store) => store.listTemplates());
+export const useCustomers = (query: string) =>
+  useStored(['customers', query], (store) => store.listCustomers(query));
+
+/** A logo's PNG in base64, or null for none. */
+export function useLogo(name: string | null | undefined) {
+  const { device } = useServices();
+  return useStored(['logo', name], async () => (name ? device.logos.read(name) : null));
+}
+
+export const SettingsContext = createContext<Settings | null>(null);
+export const useSettings = (): Settings => useProvided(SettingsContext);

@@ -1,0 +1,18 @@
+import { createContext, useContext, type Context } from 'react';
+import type { Kit } from '../services/kit';
+import type { Purchases } from '../services/purchases';
+
+export interface Services extends Kit {
+  purchases: Purchases;
+  /** Starts the screens over, as after a fresh launch. */
+  relaunch(): void;
+}
+
+export function useProvided<T>(context: Context<T | null>): T {
+  const value = useContext(context);
+  if (value === null) throw new Error('A provider is missing above this component.');
+  return value;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+export const useServices = (): Services => useProvided(ServicesContext);

@@ -1,0 +1,49 @@
+import { useRef, useState } from 'react';
+import { isRefusal } from '../domain/refusal';
+import { failureText } from '../i18n';
+import { useOverlays } from './overlays';
+import { useSettings } from './queries';
+
+export interface Task<Name> {
+  /** What is running, if anything. */
+  running: Name | null;
+  /** Does nothing while another run is under way, so a double tap acts once. */
+  run(name: Name, work: () => Promise<unknown>): void;
+}
+
+/** Runs a screen's actions one at a time, and shows any failure. */
+export function useTask<Name extends string>(
+  onFailure?: (message: string, name: Name) => void,
+): Task<Name> {
+  const { toast, openUpgrade } = useOverlays();
+  const [running, setRunning] = useState<Name | null>(null);
+  const isRunning = useRef(false);
+
+  async function run(name: Name, work: () => Promise<unknown>) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setRunning(name);
+    try {
+      await work();
+    } catch (error) {
+      if (isRefusal(error, 'freeLimit')) void openUpgrade('limit');
+      else if (isRefusal(error, 'proOnly')) void openUpgrade();
+      else (onFailure ?? toast)(failureText(error), name);
+    } finally {
+      isRunning.current = false;
+      setRunning(null);
+    }
+  }
+
+  return { running, run: (name, work) => void run(name, work) };
+}
+
+/** Gives the props of a control that only Pro may use: for a free user it opens the upgrade sheet. */
+export function useProGate() {
+  const { isPro } = useSettings();
+  const { openUpgrade } = useOverlays();
+  return (onPress: () => void) => ({
+    locked: !isPro,
+    onPress: isPro ? onPress : () => void openUpgrade(),
+  });
+}
