@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chips';
+import { Column, Row } from '../../components/Layout';
+import { useStored } from '../../context/queries';
+import { useServices } from '../../context/services';
+import type { CustomerSuggestion } from '../../domain/store';
+import { t } from '../../i18n';
+import { useEditor, useEditorValue } from './editorContext';
+import { FieldWithMessage } from './EditorField';
+import { FIELD_LABELS } from './labels';
+
+function CustomerSuggestions() {
+  const { session } = useEditor();
+  const typed = useEditorValue(({ form }) => form.customer.name);
+  const [taken, setTaken] = useState<string | null>(null);
+  const { data = [] } = useStored(['customerSuggestions', typed], (store) =>
+    store.suggestCustomers(typed),
+  );
+
+  function take({ customerId, party }: CustomerSuggestion) {
+    session.set('customer', party);
+    session.set('customerId', customerId);
+    session.set('saveCustomer', false);
+    setTaken(party.name);
+  }
+
+  if (data.length === 0 || typed === taken) return null;
+  return (
+    <ChipRow scrolls>
+      {data.map((suggestion) => (
+        <Chip
+          key={suggestion.customerId ?? suggestion.party.name}
+          testID="customer-suggestion"
+          icon={suggestion.customerId ? 'customer' : undefined}
+          label={t('editor.useItem', { item: suggestion.party.name })}
+          text={suggestion.party.name}
+          onPress={() => take(suggestion)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+function SaveCustomer() {
+  const { session } = useEditor();
+  const { device } = useServices();
+  const isOn = useEditorValue(({ form }) => form.saveCustomer);
+  const isLinked = useEditorValue(({ form }) => form.customerId !== null);
+  if (isLinked && !isOn) return null;
+  return (
+    <Chip
+      role="checkbox"
+      label={t('editor.saveCustomer')}
+      testID="save-customer"
+      icon={isOn ? 'check' : 'add'}
+      chosen={isOn}
+      onPress={() => {
+        // The id is chosen now, so that saving the Draft twice makes one customer.
+        session.set('customerId', isOn ? null : device.newId());
+        session.set('saveCustomer', !isOn);
+      }}
+    />
+  );
+}
+
+const contact = (part: 'name' | 'email' | 'phone' | 'address') => ({
+  name: `customer.${part}` as const,
+  label: FIELD_LABELS[`customer.${part}`],
+  testID: `customer-${part}`,
+});
+
+export function CustomerFields() {
+  const { session } = useEditor();
+  const hasName = useEditorValue(({ form }) => form.customer.name.trim() !== '');
+  const isAtName = useEditorValue(({ active }) => active === 'customer.name');
+  // Whatever would be printed is in view, so that one customer's address can't pass to the next.
+  const hasContact = useEditorValue(({ form: { customer }, active }) =>
+    Boolean(
+      customer.email ||
+      customer.phone ||
+      customer.address ||
+      /^customer\.(?!name)/.test(active ?? ''),
+    ),
+  );
+  const [wasOpened, setOpened] = useState(false);
+  const isOpen = wasOpened || hasContact;
+
+  return (
+    <Column gap="xxs">
+      <FieldWithMessage
+        {...contact('name')}
+        keypad="name"
+        placeholder={t('editor.optional')}
+        onTyped={() => {
+          // Another name is another customer.
+          if (!session.getState().form.saveCustomer) session.set('customerId', null);
+        }}
+      />
+      {(isAtName || !hasName) && <CustomerSuggestions />}
+      {isOpen && (
+        <>
+          <FieldWithMessage {...contact('email')} keypad="email" style={styles.next} />
+          <FieldWithMessage {...contact('phone')} keypad="phone" style={styles.next} />
+          <FieldWithMessage {...contact('address')} multiline style={styles.next} />
+        </>
+      )}
+      {hasName && (
+        <Row wrap style={styles.options}>
+          <SaveCustomer />
+          {!isOpen && (
+            <Button
+              kind="plain"
+              label={t('editor.customerDetails')}
+              testID="customer-details"
+              onPress={() => setOpened(true)}
+            />
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ next: { marginTop: 4 }, options: { gap: 0 } });

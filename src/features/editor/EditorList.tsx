@@ -1,0 +1,112 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
+import { Allowance } from '../../components/Allowance';
+import { Button } from '../../components/Button';
+import { revealFocus } from '../../components/keyboard';
+import { Card, Column } from '../../components/Layout';
+import { pageStyles } from '../../components/Page';
+import { space } from '../../design/tokens';
+import type { Receipt } from '../../domain/records';
+import { t } from '../../i18n';
+import { Adjustments } from './Adjustments';
+import { CustomerFields } from './CustomerFields';
+import { useEditor, useEditorValue } from './editorContext';
+import { lineOf } from './form';
+import { LineCard } from './LineCard';
+import { PaymentChoices, ReceiptFields } from './ReceiptFields';
+import { Disclaimer, useRoomyPanel } from './TotalsPanel';
+import { useAddLine } from './useAddLine';
+
+const Header = () => (
+  <View style={[pageStyles.column, styles.header]}>
+    <Allowance />
+  </View>
+);
+
+const Footer = memo(function Footer({ receipt }: { receipt: Receipt }) {
+  const addLine = useAddLine();
+  return (
+    <Column gap="sm" style={[pageStyles.column, styles.footer]}>
+      <Button
+        kind="tonal"
+        icon="add"
+        label={t('editor.addLine')}
+        testID="add-line"
+        onPress={addLine}
+      />
+      <Card>
+        <CustomerFields />
+        <PaymentChoices receipt={receipt} />
+      </Card>
+      <Adjustments />
+      <ReceiptFields receipt={receipt} />
+      {!useRoomyPanel() && <Disclaimer />}
+    </Column>
+  );
+});
+
+const keyOf = (id: string) => id;
+const STAY_PUT = { disabled: true };
+
+/** The form: its lines, of which only those near the screen are drawn, and all else below them. */
+export const EditorList = memo(function EditorList({ receipt }: { receipt: Receipt }) {
+  const { session, fields } = useEditor();
+  const order = useEditorValue((state) => state.order);
+  const activeLine = useEditorValue(({ active }) => lineOf(active)?.id);
+  const list = useRef<FlashListRef<string>>(null);
+  const viewport = useRef<HostInstance>(null);
+
+  // The line being typed in is of a type of its own, so that its cell is never given to another
+  // line, and it keeps the focus when scrolled away. New data makes the list take note.
+  const typeOf = useCallback((id: string) => (id === activeLine ? 'active' : 'line'), [activeLine]);
+  const data = useMemo(() => (activeLine ? [...order] : order), [order, activeLine]);
+
+  const renderLine = useCallback<ListRenderItem<string>>(
+    ({ item, index }) => (
+      <View style={pageStyles.column}>
+        <LineCard key={item} id={item} index={index} count={order.length} />
+      </View>
+    ),
+    [order.length],
+  );
+
+  useEffect(() => {
+    fields.onScrollRequest((name) => {
+      const index = session.getState().order.indexOf(lineOf(name)?.id ?? '');
+      if (index >= 0) return list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      // The other fields are always drawn, and taking the focus scrolls to them.
+    });
+  }, [fields, session]);
+
+  const reveal = () =>
+    revealFocus(viewport, (by) =>
+      list.current?.scrollToOffset({
+        offset: list.current.getAbsoluteLastScrollOffset() + by,
+        animated: true,
+      }),
+    );
+
+  return (
+    <View ref={viewport} style={styles.viewport} onLayout={reveal} onFocus={reveal}>
+      <FlashList
+        ref={list}
+        testID="editor-list"
+        data={data}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        renderItem={renderLine}
+        ListHeaderComponent={Header}
+        ListFooterComponent={<Footer receipt={receipt} />}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  header: { paddingVertical: space.xs },
+  footer: { paddingBottom: space.xl },
+});

@@ -1,0 +1,52 @@
+import { problemText, t } from '../../i18n';
+import { lineOf, type FieldName, type LineText } from './form';
+import type { EditorState } from './session';
+
+export const LINE_LABELS: Record<keyof LineText, string> = {
+  description: t('field.description'),
+  quantity: t('page.quantity'),
+  price: t('field.unitPrice'),
+};
+
+export const FIELD_LABELS = {
+  number: t('field.number'),
+  issueDate: t('field.issueDate'),
+  currency: t('field.currency'),
+  'customer.name': t('editor.customerName'),
+  'customer.email': t('field.email'),
+  'customer.phone': t('field.phone'),
+  'customer.address': t('field.address'),
+  discountValue: t('field.discount'),
+  taxRate: t('field.taxRate'),
+  notes: t('field.notes'),
+} satisfies Partial<Record<FieldName, string>>;
+
+export const lineFieldLabel = (position: number, part: keyof LineText): string =>
+  t(`editor.itemField.${part}`, { position });
+
+const NAMED = 3;
+
+/** Says what stands in the way of saving, and above all what the totals lack. */
+export function faultSummary({ shown, order }: EditorState): string {
+  const faults = [...shown.values()];
+  const leftOut = faults.filter((fault) => fault.isLeftOut);
+  const named = (leftOut.length ? leftOut : faults).slice(0, NAMED);
+  const [first] = named;
+  if (!first) return '';
+
+  const fields = named
+    .map(({ name }) => {
+      const line = lineOf(name);
+      if (line) return lineFieldLabel(order.indexOf(line.id) + 1, line.part);
+      return FIELD_LABELS[name as keyof typeof FIELD_LABELS];
+    })
+    .join(', ');
+  const more = faults.length - named.length;
+  return [
+    t(leftOut.length ? 'editor.leftOut' : 'editor.toFix', { fields }),
+    faults.length === 1 && problemText(first.message),
+    more > 0 && t('editor.more', { more }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

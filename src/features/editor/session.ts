@@ -1,0 +1,183 @@
+import isEqual from 'lodash/isEqual';
+import { createFormControl, get, type Path, type PathValue } from 'react-hook-form';
+import { unpackProblem, type ProblemCode } from '../../domain/problems';
+import { LIMITS } from '../../domain/text';
+import type { DecimalMark } from '../../domain/typedNumber';
+import { BLANK_LINE, lineOf, type EditorForm, type FieldName } from './form';
+import { createReader, type Fault, type Reading } from './reading';
+
+/** How long typing must pause before half-typed text is pointed out. */
+export const PAUSE_MS = 700;
+
+export interface ShownFault extends Fault {
+  /** The user is still at this field or line, and may be about to put it right. */
+  isGentle: boolean;
+}
+
+export interface EditorState {
+  form: EditorForm;
+  /** The same array until lines are added, moved or removed. */
+  order: string[];
+  reading: Reading;
+  shown: Map<FieldName, ShownFault>;
+  /** The field that had the focus last. A tap on a chip or button doesn't change it. */
+  active: FieldName | null;
+  /** Lines that Undo can bring back, until something is typed. */
+  removed: { id: string; index: number }[];
+  isEdited: boolean;
+}
+
+const ON_THE_WAY: ProblemCode[] = [
+  'required',
+  'zero',
+  'badGrouping',
+  'needsDescription',
+  'needsQuantity',
+  'needsPrice',
+  'date',
+];
+
+/** Whether more typing could make this text right, as "0." becomes "0.5". */
+function isHalfTyped({ name, message }: Fault, form: EditorForm): boolean {
+  if (name === 'currency') return /^[a-z]{0,2}$/i.test(form.currency);
+  return ON_THE_WAY.includes(unpackProblem(message).code);
+}
+
+const placeOf = (name: FieldName | null) => lineOf(name)?.id ?? name;
+const visible = (form: EditorForm) => ({
+  ...form,
+  order: null,
+  lines: form.order.map((id) => form.lines[id]),
+});
+
+export interface SessionStart {
+  saved: EditorForm;
+  recovered?: EditorForm;
+  mark: DecimalMark;
+  newId(): string;
+}
+
+/**
+ * One open editor. Each field and figure subscribes to its own value here, so a keystroke redraws
+ * only what it changes, however many lines there are.
+ */
+export function createSession({ saved: first, recovered, mark, newId }: SessionStart) {
+  const control = createFormControl<EditorForm>({ defaultValues: recovered ?? first });
+  const read = createReader(mark);
+  const listeners = new Set<() => void>();
+  let saved = first;
+  let takenNumber: string | null = null;
+  let pauseTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const start = recovered ?? first;
+  let state: EditorState = {
+    form: start,
+    order: start.order,
+    reading: read(start, false),
+    shown: new Map(),
+    active: null,
+    removed: [],
+    isEdited: recovered !== undefined,
+  };
+
+  function publish(change: Partial<EditorState>, hasPaused = false): void {
+    const next = { ...state, ...change };
+    const shown = new Map<FieldName, ShownFault>();
+    const activePlace = placeOf(next.active);
+    clearTimeout(pauseTimer);
+    for (const fault of next.reading.faults) {
+      const isGentle = placeOf(fault.name) === activePlace && isHalfTyped(fault, next.form);
+      const before = state.shown.get(fault.name);
+      const isSame = before?.message === fault.message;
+      if (isGentle && !isSame && !hasPaused) continue;
+      shown.set(
+        fault.name,
+        isSame && before.isGentle === isGentle ? before : { ...fault, isGentle },
+      );
+    }
+    if (shown.size < next.reading.faults.length && !hasPaused) {
+      pauseTimer = setTimeout(() => publish({}, true), PAUSE_MS);
+    }
+    state = { ...next, shown };
+    listeners.forEach((listener) => listener());
+  }
+
+  const readingOf = (form: EditorForm) => read(form, form.number === takenNumber);
+
+  control.subscribe({
+    formState: { values: true },
+    callback({ values: form, name }) {
+      const change = { form, reading: readingOf(form), isEdited: true };
+      publish(name === 'order' ? { ...change, order: form.order } : { ...change, removed: [] });
+    },
+  });
+  publish({});
+
+  const set = <Name extends Path<EditorForm>>(name: Name, value: PathValue<EditorForm, Name>) =>
+    control.setValue(name, value);
+
+  function place(id: string, index: number): void {
+    const others = state.order.filter((other) => other !== id);
+    set('order', [...others.slice(0, index), id, ...others.slice(index)]);
+  }
+
+  return {
+    set,
+    getState: () => state,
+    textOf: (name: FieldName) => get(state.form, name, '') as string,
+
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    setActive: (active: FieldName) => publish({ active }),
+
+    /** Says which typed number another receipt has, if any. */
+    setTakenNumber(number: string | null) {
+      if (number === takenNumber) return;
+      takenNumber = number;
+      publish({ reading: readingOf(state.form) });
+    },
+
+    /** The new line's id, or null if the receipt is full. */
+    addLine(): string | null {
+      if (state.order.length >= LIMITS.lines) return null;
+      const id = `new${newId()}`;
+      set(`lines.${id}`, BLANK_LINE);
+      place(id, state.order.length);
+      return id;
+    },
+
+    moveLine: place,
+
+    removeLine(id: string) {
+      const index = state.order.indexOf(id);
+      if (index < 0) return;
+      publish({ removed: [...state.removed, { id, index }] });
+      set(
+        'order',
+        state.order.filter((other) => other !== id),
+      );
+    },
+
+    undoRemoval() {
+      const last = state.removed.at(-1);
+      if (!last) return;
+      publish({ removed: state.removed.slice(0, -1) });
+      place(last.id, last.index);
+    },
+
+    hasChanges: () => state.isEdited && !isEqual(visible(state.form), visible(saved)),
+
+    /** `form` is now stored, or given up. What was typed since then still counts as a change. */
+    markSettled(form = state.form) {
+      saved = form;
+      publish({ isEdited: form !== state.form });
+    },
+
+    close: () => clearTimeout(pauseTimer),
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

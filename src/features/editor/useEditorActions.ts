@@ -1,0 +1,71 @@
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import type { ScreenProps } from '../../context/routes';
+import { useServices } from '../../context/services';
+import { useTask } from '../../context/useTask';
+import type { ReceiptContent } from '../../domain/records';
+import type { Move } from '../../domain/status';
+import { t } from '../../i18n';
+import { useConfirmMove } from '../receipts';
+import { useEditor, useEditorValue } from './editorContext';
+
+export interface EditorActions {
+  isSaving: boolean;
+  save(): void;
+  preview(): void;
+  issue(): void;
+  payAndShare(): void;
+}
+
+export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): EditorActions {
+  const { id } = route.params;
+  const { store, device } = useServices();
+  const { session } = useEditor();
+  const confirmMove = useConfirmMove();
+  const task = useTask<'save' | 'move'>();
+
+  async function commit(moves: Move[] = []): Promise<boolean> {
+    const { form, reading } = session.getState();
+    if (!reading.content) return false;
+    await store.saveDraft(id, reading.content, moves);
+    session.markSettled(form);
+    return true;
+  }
+
+  // A screen that is sliding away can still be tapped.
+  const withContent = (act: (content: ReceiptContent) => void) => () => {
+    const { content } = session.getState().reading;
+    if (content && navigation.isFocused()) act(content);
+  };
+
+  const moveTo = (to: Move, moves: Move[], action?: string) =>
+    withContent(({ number }) =>
+      task.run('move', async () => {
+        if (!(await confirmMove(to, number, action)) || !(await commit(moves))) return;
+        session.markSettled();
+        device.acknowledge();
+        navigation.popTo('Detail', { id, shareNow: to === 'paid' });
+      }),
+    );
+
+  useLeaveGuard(
+    useEditorValue((state) => state.isEdited),
+    {
+      hasChanges: session.hasChanges,
+      canSave: () => session.getState().reading.content !== null,
+      save: commit,
+      onDiscard: session.markSettled,
+    },
+  );
+
+  return {
+    isSaving: task.running === 'save',
+    save: withContent(() =>
+      task.run('save', async () => (await commit()) && navigation.popTo('Detail', { id })),
+    ),
+    preview: withContent((content) =>
+      navigation.navigate('Preview', { id, unsaved: { content, editorKey: route.key } }),
+    ),
+    issue: moveTo('issued', ['issued']),
+    payAndShare: moveTo('paid', ['issued', 'paid'], t('editor.paidAndShare')),
+  };
+}

@@ -1,0 +1,53 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useOverlays } from '../../context/overlays';
+import { useServices } from '../../context/services';
+import { failureText, t } from '../../i18n';
+import { useEditor } from './editorContext';
+
+const AFTER_PAUSE_MS = 150;
+const AT_LEAST_EVERY_MS = 400;
+
+/**
+ * Keeps what is typed in the Draft's recovery row, and tidies up when the editor closes.
+ * Returns a message for as long as the row can't be written.
+ */
+export function useRecovery(id: string): string | null {
+  const { store } = useServices();
+  const { session } = useEditor();
+  const { toast } = useOverlays();
+  const [failure, setFailure] = useState<string | null>(null);
+
+  useEffect(() => {
+    let { form } = session.getState();
+    const keep = debounce(
+      () => {
+        store.keepRecovery(id, session.hasChanges() ? JSON.stringify(form) : null).then(
+          () => setFailure(null),
+          (error) => setFailure(t('editor.recoveryFailed', { reason: failureText(error) })),
+        );
+      },
+      AFTER_PAUSE_MS,
+      { maxWait: AT_LEAST_EVERY_MS },
+    );
+    const unsubscribe = session.subscribe(() => {
+      if (session.getState().form === form) return;
+      form = session.getState().form;
+      keep();
+    });
+    const background = AppState.addEventListener('change', () => keep.flush());
+
+    return () => {
+      unsubscribe();
+      background.remove();
+      session.close();
+      // Changes are left only if a crash took the screen down, and then they must be kept.
+      if (session.hasChanges()) return keep.flush();
+      keep.cancel();
+      store.abandonEdit(id).catch((error) => toast(failureText(error)));
+    };
+  }, [id, session, store, toast]);
+
+  return failure;
+}

@@ -1,0 +1,144 @@
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Button, IconButton, Tap } from '../../components/Button';
+import { Choices } from '../../components/Chips';
+import { Unread } from '../../components/EmptyState';
+import { Card, Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { BottomBar, pageStyles, Screen } from '../../components/Page';
+import { useReceipt, useSettings } from '../../context/queries';
+import type { ScreenProps } from '../../context/routes';
+import { useServices } from '../../context/services';
+import { useTask } from '../../context/useTask';
+import { space } from '../../design/tokens';
+import type { ReceiptPages } from '../../documents/pdf/receiptPages';
+import { contentOf, type ReceiptWithLines } from '../../domain/receipt';
+import { PAPERS } from '../../domain/records';
+import { t } from '../../i18n';
+import { PagesView } from '../../native/PagesView';
+import { TemplateChoices } from './TemplateChoices';
+import { usePages } from './usePages';
+import { useSendPdf } from './useSendPdf';
+
+const PAPER_CHOICES = PAPERS.map((value) => ({
+  value,
+  label: t(`preview.papers.${value}`),
+  testID: `paper-${value}`,
+}));
+const MAX_ZOOM = 3;
+
+function Sheets({ pages }: { pages: ReceiptPages }) {
+  const [zoom, setZoom] = useState(1);
+  const zoomer = (icon: 'zoomIn' | 'zoomOut', to: number) => (
+    <IconButton
+      icon={icon}
+      label={t(`preview.${icon}`)}
+      disabled={to < 1 || to > MAX_ZOOM}
+      onPress={() => setZoom(to)}
+    />
+  );
+  return (
+    <>
+      <PagesView pages={pages} label={pages.title} testID="pdf-frame" zoom={zoom} />
+      {Platform.OS === 'web' && (
+        <Card flush style={styles.zoom}>
+          {zoomer('zoomOut', zoom - 0.5)}
+          {zoomer('zoomIn', zoom + 0.5)}
+        </Card>
+      )}
+    </>
+  );
+}
+
+type PreviewProps = ScreenProps<'Preview'> & { receipt: ReceiptWithLines };
+
+function Preview({ navigation, route, receipt }: PreviewProps) {
+  const { id, unsaved } = route.params;
+  const { store } = useServices();
+  const { paper } = useSettings();
+  const pages = usePages(id, unsaved?.content);
+  const { lacksBusiness, offerBusiness, send } = useSendPdf(receipt);
+  const choosing = useTask<'choose'>();
+  const sending = useTask<'share' | 'save' | 'print'>();
+
+  function chooseTemplate(templateId: string) {
+    if (!unsaved) {
+      choosing.run('choose', () => store.saveDraft(id, { ...contentOf(receipt), templateId }));
+      return;
+    }
+    navigation.setParams({ unsaved: { ...unsaved, content: { ...unsaved.content, templateId } } });
+    navigation.dispatch({ ...CommonActions.setParams({ templateId }), source: unsaved.editorKey });
+  }
+
+  const sender = (to: 'share' | 'save' | 'print') => ({
+    label: t(`preview.${to}`),
+    testID: to === 'save' ? 'save-to-files' : to,
+    busy: sending.running === to,
+    grow: true,
+    onPress: () =>
+      sending.run(to, async () => {
+        // Saved first, so that a number which has left the phone is never given out again.
+        if (unsaved) await store.saveDraft(id, unsaved.content);
+        await send(to);
+      }),
+  });
+
+  return (
+    <Screen>
+      <Column style={[pageStyles.column, styles.options]}>
+        <Choices
+          label={t('preview.paper')}
+          hideLabel
+          scrolls
+          choices={PAPER_CHOICES}
+          value={paper}
+          onChoose={(chosen) =>
+            choosing.run('choose', () => store.updateSettings({ paper: chosen }))
+          }
+        />
+        {receipt.status === 'draft' && (
+          <TemplateChoices
+            inStrip
+            value={(unsaved?.content ?? receipt).templateId}
+            stored={receipt.templateId}
+            onChoose={chooseTemplate}
+          />
+        )}
+        {lacksBusiness && (
+          <Tap
+            label={t('preview.addBusiness')}
+            testID="add-business"
+            onPress={() => choosing.run('choose', offerBusiness)}
+          >
+            <Notice tone="warning" icon="add" text={t('preview.addBusiness')} />
+          </Tap>
+        )}
+      </Column>
+      <Column fill>
+        {pages.data ? <Sheets pages={pages.data} /> : <Unread queries={[pages]} />}
+      </Column>
+      <BottomBar>
+        <Row wrap>
+          <Button kind="tonal" {...sender('print')} />
+          <Button kind="tonal" {...sender('save')} />
+          <Button icon="share" {...sender('share')} />
+        </Row>
+      </BottomBar>
+    </Screen>
+  );
+}
+
+export function PreviewScreen(props: ScreenProps<'Preview'>) {
+  const receipt = useReceipt(props.route.params.id);
+  return receipt.data ? (
+    <Preview {...props} receipt={receipt.data} />
+  ) : (
+    <Unread queries={[receipt]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { paddingVertical: space.xxs },
+  zoom: { position: 'absolute', right: space.lg, bottom: space.sm, flexDirection: 'row' },
+});

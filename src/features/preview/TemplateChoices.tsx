@@ -1,0 +1,33 @@
+import { Choices } from '../../components/Chips';
+import { useOverlays } from '../../context/overlays';
+import { useSettings, useTemplates } from '../../context/queries';
+import { t } from '../../i18n';
+
+interface TemplateChoicesProps {
+  value: string;
+  /** The Draft's stored template, which it may keep even without Pro. */
+  stored: string;
+  inStrip?: boolean;
+  onChoose(id: string): void;
+}
+
+export function TemplateChoices({ value, stored, inStrip, onChoose }: TemplateChoicesProps) {
+  const { isPro } = useSettings();
+  const { openUpgrade } = useOverlays();
+  const choices = (useTemplates().data ?? []).map(({ id, name, builtIn }) => ({
+    value: id,
+    label: name,
+    locked: !isPro && !builtIn && id !== stored,
+  }));
+  const isLocked = (id: string) => choices.some((choice) => choice.value === id && choice.locked);
+  return (
+    <Choices
+      label={t('field.template')}
+      hideLabel={inStrip}
+      scrolls={inStrip}
+      choices={choices}
+      value={value}
+      onChoose={(id) => (isLocked(id) ? void openUpgrade() : onChoose(id))}
+    />
+  );
+}
