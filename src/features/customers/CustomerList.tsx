@@ -1,0 +1,54 @@
+import { Button } from '../../components/Button';
+import { EmptyState, Unread } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { RecordList } from '../../components/RecordList';
+import { SearchBox, useSearch } from '../../components/SearchBox';
+import { useCustomers } from '../../context/queries';
+import { useStack } from '../../context/routes';
+import { t } from '../../i18n';
+
+export function CustomerList() {
+  const stack = useStack();
+  const search = useSearch();
+  const customers = useCustomers(search.query);
+  const add = () => stack.navigate('Customer', {});
+
+  const empty = !customers.data ? (
+    <Unread queries={[customers]} />
+  ) : search.query ? (
+    <EmptyState
+      icon="search"
+      title={t('common.nothingMatches')}
+      body={t('customers.noMatchBody')}
+    />
+  ) : (
+    <EmptyState icon="customers" title={t('customers.emptyTitle')} body={t('customers.emptyBody')}>
+      <Button label={t('customers.add')} onPress={add} />
+    </EmptyState>
+  );
+
+  return (
+    <RecordList
+      top={<SearchBox search={search} label={t('customers.search')} testID="customer-search" />}
+      items={customers.data ?? []}
+      showing={search.query}
+      renderRow={(customer, first) => (
+        <ListRow
+          icon="customer"
+          testID="customer-row"
+          first={first}
+          title={customer.name}
+          caption={[customer.email, customer.phone]}
+          onPress={() => stack.navigate('Customer', { customer })}
+        />
+      )}
+      empty={empty}
+      create={{
+        text: t('list.new'),
+        label: t('customers.new'),
+        testID: 'new-customer',
+        onPress: add,
+      }}
+    />
+  );
+}

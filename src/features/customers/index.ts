@@ -1,0 +1,2 @@
+export { CustomerForm } from './CustomerForm';
+export { CustomerList } from './CustomerList';

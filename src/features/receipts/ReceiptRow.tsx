@@ -1,0 +1,42 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { StatusPill } from '../../components/StatusPill';
+import { Txt } from '../../components/Txt';
+import { useStack } from '../../context/routes';
+import { useServices } from '../../context/services';
+import type { ReceiptSummary } from '../../domain/store';
+import { t } from '../../i18n';
+
+export const ReceiptRow = memo(function ReceiptRow(props: {
+  receipt: ReceiptSummary;
+  first: boolean;
+}) {
+  const { id, number, customerName, issueDate, status, total, currency } = props.receipt;
+  const { formats } = useServices();
+  const stack = useStack();
+  const money = formats.money(total, currency);
+  return (
+    <ListRow
+      icon="receipt"
+      testID="receipt-row"
+      first={props.first}
+      title={customerName || t('list.noCustomer')}
+      caption={[number, formats.day(issueDate).replace(/ /g, '\u00a0')]}
+      trailing={{
+        label: `${money}, ${t(`status.${status}`)}`,
+        node: (
+          <View style={styles.figures}>
+            <Txt kind="amount" align="right">
+              {money}
+            </Txt>
+            <StatusPill status={status} />
+          </View>
+        ),
+      }}
+      onPress={() => stack.navigate('Detail', { id })}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end', flexShrink: 1, gap: 2 } });

@@ -1,0 +1,3 @@
+export { ReceiptDetail } from './ReceiptDetail';
+export { ReceiptList } from './ReceiptList';
+export { useConfirmMove } from './useConfirmMove';

@@ -1,0 +1,137 @@
+import { Choices } from '../../components/Chips';
+import { Card, Group, TwoColumns } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Txt } from '../../components/Txt';
+import { useOverlays } from '../../context/overlays';
+import { useSettings, useTemplates } from '../../context/queries';
+import { useStack } from '../../context/routes';
+import { useServices } from '../../context/services';
+import { useProGate, useTask } from '../../context/useTask';
+import { receiptNumber } from '../../domain/numbering';
+import { THEMES } from '../../domain/records';
+import { t } from '../../i18n';
+import { usePurchase } from '../upgrade';
+import { DataSettings } from './DataSettings';
+
+const THEME_CHOICES = THEMES.map((value) => ({
+  value,
+  label: t(`settings.themes.${value}`),
+  testID: `theme-${value}`,
+}));
+
+function ProSettings() {
+  const { isPro } = useSettings();
+  const { toast, openUpgrade } = useOverlays();
+  const { running, start } = usePurchase((message) => message && toast(message));
+  if (isPro) return <Notice tone="good" icon="pro" text={t('pro.active')} testID="pro-active" />;
+  return (
+    <Card flush>
+      <ListRow
+        first
+        icon="pro"
+        tone="good"
+        title={t('pro.title')}
+        caption={[t('pro.pitch')]}
+        testID="get-pro"
+        onPress={() => void openUpgrade()}
+      />
+      <ListRow
+        icon="retry"
+        title={t('pro.restore')}
+        testID="restore-pro"
+        busy={running !== null}
+        onPress={() => start('restore')}
+      />
+    </Card>
+  );
+}
+
+function ReceiptSettings() {
+  const settings = useSettings();
+  const { formats } = useServices();
+  const stack = useStack();
+  const gate = useProGate();
+  const own = useTemplates().data?.filter(({ builtIn }) => !builtIn) ?? [];
+  const template = own.find(({ logoPath }) => logoPath) ?? own[0];
+  return (
+    <Group title={t('settings.receipts')}>
+      <Card flush>
+        <ListRow
+          first
+          icon="business"
+          title={t('settings.business')}
+          caption={[settings.business.name || t('settings.businessHint')]}
+          testID="business-setting"
+          onPress={() => stack.navigate('Business')}
+        />
+        <ListRow
+          icon="logo"
+          title={t('templates.logo')}
+          caption={[template?.name ?? t('settings.logoHint')]}
+          testID="logo-setting"
+          {...gate(() => stack.navigate('Template', { template, editNow: true }))}
+        />
+        <ListRow
+          icon="number"
+          title={t('settings.numbering')}
+          caption={[receiptNumber(settings)]}
+          testID="numbering-setting"
+          onPress={() => stack.navigate('Numbering')}
+        />
+        <ListRow
+          icon="defaults"
+          title={t('settings.defaults')}
+          caption={[
+            settings.defaultCurrency,
+            t('totals.taxAt', { rate: formats.rate(settings.defaultTaxBp) }),
+            settings.paymentMethods.join(', '),
+          ]}
+          testID="defaults-setting"
+          onPress={() => stack.navigate('Defaults')}
+        />
+      </Card>
+    </Group>
+  );
+}
+
+function ThemeSetting() {
+  const { store } = useServices();
+  const task = useTask<'theme'>();
+  return (
+    <Group title={t('settings.theme')}>
+      <Choices
+        label={t('settings.theme')}
+        hideLabel
+        choices={THEME_CHOICES}
+        value={useSettings().theme}
+        onChoose={(theme) => task.run('theme', () => store.updateSettings({ theme }))}
+      />
+    </Group>
+  );
+}
+
+export const SettingsScreen = () => (
+  <Page wide>
+    <TwoColumns
+      first={
+        <>
+          <ProSettings />
+          <ReceiptSettings />
+          <ThemeSetting />
+        </>
+      }
+      second={
+        <>
+          <DataSettings />
+          <Group title={t('disclaimer.heading')}>
+            <Txt kind="caption" color="soft">
+              {t('disclaimer.text')}
+            </Txt>
+          </Group>
+        </>
+      }
+    />
+  </Page>
+);

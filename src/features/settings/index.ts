@@ -1,0 +1,2 @@
+export { BusinessForm, DefaultsForm, NumberingForm } from './forms';
+export { SettingsScreen } from './SettingsScreen';

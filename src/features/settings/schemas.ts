@@ -1,0 +1,35 @@
+import uniqBy from 'lodash/uniqBy';
+import * as z from 'zod/mini';
+import { currencyField, numberField, prefixField, wholeNumberField } from '../../domain/fields';
+import { settingsSchema } from '../../domain/records';
+import { cleanText, fold, LIMITS } from '../../domain/text';
+import type { DecimalMark } from '../../domain/typedNumber';
+
+export const numberingSchema = z.object({
+  prefix: prefixField,
+  nextNumber: wholeNumberField(0, LIMITS.nextNumber),
+  padding: wholeNumberField(0, LIMITS.padding),
+});
+
+/** One method on each line. The list's faults are reported on the field as a whole. */
+const methodsField = z.pipe(
+  z.string(),
+  z.transform((input, context) => {
+    const lines = cleanText(input)
+      .split('\n')
+      .filter((line) => line.trim());
+    const { data, error } = settingsSchema.shape.paymentMethods.safeParse(uniqBy(lines, fold));
+    if (error) context.issues.push({ code: 'custom', message: error.issues[0]?.message, input });
+    return data ?? z.NEVER;
+  }),
+);
+
+export const defaultsSchema = (mark: DecimalMark) =>
+  z.object({
+    defaultCurrency: currencyField,
+    defaultTaxBp: z.pipe(
+      numberField('tax', mark),
+      z.transform((rate) => rate ?? 0),
+    ),
+    paymentMethods: methodsField,
+  });

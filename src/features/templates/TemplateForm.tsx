@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { Choices } from '../../components/Chips';
+import { BoundText, useCheckedForm } from '../../components/form';
+import { FormPage } from '../../components/FormPage';
+import { Column, TwoColumns } from '../../components/Layout';
+import { useServices } from '../../context/services';
+import { LAYOUTS, templateSchema, type Template } from '../../domain/records';
+import { t } from '../../i18n';
+import { deleteTemplate, saveTemplate } from '../../services/logos';
+import { LogoField } from './LogoField';
+import { SamplePage } from './SamplePage';
+
+const { name, layout, accentColor, footer } = templateSchema.shape;
+const schema = z.object({ name, layout, accentColor, footer, logo: z.nullable(z.string()) });
+
+const LAYOUT_CHOICES = LAYOUTS.map((value) => ({ value, label: t(`templates.layouts.${value}`) }));
+const SWATCHES = [
+  { value: '#006C4C', label: t('templates.swatches.green') },
+  { value: '#1F3A5F', label: t('templates.swatches.navy') },
+  { value: '#A4262C', label: t('templates.swatches.red') },
+  { value: '#F36C00', label: t('templates.swatches.orange') },
+  { value: '#5B3A9B', label: t('templates.swatches.purple') },
+  { value: '#33393F', label: t('templates.swatches.black') },
+];
+const CHANGED = { shouldDirty: true, shouldValidate: true };
+
+interface TemplateFormProps {
+  start: Template;
+  logo: string | null;
+  /** Saves a new template, and leaves `start` alone. */
+  isNew: boolean;
+}
+
+export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
+  const kit = useServices();
+  const [id] = useState(() => (isNew ? kit.device.newId() : start.id));
+  const form = useCheckedForm(schema, { ...start, logo });
+  const { control, setValue } = form;
+  const typed = useWatch({ control });
+  const color = accentColor.safeParse(typed.accentColor).data;
+  const look = {
+    layout: typed.layout ?? start.layout,
+    accentColor: color ?? start.accentColor,
+    footer: footer.safeParse(typed.footer).data ?? '',
+    logo: typed.logo ?? null,
+  };
+
+  const fields = (
+    <>
+      <BoundText control={control} name="name" label={t('field.name')} testID="template-name" />
+      <LogoField png={look.logo} onChange={(png) => setValue('logo', png, CHANGED)} />
+      <Choices
+        label={t('templates.layout')}
+        choices={LAYOUT_CHOICES}
+        value={look.layout}
+        onChoose={(chosen) => setValue('layout', chosen, CHANGED)}
+      />
+      <Column gap="xxs">
+        <BoundText
+          control={control}
+          name="accentColor"
+          label={t('templates.accent')}
+          testID="template-accent"
+          keypad="code"
+        />
+        <Choices
+          label={t('templates.commonColors')}
+          hideLabel
+          choices={SWATCHES}
+          value={color ?? ''}
+          onChoose={(chosen) => setValue('accentColor', chosen, CHANGED)}
+        />
+      </Column>
+      <BoundText
+        control={control}
+        name="footer"
+        label={t('templates.footer')}
+        testID="template-footer"
+        multiline
+      />
+    </>
+  );
+
+  return (
+    <FormPage
+      wide
+      form={form}
+      onSave={({ logo: png, ...template }) => saveTemplate(kit, { ...template, id }, png)}
+      deletion={
+        isNew
+          ? undefined
+          : {
+              name: start.name,
+              body: t('templates.deleteBody'),
+              run: () => deleteTemplate(kit, id),
+            }
+      }
+    >
+      <TwoColumns first={fields} second={<SamplePage {...look} />} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,2 @@
+export { upgradeSheet } from './UpgradeSheet';
+export { usePurchase } from './usePurchase';
