@@ -1,0 +1,82 @@
+import { test as base, expect } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import { printInChromium, readPdf } from '../test/support/pdf';
+
+export { expect };
+
+/** A headless browser has no print dialog, so this notes what would have gone to it. */
+function recordPrints() {
+  const { get } = Object.getOwnPropertyDescriptor(HTMLIFrameElement.prototype, 'contentWindow');
+  Object.defineProperty(HTMLIFrameElement.prototype, 'contentWindow', {
+    get() {
+      const inner = get.call(this);
+      inner.print = () => (window.prints ??= []).push({ html: this.srcdoc, title: document.title });
+      return inner;
+    },
+  });
+}
+
+export function driverOf(page) {
+  // Screens beneath the top one stay in the page, hidden.
+  const all = (id) =>
+    page.locator(`[data-testid="${id}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
+  const find = (id) => all(id).first();
+  const prints = () => page.evaluate(() => window.prints ?? []);
+
+  return {
+    page,
+    all,
+    find,
+    prints,
+    tap: (id) => find(id).click(),
+    tapNamed: (name) => page.getByLabel(name, { exact: true }).filter({ visible: true }).click(),
+    type: (id, text) => find(id).fill(text),
+    back: () => find('back').click(),
+    sees: (id, text) => expect(find(id)).toHaveText(text),
+    seesText: (text) =>
+      expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+    holds: (id, value) => expect(find(id)).toHaveValue(value),
+    counts: (id, count) => expect(all(id)).toHaveCount(count),
+    isDisabled: (id) => expect(find(id)).toBeDisabled(),
+    restart: () => page.reload(),
+    goOffline: () => page.context().setOffline(true),
+
+    async exported(id) {
+      const [download] = await Promise.all([page.waitForEvent('download'), find(id).click()]);
+      const text = await readFile(await download.path(), 'utf8');
+      return { name: download.suggestedFilename(), text };
+    },
+
+    async picks(id, content, name = 'backup.json', mimeType = 'application/json') {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), find(id).click()]);
+      await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+    },
+
+    /** The text of a real PDF of what this button sends to the print dialog. */
+    async printed(id) {
+      const before = (await prints()).length;
+      await find(id).click();
+      await expect.poll(async () => (await prints()).length).toBe(before + 1);
+      const pdf = await printInChromium(page.context().browser(), (await prints()).at(-1).html);
+      return (await readPdf(pdf)).text;
+    },
+  };
+}
+
+/** Every test also shows that nothing threw, and that no other origin was asked for anything. */
+export const test = base.extend({
+  async app({ page, context }, use) {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    context.on('request', (request) => {
+      const url = request.url();
+      if (!url.replace(/^blob:/, '').startsWith(process.env.APP_URL)) faults.push(url);
+    });
+    await page.addInitScript(recordPrints);
+    await page.goto(process.env.APP_URL);
+    const app = driverOf(page);
+    await app.tap('disclaimer-accept');
+    await use(app);
+    expect(faults).toEqual([]);
+  },
+});

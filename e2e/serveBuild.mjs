@@ -1,0 +1,7 @@
+import { serve } from '../scripts/serve.mjs';
+
+export default async function serveBuild() {
+  const server = await serve('dist');
+  process.env.APP_URL = server.url;
+  return server.close;
+}

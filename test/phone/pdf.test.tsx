@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { outbox } from '../../src/native/outbox';
+import { fillSale } from '../acceptance';
+import { pagesFor, receipt } from '../support/receipts';
+import { app, isIos, launchApp, until } from './app';
+import { coded, phone } from './phone';
+
+const filesIn = (folder) => [...phone.files.keys()].filter((uri) => uri.startsWith(folder));
+const isIdle = (id) => until(() => expect(screen.getByTestId(id)).not.toBeBusy());
+
+async function openPreview() {
+  await launchApp();
+  await app.tap('new-receipt');
+  await fillSale(app);
+  await app.type('receipt-number', '7/2026');
+  await app.tap('preview');
+  return (await app.find('pdf-frame')).props;
+}
+
+test('Share prints the previewed pages with these exact options, and names the file', async () => {
+  const frame = await openPreview();
+  expect(frame).toMatchObject({ javaScriptEnabled: false, textZoom: 100 });
+  expect(await app.printed('share')).toContain('7/2026');
+  expect(printToFileAsync.mock.calls).toEqual([
+    [{ html: frame.source.html, width: 612, height: 792, textZoom: 100 }],
+  ]);
+  expect(shareAsync.mock.calls).toEqual([
+    [
+      expect.stringMatching(/^file:\/\/\/cache\/Outgoing\/[^/]+\/Receipt-7-2026\.pdf$/),
+      { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: 'Receipt-7-2026.pdf' },
+    ],
+  ]);
+
+  await isIdle('share');
+  await app.tap('paper-roll');
+  await until(() => expect(screen.getByTestId('paper-roll')).toBeChecked());
+  await app.printed('share');
+  const [{ html, width, height }] = printToFileAsync.mock.lastCall;
+  expect(html).toContain(`size:227pt ${height}pt`);
+  expect([width, Number.isInteger(height)]).toEqual([227, true]);
+
+  expect(filesIn('file:///cache')).toHaveLength(2);
+  await app.restart();
+  await app.sees('receipt-row', /7\/2026/);
+  expect(filesIn('file:///cache')).toEqual([]);
+});
+
+if (isIos) {
+  test('Save to files opens the share sheet, and claims nothing', async () => {
+    await openPreview();
+    expect(await app.printed('save-to-files')).toContain('24.84');
+    await isIdle('save-to-files');
+    await app.counts('toast', 0);
+  });
+} else {
+  test('Save to files writes into a picked folder; a cancel or a failure leaves no file', async () => {
+    await openPreview();
+    const folder = phone.pickedFolder;
+    phone.pickedFolder = null;
+    await app.tap('save-to-files');
+    await until(() => expect(printToFileAsync).toHaveBeenCalled());
+    await isIdle('save-to-files');
+    await app.counts('toast', 0);
+
+    phone.pickedFolder = folder;
+    phone.beforeWrite = jest.fn().mockImplementationOnce(() => {
+      throw new Error('write failed: ENOSPC');
+    });
+    await app.tap('save-to-files');
+    await app.sees('toast', /Storage is full/);
+    expect(filesIn(folder)).toEqual([]);
+
+    await app.tap('save-to-files');
+    await app.sees('toast', 'Saved Receipt-7-2026.pdf');
+    expect(phone.files.get(`${folder}/Receipt-7-2026.pdf`).toString()).toContain('24.84');
+    expect([phone.createdType, shareAsync.mock.calls]).toEqual(['application/pdf', []]);
+  });
+}
+
+test('Print hands over the PDF, and closing the print dialog is no failure', async () => {
+  await openPreview();
+  printAsync.mockRejectedValueOnce(coded('ERR_PRINT_INCOMPLETE', 'Printing did not complete'));
+  await app.tap('print');
+  await until(() => expect(printAsync).toHaveBeenCalled());
+  expect(printAsync.mock.calls).toEqual([[{ uri: expect.stringMatching(/Receipt-7-2026\.pdf$/) }]]);
+  await isIdle('print');
+  await app.counts('toast', 0);
+});
+
+test('a double tap prints once, with progress, and a failure can be tried again', async () => {
+  await openPreview();
+  const printing = Promise.withResolvers();
+  printToFileAsync.mockReturnValueOnce(printing.promise);
+  await app.tap('share');
+  await fireEvent.press(screen.getByTestId('share'));
+  await fireEvent.press(screen.getByTestId('print'));
+  await until(() => expect(printToFileAsync).toHaveBeenCalled());
+  expect(screen.getByTestId('share')).toBeBusy();
+
+  await act(async () => printing.reject(new Error('renderer gone')));
+  await app.sees('toast', /PDF could not be made.*renderer gone/);
+  expect(printToFileAsync).toHaveBeenCalledTimes(1);
+  expect(await app.printed('share')).toContain('24.84');
+});
+
+test('a print that hangs is given up after 30 seconds', async () => {
+  jest.useFakeTimers();
+  printToFileAsync.mockReturnValueOnce(new Promise(() => undefined));
+  const sending = outbox.sendPages(pagesFor(receipt()), 'share').catch((error) => error.code);
+  await jest.advanceTimersByTimeAsync(30_000);
+  jest.useRealTimers();
+  expect(await sending).toBe('printTimeout');
+});
+
+test('"Paid and share" asks, takes the business name, and shares a paid receipt', async () => {
+  await launchApp();
+  await app.tap('new-receipt');
+  await fillSale(app);
+  await app.tap('paid-and-share');
+  await app.tap('confirm');
+  await app.type('business-name', 'Harbour Tea');
+  expect(await app.printed('business-save')).toMatch(/Harbour Tea.*PAID.*USD 24\.84/s);
+  await app.sees('status-history', /Draft → Issued.*Issued → Paid/);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
