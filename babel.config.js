@@ -1,5 +1,7 @@
+// Bundles only the Paper components that are imported.
+const paper = ['react-native-paper/babel', { mappings: require.resolve('./plugins/paperMappings') }];
+
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are imported.
-  plugins: api.env('production') ? ['react-native-paper/babel'] : [],
+  plugins: api.env('production') ? [paper] : [],
 });

@@ -3,7 +3,7 @@ import { launchOptions } from './scripts/browser.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/serveBuild.mjs',
+  globalSetup: './e2e/serveBuild.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',

@@ -13,7 +13,7 @@ const PLACES = [
 // Liberation has Arial's widths. The Noto fonts cover the other scripts that the PDF tests print.
 const FONTS = ['fonts-liberation', 'fonts-noto-core', 'fonts-noto-cjk'];
 
-export function findBrowser() {
+function findBrowser() {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   return [process.env.CHROME_PATH, ...onPath, ...PLACES, chromium.executablePath()].find(
@@ -30,7 +30,7 @@ function isInstalled(name) {
 }
 
 /** Installs those of Debian's packages that are missing. */
-export function aptInstall(names) {
+function aptInstall(names) {
   const missing = names.filter((name) => !isInstalled(name));
   if (missing.length === 0) return;
   const sudo = process.getuid?.() === 0 ? '' : 'sudo ';
@@ -41,7 +41,7 @@ export function aptInstall(names) {
   });
 }
 
-export function ensureBrowser() {
+function ensureBrowser() {
   const hasApt = existsSync('/etc/debian_version');
   const isRoot = process.getuid?.() === 0;
   if (hasApt && (isRoot || !findBrowser())) {
@@ -54,3 +54,5 @@ export const launchOptions = () => ({
   executablePath: findBrowser(),
   args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
 });
+
+if (process.argv[1]?.endsWith('browser.mjs')) ensureBrowser();

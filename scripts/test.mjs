@@ -1,6 +1,5 @@
 // Runs every check in turn, and stops at the first that fails.
 import { spawnSync } from 'node:child_process';
-import { ensureBrowser } from './browser.mjs';
 
 const STEPS = [
   'eslint --max-warnings 0 .',
@@ -9,10 +8,10 @@ const STEPS = [
   'vitest run --reporter dot',
   'jest',
   'npm run --silent build',
+  'node scripts/browser.mjs',
   'playwright test',
 ];
 
-ensureBrowser();
 for (const step of STEPS) {
   console.log(`\n> ${step}`);
   const { status } = spawnSync(step, { shell: true, stdio: 'inherit' });

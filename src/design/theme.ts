@@ -1,7 +1,9 @@
 import memoize from 'lodash/memoize';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+// On a line of its own, or Paper's Babel plugin would bundle all of Paper for it.
+import type { MD3Theme } from 'react-native-paper';
 import { PALETTES, type Palette } from './palettes';
 import { TWO_COLUMNS_FROM } from './tokens';
 

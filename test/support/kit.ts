@@ -18,13 +18,13 @@ export const hasher = {
 export const uuid = (n) => `10000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 
 /** The real Store on SQLite, and a device that records what it is asked to do. */
-export async function testKit({ file = ':memory:', isPro = false, firstId = 1 } = {}) {
+export async function testKit({ file = ':memory:', isPro = false, firstId = 1, idOf = uuid } = {}) {
   const database = new DatabaseSync(file);
   const hooks = { beforeStep: () => undefined };
   const clock = { time: new Date(2027, 0, 6, 12).getTime() };
   const now = () => new Date((clock.time += 1000));
   let ids = firstId;
-  const newId = () => uuid(ids++);
+  const newId = () => idOf(ids++);
   const store = await openStore(
     sqlOn(database, (statement) => hooks.beforeStep(statement)),
     { now, newId, region: { currency: 'USD', paper: 'a4' } },

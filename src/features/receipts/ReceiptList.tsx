@@ -72,7 +72,12 @@ export function ReceiptList() {
     <Unread queries={[pages]} />
   ) : filtered || search.query ? (
     <EmptyState icon="search" title={t('common.nothingMatches')} body={t('list.noMatchBody')}>
-      <Button kind="tonal" label={t('list.showAll')} onPress={() => show(NO_FILTER)} />
+      <Button
+        kind="tonal"
+        label={t('list.showAll')}
+        testID="show-all"
+        onPress={() => show(NO_FILTER)}
+      />
     </EmptyState>
   ) : (
     <EmptyState icon="receipt" title={t('list.emptyTitle')} body={t('list.emptyBody')}>

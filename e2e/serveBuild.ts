@@ -1,4 +1,4 @@
-import { serve } from '../scripts/serve.mjs';
+import { serve } from './serve';
 
 export default async function serveBuild() {
   const server = await serve('dist');

@@ -1,0 +1,9 @@
+const paper = require('react-native-paper/lib/mappings.json');
+
+// Paper's own list lacks its themes, and one unlisted import bundles all of Paper.
+const themes = ['MD3LightTheme', 'MD3DarkTheme'].map((name) => [
+  name,
+  { name, path: 'lib/module/styles/themes/index' },
+]);
+
+module.exports = { ...paper, mappings: { ...paper.mappings, ...Object.fromEntries(themes) } };
