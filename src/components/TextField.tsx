@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import type {
   StyleProp,
@@ -9,13 +9,14 @@ import type {
 } from 'react-native';
 import { themedStyles, usePalette } from '../design/theme';
 import { radius, space, TOUCH } from '../design/tokens';
+import type { InputProps } from '../native/views';
 import { FieldLabel } from './Chips';
 import { Txt } from './Txt';
 
 const IS_WEB = Platform.OS === 'web';
 
 const KEYPADS = {
-  decimal: { inputMode: 'decimal' },
+  decimal: { inputMode: 'decimal', autoCorrect: false },
   whole: { inputMode: 'numeric' },
   code: { autoCapitalize: 'characters', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false },
@@ -37,7 +38,11 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   keypad?: keyof typeof KEYPADS;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInputInstance>;
+  /** Draws the input itself, for one that gets its value without redrawing the whole field. */
+  render?(input: InputProps): ReactNode;
 }
+
+const plainInput = (input: InputProps) => <TextInput {...input} />;
 
 interface FieldMessageProps {
   testID: string;
@@ -55,45 +60,57 @@ export const FieldMessage = ({ testID, text, gentle }: FieldMessageProps) =>
 
 // No field has a maxLength: text past a limit gets a message, and is never cut.
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, error, invalid, hint, suffix, keypad, style, ...input } = props;
+  const {
+    label,
+    hideLabel,
+    error,
+    invalid,
+    hint,
+    suffix,
+    keypad,
+    style,
+    render = plainInput,
+    ...given
+  } = props;
   const styles = useFieldStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
-  const selectsAll = input.selectTextOnFocus ?? (keypad === 'decimal' || keypad === 'whole');
+  const selectsAll = given.selectTextOnFocus ?? (keypad === 'decimal' || keypad === 'whole');
   const isInvalid = invalid ?? Boolean(error);
+
+  const input: InputProps = {
+    'aria-label': label,
+    autoComplete: 'off',
+    placeholderTextColor: palette.soft,
+    ...(IS_WEB && { 'aria-invalid': isInvalid, numberOfLines: 1 }),
+    ...(keypad && KEYPADS[keypad]),
+    ...given,
+    selectTextOnFocus: selectsAll && !IS_WEB,
+    style: [styles.text, styles.input, given.multiline && styles.tall],
+    onFocus(event) {
+      // react-native-web would select a moment later, and so swallow a quick first key.
+      if (selectsAll && IS_WEB) (event.target as unknown as HTMLInputElement).select();
+      setFocused(true);
+      given.onFocus?.(event);
+    },
+    onBlur(event) {
+      setFocused(false);
+      given.onBlur?.(event);
+    },
+  };
 
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={isInvalid}
-          autoComplete="off"
-          placeholderTextColor={palette.soft}
-          numberOfLines={input.multiline && IS_WEB ? 1 : undefined}
-          {...(keypad && KEYPADS[keypad])}
-          {...input}
-          selectTextOnFocus={selectsAll && !IS_WEB}
-          style={[styles.text, styles.input, input.multiline && styles.tall]}
-          onFocus={(event) => {
-            // react-native-web would select a moment later, and so swallow a quick first key.
-            if (selectsAll && IS_WEB) (event.target as unknown as HTMLInputElement).select();
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-        />
+        {render(input)}
         {suffix ? (
           <Txt kind="label" color="soft" style={styles.suffix}>
             {suffix}
           </Txt>
         ) : null}
       </View>
-      <FieldMessage testID={input.testID} text={error} />
+      <FieldMessage testID={given.testID} text={error} />
       {hint && !error ? (
         <Txt kind="caption" color="soft">
           {hint}

@@ -1,4 +1,5 @@
-import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
+import type { ComponentProps } from 'react';
+import type { StyleProp, TextInput, TextStyle, ViewStyle } from 'react-native';
 import type { ReceiptPages } from '../documents/pdf/receiptPages';
 import type { Day } from '../domain/day';
 
@@ -22,4 +23,16 @@ export interface PagesViewProps {
   testID: string;
   /** For web, where a frame can't be pinched. 1 fits the width. */
   zoom?: number;
+}
+
+/** Text that is kept outside React, and changes with every key. */
+export interface LiveProps {
+  subscribe(onChange: () => void): () => void;
+  read(): string;
+}
+
+export type InputProps = ComponentProps<typeof TextInput>;
+
+export interface LiveInputProps extends LiveProps {
+  input: InputProps;
 }

@@ -32,7 +32,7 @@ export interface TextStyle extends Font {
 
 const LEADING = 1.35;
 const rigid = (height: number, html: string): Box => ({ height, html, cut: () => null });
-const NOTHING = rigid(0, '<div></div>');
+const NOTHING = rigid(0, '<div style=""></div>');
 
 function paragraph(content: string, { size, bold, color, align }: TextStyle, css = ''): string {
   const look = `${bold ? 'font-weight:700;' : ''}${color ? `color:${color};` : ''}`;
@@ -110,14 +110,12 @@ function edgesOf({ pad = [0, 0, 0], above, below, around, fill, radius, css = ''
   };
 }
 
-const joined = (boxes: Box[]) => boxes.map((box) => box.html).join('');
-
 function stacked(boxes: Box[], frame: Frame): Box {
   const { gap = 0 } = frame;
   const edges = edgesOf(frame);
   return {
     height: edges.down + sum(boxes.map((box) => box.height)) + gap * Math.max(boxes.length - 1, 0),
-    html: `<div style="display:flex;flex-direction:column;gap:${em(gap)};${edges.css}">${joined(boxes)}</div>`,
+    html: `<div style="display:flex;flex-direction:column;gap:${em(gap)};${edges.css}">${boxes.map((box) => box.html).join('')}</div>`,
     cut(room) {
       let left = room - edges.down;
       for (const [index, box] of boxes.entries()) {
@@ -146,10 +144,12 @@ export const stack =
     );
   };
 
-function sideBySide(cells: Box[], down: number, css: string): Box {
+function sideBySide(cells: Box[], widths: string[], down: number, css: string): Box {
+  // Every box's HTML starts with a styled element, which takes the width.
+  const sized = cells.map(({ html }, at) => html.replace('style="', `style="width:${widths[at]};`));
   return {
     height: down + Math.max(0, ...cells.map((cell) => cell.height)),
-    html: `<div style="${css}">${joined(cells)}</div>`,
+    html: `<div style="${css}">${sized.join('')}</div>`,
     cut(room) {
       const left = room - down;
       const pieces = cells.map((cell) => (cell.height <= left ? [cell] : cell.cut(left)));
@@ -157,6 +157,7 @@ function sideBySide(cells: Box[], down: number, css: string): Box {
       const half = (index: number) =>
         sideBySide(
           pieces.map((piece) => piece?.[index] ?? NOTHING),
+          widths,
           down,
           css,
         );
@@ -176,12 +177,13 @@ export const row =
     const edges = edgesOf(frame);
     const cells = given.flatMap(([part, fixed]) => (part ? [{ part, fixed }] : []));
     const taken = sum(cells.map(({ fixed = 0 }) => fixed)) + gap * (cells.length - 1);
-    const share = (width - edges.across - taken) / cells.filter(({ fixed }) => !fixed).length;
-    const columns = cells.map(({ fixed }) => (fixed ? em(fixed) : 'minmax(0,1fr)')).join(' ');
+    const inner = width - edges.across;
+    const share = (inner - taken) / cells.filter(({ fixed }) => !fixed).length;
     return sideBySide(
       cells.map(({ part, fixed }) => part(fixed ?? share)),
+      cells.map(({ fixed }) => `${((100 * (fixed ?? share)) / inner).toFixed(3)}%`),
       edges.down,
-      `display:grid;grid-template-columns:${columns};gap:${em(gap)};align-items:start;${edges.css}`,
+      `display:flex;gap:${em(gap)};align-items:flex-start;${edges.css}`,
     );
   };
 

@@ -5,6 +5,7 @@ import { Column } from '../../components/Layout';
 import { FieldMessage, TextField, type TextFieldProps } from '../../components/TextField';
 import { unpackProblem } from '../../domain/problems';
 import { problemText } from '../../i18n';
+import { LiveInput } from '../../native/live';
 import { useEditor, useEditorValue } from './editorContext';
 import type { FieldName } from './form';
 
@@ -17,7 +18,6 @@ interface EditorFieldProps extends TextFieldProps {
 /** An input of the editor. Its message is an `EditorMessage`, which can be wider than it is. */
 export function EditorField({ name, onTyped, ...rest }: EditorFieldProps) {
   const { session, fields } = useEditor();
-  const value = useEditorValue(() => session.textOf(name));
   const invalid = useEditorValue(({ shown }) => shown.get(name)?.isGentle === false);
   const attach = useCallback(
     (input: TextInputInstance | null) => (input ? fields.attach(name, input) : undefined),
@@ -27,7 +27,9 @@ export function EditorField({ name, onTyped, ...rest }: EditorFieldProps) {
     <TextField
       {...rest}
       ref={attach}
-      value={value}
+      render={(input) => (
+        <LiveInput subscribe={session.subscribe} read={() => session.textOf(name)} input={input} />
+      )}
       invalid={invalid}
       onFocus={() => session.setActive(name)}
       onChangeText={(text) => {

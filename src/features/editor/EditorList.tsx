@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View, type HostInstance } from 'react-native';
+import { Platform, StyleSheet, View, type HostInstance } from 'react-native';
 import { Allowance } from '../../components/Allowance';
 import { Button } from '../../components/Button';
 import { revealFocus } from '../../components/keyboard';
@@ -46,6 +46,10 @@ const Footer = memo(function Footer({ receipt }: { receipt: Receipt }) {
   );
 });
 
+// Spares a browser work on each key: the list's layout stays within it, and it needs no transform.
+const SCROLLER = Platform.select({
+  web: { style: { position: 'absolute', inset: 0, contain: 'strict', transform: 'none' } },
+});
 const keyOf = (id: string) => id;
 const STAY_PUT = { disabled: true };
 
@@ -92,6 +96,7 @@ export const EditorList = memo(function EditorList({ receipt }: { receipt: Recei
       <FlashList
         ref={list}
         testID="editor-list"
+        overrideProps={SCROLLER}
         data={data}
         keyExtractor={keyOf}
         getItemType={typeOf}

@@ -4,25 +4,15 @@ import { IconButton } from '../../components/Button';
 import { FieldLabel } from '../../components/Chips';
 import { Card, Row } from '../../components/Layout';
 import { Txt } from '../../components/Txt';
-import { useServices } from '../../context/services';
 import { space } from '../../design/tokens';
 import { t } from '../../i18n';
-import { useEditor, useEditorValue } from './editorContext';
+import { useEditor } from './editorContext';
 import { EditorField, EditorMessage } from './EditorField';
 import { isBlank, lineField, type LineText } from './form';
 import { ItemSuggestions } from './ItemSuggestions';
 import { LINE_LABELS, lineFieldLabel } from './labels';
+import { LiveAmount } from './LiveAmount';
 import { useAddLine } from './useAddLine';
-
-function LineTotal({ id, testID }: { id: string; testID: string }) {
-  const { formats } = useServices();
-  const total = useEditorValue(({ reading }) => reading.lineTotals.get(id));
-  return (
-    <Txt kind="amount" align="right" fill testID={testID}>
-      {total === undefined ? '–' : formats.amount(total)}
-    </Txt>
-  );
-}
 
 interface LineCardProps {
   id: string;
@@ -73,7 +63,9 @@ export const LineCard = memo(function LineCard({ id, index, count }: LineCardPro
     <Card style={styles.card}>
       <Row>
         <FieldLabel>{t('editor.item', { position })}</FieldLabel>
-        <LineTotal id={id} testID={`line-${position}-total`} />
+        <Txt kind="amount" align="right" fill testID={`line-${position}-total`}>
+          <LiveAmount of={({ lineTotals }) => lineTotals.get(id)} />
+        </Txt>
       </Row>
       <Row gap="xxs" style={styles.top}>
         <EditorField

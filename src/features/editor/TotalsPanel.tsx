@@ -5,12 +5,12 @@ import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { BottomBar } from '../../components/Page';
 import { Txt, type TxtProps } from '../../components/Txt';
-import { useServices } from '../../context/services';
 import { space } from '../../design/tokens';
 import type { Totals } from '../../domain/totals';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
 import { faultSummary } from './labels';
+import { LiveAmount } from './LiveAmount';
 import type { EditorActions } from './useEditorActions';
 
 /** Whether the screen is tall enough to keep the disclaimer pinned under the totals. */
@@ -25,11 +25,11 @@ export const Disclaimer = () => (
   </Txt>
 );
 
-function Figure({ of, ...text }: { of: keyof Totals } & TxtProps) {
-  const { formats } = useServices();
-  const value = useEditorValue(({ reading }) => reading.totals[of]);
-  return <Txt {...text}>{formats.amount(value)}</Txt>;
-}
+const Figure = ({ of, ...text }: { of: keyof Totals } & TxtProps) => (
+  <Txt {...text}>
+    <LiveAmount of={({ totals }) => totals[of]} />
+  </Txt>
+);
 
 const Part = ({ label, of, testID }: { label: string; of: keyof Totals; testID: string }) => (
   <View accessible>

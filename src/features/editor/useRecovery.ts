@@ -6,8 +6,7 @@ import { useServices } from '../../context/services';
 import { failureText, t } from '../../i18n';
 import { useEditor } from './editorContext';
 
-const AFTER_PAUSE_MS = 150;
-const AT_LEAST_EVERY_MS = 400;
+const WITHIN_MS = 350;
 
 /**
  * Keeps what is typed in the Draft's recovery row, and tidies up when the editor closes.
@@ -28,8 +27,8 @@ export function useRecovery(id: string): string | null {
           (error) => setFailure(t('editor.recoveryFailed', { reason: failureText(error) })),
         );
       },
-      AFTER_PAUSE_MS,
-      { maxWait: AT_LEAST_EVERY_MS },
+      WITHIN_MS,
+      { maxWait: WITHIN_MS },
     );
     const unsubscribe = session.subscribe(() => {
       if (session.getState().form === form) return;

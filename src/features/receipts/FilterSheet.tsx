@@ -51,10 +51,11 @@ function ViewNameSheet({ filter, close }: { filter: ReceiptFilter; close(saved?:
 
 interface FilterSheetProps {
   filter: ReceiptFilter;
-  close(criteria?: Criteria): void;
+  onApply(criteria: Criteria): void;
+  close(): void;
 }
 
-export function FilterSheet({ filter, close }: FilterSheetProps) {
+export function FilterSheet({ filter, onApply, close }: FilterSheetProps) {
   const { mark } = useServices().formats;
   const { ask } = useOverlays();
   const gate = useProGate();
@@ -62,9 +63,15 @@ export function FilterSheet({ filter, close }: FilterSheetProps) {
   const form = useCheckedForm(criteriaSchema(mark), typedCriteria(filter, mark));
   const statuses = useWatch({ control: form.control, name: 'statuses' });
 
+  // The list changes at once, behind the sheet as it slides away.
+  const apply = (criteria: Criteria) => {
+    onApply(criteria);
+    close();
+  };
+
   const saveView = form.handleSubmit(async (criteria) => {
     const view = { ...criteria, query: filter.query };
-    if (await ask<true>((done) => <ViewNameSheet filter={view} close={done} />)) close(criteria);
+    if (await ask<true>((done) => <ViewNameSheet filter={view} close={done} />)) apply(criteria);
   });
 
   return (
@@ -89,7 +96,7 @@ export function FilterSheet({ filter, close }: FilterSheetProps) {
           grow
           label={t('filter.apply')}
           testID="filter-apply"
-          onPress={() => void form.handleSubmit((criteria) => close(criteria))()}
+          onPress={() => void form.handleSubmit(apply)()}
         />
       </Row>
       <CancelButton onPress={close} />

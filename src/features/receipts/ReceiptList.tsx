@@ -63,10 +63,9 @@ export function ReceiptList() {
     });
 
   const openFilter = () =>
-    task.run('filter', async () => {
-      const chosen = await ask<Criteria>((close) => <FilterSheet filter={filter} close={close} />);
-      if (chosen) setCriteria(chosen);
-    });
+    task.run('filter', () =>
+      ask((close) => <FilterSheet filter={filter} onApply={setCriteria} close={close} />),
+    );
 
   const empty = !pages.data ? (
     <Unread queries={[pages]} />
