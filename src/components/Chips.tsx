@@ -9,7 +9,7 @@ import { Txt } from './Txt';
 interface ChipProps extends TapProps {
   /** Left out for a chip that acts and isn't a choice, such as a suggestion. */
   chosen?: boolean;
-  /** Shown if it differs from what a screen reader says. */
+  /** Shown, on one line, in place of what a screen reader says. */
   text?: string;
   note?: string;
   icon?: IconName;
@@ -21,10 +21,19 @@ export function Chip({ chosen, text, note, icon, ...rest }: ChipProps) {
   const ink = chosen ? 'onPrimary' : 'text';
   const shown = rest.locked ? 'lock' : icon;
   return (
-    <Tap {...rest} aria-checked={chosen} style={styles.target}>
+    <Tap
+      {...rest}
+      aria-checked={chosen}
+      style={[styles.target, text !== undefined && styles.short]}
+    >
       <View style={[styles.chip, chosen === undefined && styles.action, chosen && styles.chosen]}>
         {shown && <Icon name={shown} color={ink} size={14} />}
-        <Txt kind="label" color={ink} numberOfLines={1} style={styles.text}>
+        <Txt
+          kind="label"
+          color={ink}
+          numberOfLines={text === undefined ? 3 : 1}
+          style={styles.text}
+        >
           {text ?? rest.label}
         </Txt>
         {note ? (
@@ -102,7 +111,8 @@ const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   wrap: { flexWrap: 'wrap' },
   strip: { flexGrow: 0, flexShrink: 0 },
-  target: { maxWidth: 260, paddingVertical: space.xxs },
+  target: { maxWidth: '100%', paddingVertical: space.xxs },
+  short: { maxWidth: 260 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

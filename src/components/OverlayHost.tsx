@@ -2,7 +2,6 @@ import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { OverlaysContext, type Overlays, type SheetContent } from '../context/overlays';
-import { space } from '../design/tokens';
 import { SheetFrame } from './SheetFrame';
 import { createSheetStack } from './sheetStack';
 
@@ -69,6 +68,7 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
 }
 
 const styles = StyleSheet.create({
-  toast: { bottom: 2 * space.xxl, maxWidth: 560, alignSelf: 'center', pointerEvents: 'none' },
+  // Above the tabs and the floating button.
+  toast: { bottom: 140, maxWidth: 560, alignSelf: 'center', pointerEvents: 'none' },
   covered: { display: 'none' },
 });

@@ -31,9 +31,9 @@ export function revealFocus(
   viewport.current?.measureInWindow((_x, top, _width, height) => {
     input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
       const hidden = inputTop + inputHeight + BELOW - (top + height);
-      // The field's own top must stay in view on a very short screen.
-      const distance = Math.min(hidden, inputTop - top);
-      if (distance > 0) scrollBy(distance);
+      // The field's top matters most, on a very short screen and for a field above the viewport.
+      const distance = inputTop < top ? inputTop - top : Math.min(hidden, inputTop - top);
+      if (distance > 0 || inputTop < top) scrollBy(distance);
     });
   });
 }

@@ -14,6 +14,7 @@ export function DayInput({ value, label, testID, style, textStyle, onChange }: D
         onChange={(event) => onChange(event.target.value)}
         style={{
           flex: 1,
+          alignSelf: 'stretch',
           width: '100%',
           padding: 0,
           border: 0,

@@ -42,9 +42,12 @@ function Screens({ launched, hasSeenDisclaimer, relaunch }: RunningProps) {
   const { theme } = settings;
   useUpkeep();
 
-  useEffect(() => {
-    if (isWelcomed) void preferences.write({ hasSeenDisclaimer: true, theme }).catch(console.warn);
-  }, [preferences, isWelcomed, theme]);
+  useEffect(() => void preferences.write({ theme }).catch(console.warn), [preferences, theme]);
+
+  function accept() {
+    setWelcomed(true);
+    preferences.write({ hasSeenDisclaimer: true }).catch(console.warn);
+  }
 
   return (
     <SettingsContext value={settings}>
@@ -55,7 +58,7 @@ function Screens({ launched, hasSeenDisclaimer, relaunch }: RunningProps) {
               <Routes unsavedWork={launched.unsavedWork} />
             </OverlayHost>
           ) : (
-            <Welcome onAccept={() => setWelcomed(true)} />
+            <Welcome onAccept={accept} />
           )}
         </ErrorBoundary>
       </Themed>

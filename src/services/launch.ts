@@ -13,7 +13,7 @@ export interface Launch {
   unsavedWork: Pick<Receipt, 'id' | 'number'> | null;
 }
 
-export async function launch(device: Device, onChange: () => unknown): Promise<Launch> {
+export async function openKit(device: Device, onChange: () => unknown): Promise<Kit> {
   const { region, newId } = device;
   const now = () => new Date();
   const currency = currencyField.safeParse(region.currencyCode).data ?? 'USD';
@@ -22,12 +22,16 @@ export async function launch(device: Device, onChange: () => unknown): Promise<L
     { now, newId, region: { currency, paper: paperOf(region) } },
     onChange,
   );
-  const kit: Kit = {
+  return {
     store,
     now,
     formats: formatsOf(region),
     device: { ...device, outbox: oneAtATime(device.outbox) },
   };
+}
+
+export async function launch(kit: Kit): Promise<Launch> {
+  const { store } = kit;
   const [settings, unsavedWork] = await Promise.all([
     store.getSettings(),
     // This writes, and a full disk must not keep the user from reading their records.

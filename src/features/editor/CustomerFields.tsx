@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chips';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { useStored } from '../../context/queries';
 import { useServices } from '../../context/services';
 import type { CustomerSuggestion } from '../../domain/store';
@@ -107,20 +106,20 @@ export function CustomerFields() {
         </>
       )}
       {hasName && (
-        <Row wrap style={styles.options}>
+        <ChipRow>
           <SaveCustomer />
           {!isOpen && (
-            <Button
-              kind="plain"
+            <Chip
+              icon="add"
               label={t('editor.customerDetails')}
               testID="customer-details"
               onPress={() => setOpened(true)}
             />
           )}
-        </Row>
+        </ChipRow>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ next: { marginTop: 4 }, options: { gap: 0 } });
+const styles = StyleSheet.create({ next: { marginTop: 4 } });

@@ -15,8 +15,11 @@ import { useEditor, useEditorValue } from './editorContext';
 import { lineOf } from './form';
 import { LineCard } from './LineCard';
 import { PaymentChoices, ReceiptFields } from './ReceiptFields';
-import { Disclaimer, useRoomyPanel } from './TotalsPanel';
+import { useRoom } from './room';
+import { SendButtons } from './SendButtons';
+import { Disclaimer } from './TotalsPanel';
 import { useAddLine } from './useAddLine';
+import type { EditorActions } from './useEditorActions';
 
 const Header = () => (
   <View style={[pageStyles.column, styles.header]}>
@@ -24,7 +27,26 @@ const Header = () => (
   </View>
 );
 
-const Footer = memo(function Footer({ receipt }: { receipt: Receipt }) {
+const OtherFields = memo(function OtherFields({ receipt }: { receipt: Receipt }) {
+  return (
+    <>
+      <Card>
+        <CustomerFields />
+        <PaymentChoices receipt={receipt} />
+      </Card>
+      <Adjustments />
+      <ReceiptFields receipt={receipt} />
+    </>
+  );
+});
+
+interface EditorListProps {
+  receipt: Receipt;
+  actions: EditorActions;
+}
+
+function Footer({ receipt, actions }: EditorListProps) {
+  const room = useRoom();
   const addLine = useAddLine();
   return (
     <Column gap="sm" style={[pageStyles.column, styles.footer]}>
@@ -35,16 +57,12 @@ const Footer = memo(function Footer({ receipt }: { receipt: Receipt }) {
         testID="add-line"
         onPress={addLine}
       />
-      <Card>
-        <CustomerFields />
-        <PaymentChoices receipt={receipt} />
-      </Card>
-      <Adjustments />
-      <ReceiptFields receipt={receipt} />
-      {!useRoomyPanel() && <Disclaimer />}
+      <OtherFields receipt={receipt} />
+      {room === 'tight' && <SendButtons actions={actions} />}
+      {room !== 'ample' && <Disclaimer />}
     </Column>
   );
-});
+}
 
 // Spares a browser work on each key: the list's layout stays within it, and it needs no transform.
 const SCROLLER = Platform.select({
@@ -54,7 +72,7 @@ const keyOf = (id: string) => id;
 const STAY_PUT = { disabled: true };
 
 /** The form: its lines, of which only those near the screen are drawn, and all else below them. */
-export const EditorList = memo(function EditorList({ receipt }: { receipt: Receipt }) {
+export function EditorList(props: EditorListProps) {
   const { session, fields } = useEditor();
   const order = useEditorValue((state) => state.order);
   const activeLine = useEditorValue(({ active }) => lineOf(active)?.id);
@@ -72,14 +90,17 @@ export const EditorList = memo(function EditorList({ receipt }: { receipt: Recei
         <LineCard key={item} id={item} index={index} count={order.length} />
       </View>
     ),
-    [order.length],
+    // On the whole order, because FlashList doesn't redraw a line whose index alone has changed.
+    [order],
   );
 
   useEffect(() => {
     fields.onScrollRequest((name) => {
       const index = session.getState().order.indexOf(lineOf(name)?.id ?? '');
-      if (index >= 0) return list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-      // The other fields are always drawn, and taking the focus scrolls to them.
+      if (index >= 0)
+        return list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+      // The other fields are always drawn, and the focus scrolls to them. The date takes no focus.
+      if (name === 'issueDate') list.current?.scrollToEnd();
     });
   }, [fields, session]);
 
@@ -102,13 +123,13 @@ export const EditorList = memo(function EditorList({ receipt }: { receipt: Recei
         getItemType={typeOf}
         renderItem={renderLine}
         ListHeaderComponent={Header}
-        ListFooterComponent={<Footer receipt={receipt} />}
+        ListFooterComponent={<Footer {...props} />}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },

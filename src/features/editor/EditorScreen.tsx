@@ -41,7 +41,7 @@ function useFollowPreview({ navigation, route, receipt }: EditorProps) {
   }, [navigation, session, receipt.updatedAt]);
 }
 
-function Controls(props: EditorProps) {
+function Form(props: EditorProps) {
   const actions = useEditorActions(props);
   const isValid = useEditorValue(({ reading }) => reading.content !== null);
   const failure = useRecovery(props.receipt.id);
@@ -55,6 +55,7 @@ function Controls(props: EditorProps) {
         busy={actions.isSaving}
         onPress={actions.save}
       />
+      <EditorList receipt={props.receipt} actions={actions} />
       {failure && <Notice tone="error" icon="alert" text={failure} />}
       <TotalsPanel actions={actions} />
     </>
@@ -84,8 +85,7 @@ function Editor({ recovery, ...props }: EditorProps & { recovery: string | null 
       <Screen>
         <Column fill style={styles.columns}>
           <Column fill>
-            <EditorList receipt={receipt} />
-            <Controls {...props} />
+            <Form {...props} />
           </Column>
           {isWide && <LivePage id={receipt.id} />}
         </Column>

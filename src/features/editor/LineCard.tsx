@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, PixelRatio, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { FieldLabel } from '../../components/Chips';
 import { Card, Row } from '../../components/Layout';
@@ -87,7 +87,7 @@ export const LineCard = memo(function LineCard({ id, index, count }: LineCardPro
       </Row>
       <EditorMessage {...field('description')} />
       <ItemSuggestions id={id} />
-      <Row style={styles.figures}>
+      <Row wrap style={styles.figures}>
         <EditorField
           {...input('quantity', () => fields.focus(lineField(id, 'price')))}
           keypad="decimal"
@@ -113,7 +113,8 @@ const styles = StyleSheet.create({
   description: { flex: 1 },
   edge: { marginRight: -space.xs },
   figures: { alignItems: 'flex-end', marginTop: space.xxs },
-  quantity: { flex: 2 },
-  price: { flex: 3 },
+  // With large text they keep their width, and the arrows go below.
+  quantity: { flex: 2, minWidth: 60 * PixelRatio.getFontScale() },
+  price: { flex: 3, minWidth: 90 * PixelRatio.getFontScale() },
   movers: { gap: 0, marginLeft: -space.xs },
 });

@@ -1,23 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Tap } from '../../components/Button';
 import { useKeyboardOpen } from '../../components/keyboard';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { BottomBar } from '../../components/Page';
 import { Txt, type TxtProps } from '../../components/Txt';
-import { space } from '../../design/tokens';
 import type { Totals } from '../../domain/totals';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
 import { faultSummary } from './labels';
 import { LiveAmount } from './LiveAmount';
+import { useRoom } from './room';
+import { SendButtons } from './SendButtons';
 import type { EditorActions } from './useEditorActions';
-
-/** Whether the screen is tall enough to keep the disclaimer pinned under the totals. */
-export function useRoomyPanel(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale >= 700;
-}
 
 export const Disclaimer = () => (
   <Txt kind="fine" color="soft">
@@ -40,7 +35,7 @@ const Part = ({ label, of, testID }: { label: string; of: keyof Totals; testID: 
   </View>
 );
 
-function Total() {
+function Total({ kind }: Pick<TxtProps, 'kind'>) {
   const currency = useEditorValue(({ form, shown }) =>
     shown.has('currency') ? '' : form.currency.trim().toUpperCase(),
   );
@@ -52,7 +47,7 @@ function Total() {
       </Txt>
       <Figure
         of="total"
-        kind="total"
+        kind={kind}
         color={isPartial ? 'soft' : 'primary'}
         align="right"
         testID="total"
@@ -62,9 +57,9 @@ function Total() {
 }
 
 /** Why the buttons are off, or what Undo would bring back. A tap goes to the field. */
-function Status() {
+function Status({ isBrief }: { isBrief: boolean }) {
   const { session, fields } = useEditor();
-  const summary = useEditorValue(faultSummary);
+  const summary = useEditorValue((state) => faultSummary(state, isBrief));
   const isGentle = useEditorValue(({ shown }) => [...shown.values()].every((it) => it.isGentle));
   const hasNoItems = useEditorValue(({ reading }) => reading.lineTotals.size === 0);
   const removed = useEditorValue((state) => state.removed.at(-1));
@@ -92,68 +87,35 @@ function Status() {
           <Notice tone={isGentle ? 'quiet' : 'error'} icon="alert" text={summary} />
         </Tap>
       ) : (
-        hasNoItems && <Notice tone="quiet" icon="info" text={t('editor.needsItem')} />
+        hasNoItems && !isBrief && <Notice tone="quiet" icon="info" text={t('editor.needsItem')} />
       )}
     </>
   );
 }
 
-function SendButtons({ actions }: { actions: EditorActions }) {
-  const isValid = useEditorValue(({ reading }) => reading.content !== null);
-  const canIssue = useEditorValue(({ reading }) => Boolean(reading.content?.lines.length));
-  return (
-    <Row wrap>
-      <Button
-        kind="tonal"
-        label={t('preview.title')}
-        testID="preview"
-        disabled={!isValid}
-        grow
-        onPress={actions.preview}
-      />
-      <Button
-        kind="tonal"
-        label={t('move.issued.action')}
-        testID="issue"
-        disabled={!canIssue}
-        grow
-        onPress={actions.issue}
-      />
-      <Button
-        label={t('editor.paidAndShare')}
-        testID="paid-and-share"
-        disabled={!canIssue}
-        grow
-        style={styles.main}
-        onPress={actions.payAndShare}
-      />
-    </Row>
-  );
-}
-
 export function TotalsPanel({ actions }: { actions: EditorActions }) {
-  const isRoomy = useRoomyPanel();
+  const room = useRoom();
   const isTyping = useKeyboardOpen();
+  const isCramped = room === 'tight' || (room === 'snug' && isTyping);
   return (
     <BottomBar>
-      <Status />
+      <Status isBrief={isCramped} />
       <Row gap="sm" wrap style={styles.figures}>
         <Part label={t('totals.subtotal')} of="subtotal" testID="subtotal" />
         <Part label={t('totals.discount')} of="discountAmt" testID="discount-amount" />
         <Part label={t('totals.tax')} of="taxAmt" testID="tax-amount" />
-        <Total />
+        <Total kind={room === 'tight' ? 'amount' : 'total'} />
       </Row>
-      {(isRoomy || !isTyping) && <SendButtons actions={actions} />}
-      {isRoomy && !isTyping && <Disclaimer />}
+      {!isCramped && <SendButtons actions={actions} />}
+      {room === 'ample' && !isTyping && <Disclaimer />}
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-start', rowGap: 0 },
-  part: { fontSize: 15, fontWeight: '600', marginTop: space.xs },
+  figures: { alignItems: 'stretch', rowGap: 0 },
+  part: { fontSize: 15, fontWeight: '600', marginTop: 'auto' },
   total: { flexGrow: 1, flexShrink: 1 },
   // The target reaches past the notice, which is as high as when it can't be tapped.
   fault: { marginVertical: -7, paddingVertical: 7 },
-  main: { flexGrow: 2 },
 });

@@ -10,10 +10,18 @@ export function createFocusKeeper() {
   let wanted: FieldName | null = null;
   let scrollTo: (name: FieldName) => unknown = () => undefined;
 
+  /** A field that isn't there takes the focus as it is drawn, so that the very next key reaches it. */
+  function want(name: FieldName) {
+    const input = inputs.get(name);
+    wanted = input ? null : name;
+    input?.focus();
+  }
+
   /** Scrolls first, for a field that may be far out of view. */
   async function reveal(name: FieldName) {
+    wanted = null;
     await scrollTo(name);
-    inputs.get(name)?.focus();
+    want(name);
   }
 
   return {
@@ -22,25 +30,15 @@ export function createFocusKeeper() {
     /** Returns its undoing, as a ref callback does. */
     attach(name: FieldName, input: Focusable) {
       inputs.set(name, input);
-      if (name === wanted) {
-        wanted = null;
-        input.focus();
-      }
+      if (name === wanted) want(name);
       return () => {
         if (inputs.get(name) === input) inputs.delete(name);
       };
     },
 
     focus(name: FieldName) {
-      const input = inputs.get(name);
-      if (input) return input.focus();
-      // A new line takes the focus as it is drawn, so that the very next key reaches it.
-      wanted = name;
-      requestAnimationFrame(() => {
-        if (wanted !== name) return;
-        wanted = null;
-        void reveal(name);
-      });
+      want(name);
+      if (wanted) requestAnimationFrame(() => wanted === name && void reveal(name));
     },
 
     onScrollRequest(listener: typeof scrollTo) {

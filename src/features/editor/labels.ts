@@ -27,10 +27,10 @@ export const lineFieldLabel = (position: number, part: keyof LineText): string =
 const NAMED = 3;
 
 /** Says what stands in the way of saving, and above all what the totals lack. */
-export function faultSummary({ shown, order }: EditorState): string {
+export function faultSummary({ shown, order }: EditorState, isBrief = false): string {
   const faults = [...shown.values()];
   const leftOut = faults.filter((fault) => fault.isLeftOut);
-  const named = (leftOut.length ? leftOut : faults).slice(0, NAMED);
+  const named = (leftOut.length ? leftOut : faults).slice(0, isBrief ? 1 : NAMED);
   const [first] = named;
   if (!first) return '';
 
@@ -44,7 +44,7 @@ export function faultSummary({ shown, order }: EditorState): string {
   const more = faults.length - named.length;
   return [
     t(leftOut.length ? 'editor.leftOut' : 'editor.toFix', { fields }),
-    faults.length === 1 && problemText(first.message),
+    faults.length === 1 && !isBrief && problemText(first.message),
     more > 0 && t('editor.more', { more }),
   ]
     .filter(Boolean)

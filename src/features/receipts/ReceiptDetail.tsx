@@ -46,7 +46,7 @@ function Summary({ receipt }: { receipt: ReceiptWithHistory }) {
           <StatusPill status={status} testID="status" />
         </Row>
         <Txt color="soft">
-          {[receipt.customerSnapshot.name, formats.day(receipt.issueDate)]
+          {[formats.day(receipt.issueDate), receipt.customerSnapshot.name]
             .filter(Boolean)
             .join(' · ')}
         </Txt>
@@ -57,7 +57,7 @@ function Summary({ receipt }: { receipt: ReceiptWithHistory }) {
             <Button
               key={to}
               kind={isEnding(to) ? 'danger' : 'tonal'}
-              grow
+              grow={!isEnding(to)}
               label={t(`move.${to}.action`)}
               testID={MOVE_IDS[to]}
               disabled={needsLines(to) && lines.length === 0}

@@ -21,8 +21,8 @@ export const ReceiptRow = memo(function ReceiptRow(props: {
       icon="receipt"
       testID="receipt-row"
       first={props.first}
-      title={customerName || t('list.noCustomer')}
-      caption={[number, formats.day(issueDate).replace(/ /g, '\u00a0')]}
+      title={customerName || number}
+      caption={[customerName && number, formats.day(issueDate).replace(/ /g, '\u00a0')]}
       trailing={{
         label: `${money}, ${t(`status.${status}`)}`,
         node: (

@@ -46,10 +46,16 @@ export function SamplePage(props: SamplePageProps) {
   }, [layout, accentColor, footer, logo, settings, formats, now]);
 
   return (
-    <Card flush style={styles.card}>
+    <Card
+      flush
+      style={[
+        styles.card,
+        { maxWidth: pages.screenWidth, aspectRatio: pages.screenWidth / pages.screenHeight },
+      ]}
+    >
       <PagesView pages={pages} label={t('templates.sample')} testID="sample-frame" />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { width: '100%', aspectRatio: 0.74 } });
+const styles = StyleSheet.create({ card: { width: '100%', alignSelf: 'center' } });
