@@ -1,5 +1,5 @@
 /** The least contrast that WCAG allows for ordinary text. */
-export const READABLE = 4.5;
+const READABLE = 4.5;
 
 const channels = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 

@@ -1,6 +1,6 @@
 import type { Billing, BillingAnswer, BillingError } from '../domain/billing';
 
-export const PRO_PRODUCT_ID = 'pro_lifetime';
+const PRO_PRODUCT_ID = 'pro_lifetime';
 
 type Reply =
   | 'ok'

@@ -1,7 +1,7 @@
 import type { BillingAnswer, BillingError } from '../domain/billing';
 import type { Kit } from './kit';
 
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 export type PurchaseOutcome = 'unlocked' | 'notOwned' | BillingError;
 

@@ -199,7 +199,6 @@ export const receiptStrings = {
     papers: { a4: 'A4', letter: 'Letter', roll: '80 mm roll' },
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    preparing: 'Preparing the PDF',
     addBusiness: 'Add your business name',
     addBusinessBody: 'It goes at the top of your receipts. The rest is optional.',
     skipBusiness: 'Continue without',
