@@ -42,6 +42,11 @@ test('Next runs through a line and into a new one, and lines move and come back'
 
   await app.tap('line-3-up');
   await app.holds('line-2-description', 'Jam');
+  const inTabOrder = await app.page
+    .locator('textarea')
+    .evaluateAll((all) => all.map((it) => it.value));
+  expect(inTabOrder.slice(0, 3)).toEqual(['Tea', 'Jam', 'Cake']);
+  await expect(app.find('line-2-up')).toBeFocused();
   await app.tap('line-1-remove');
   await app.sees('total', '5.00');
   await app.tap('undo');
@@ -88,6 +93,21 @@ test('a saved customer is picked with one tap, details and all', async ({ app })
   await app.holds('customer-name', 'Lena Café');
   await app.holds('customer-address', '48 Market Lane');
   await app.counts('save-customer', 0);
+});
+
+test('a customer saved by sharing is not overwritten by the next name typed', async ({ app }) => {
+  await startDraft(app, 'Lena Cafe');
+  await app.tap('save-customer');
+  await app.tap('preview');
+  await app.printed('share');
+  await app.back();
+  await app.type('customer-name', 'Ortiz Tools');
+  await app.tap('save-customer');
+  await app.tap('save');
+  await app.sees('status', 'Draft');
+  await app.back();
+  await app.tap('tab-customers');
+  await expect(app.all('customer-row')).toHaveText(['Lena Cafe', 'Ortiz Tools']);
 });
 
 test('typed work, valid or not, is offered again after a kill', async ({ app }) => {

@@ -1,11 +1,11 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { useContext, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import type { HostInstance, ScrollViewInstance } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../design/theme';
 import { COLUMN_WIDTH, space } from '../design/tokens';
-import { revealFocus, useKeyboardOpen } from './keyboard';
+import { FormScroller } from './FormScroller';
+import { useKeyboardOpen } from './keyboard';
 
 /** A screen's body, clear of the keyboard and of a notch at the side. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -33,30 +33,15 @@ interface PageProps {
 /** A screen that scrolls. */
 export function Page({ wide, footer, children }: PageProps) {
   const { bottom } = useSafeAreaInsets();
-  const viewport = useRef<HostInstance>(null);
-  const scroller = useRef<ScrollViewInstance>(null);
-  const offset = useRef(0);
-  const reveal = () =>
-    revealFocus(viewport, (by) => scroller.current?.scrollTo({ y: offset.current + by }));
-
+  const content = [pageStyles.column, styles.content, wide && styles.wide];
   return (
     <Screen>
-      <View ref={viewport} style={styles.fill} onLayout={reveal} onFocus={reveal}>
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={50}
-          onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-          contentContainerStyle={[
-            pageStyles.column,
-            styles.content,
-            wide && styles.wide,
-            { paddingBottom: space.xl + bottom },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      </View>
+      <FormScroller
+        style={styles.fill}
+        contentStyle={[content, { paddingBottom: space.xl + bottom }]}
+      >
+        {children}
+      </FormScroller>
       {footer}
     </Screen>
   );

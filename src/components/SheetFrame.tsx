@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../design/theme';
 import { radius, space } from '../design/tokens';
 import { t } from '../i18n';
+import { FormScroller } from './FormScroller';
 
 const SLIDE_MS = 180;
 
@@ -45,12 +46,12 @@ export function SheetFrame({ isOpen, onDismiss, onClosed, children }: SheetFrame
         style={[styles.avoider, { paddingTop: top + space.xl }]}
       >
         <View style={[styles.sheet, !isSettled && styles.inert]} onAccessibilityEscape={onDismiss}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+          <FormScroller
+            style={styles.scroller}
+            contentStyle={[styles.content, { paddingBottom: bottom + space.md }]}
           >
             {children}
-          </ScrollView>
+          </FormScroller>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -70,6 +71,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.card,
   },
+  scroller: { flexShrink: 1 },
   inert: { pointerEvents: 'box-only' },
   content: { padding: space.lg },
 }));

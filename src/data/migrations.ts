@@ -31,6 +31,7 @@ const STEPS = [
     nameKey TEXT NOT NULL,
     searchText TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX customersByName ON customers (nameKey);
 
   CREATE TABLE templates (
     seq INTEGER PRIMARY KEY,
@@ -113,6 +114,8 @@ const STEPS = [
     receiptId TEXT PRIMARY KEY REFERENCES receipts (id) ON DELETE CASCADE,
     counter INTEGER NOT NULL
   ) STRICT;
+
+  CREATE TABLE sentNumbers (numberKey TEXT PRIMARY KEY) STRICT;
 
   CREATE TABLE recovery (
     receiptId TEXT PRIMARY KEY REFERENCES receipts (id) ON DELETE CASCADE,

@@ -20,6 +20,7 @@ export async function freeCounter(sql: Sql, numbering: Numbering): Promise<numbe
       sql,
       `SELECT key AS value FROM json_each(?) AS candidate
        WHERE NOT EXISTS (SELECT 1 FROM receipts WHERE numberKey = candidate.value)
+         AND NOT EXISTS (SELECT 1 FROM sentNumbers WHERE numberKey = candidate.value)
        ORDER BY key LIMIT 1`,
       [JSON.stringify(keys)],
     );

@@ -1,7 +1,7 @@
 import { ACTIVE_FILTER, hasFreeSlot } from '../domain/allowance';
 import { dayOf } from '../domain/day';
 import { CLASSIC } from '../domain/defaults';
-import { receiptNumber } from '../domain/numbering';
+import { numberKey, receiptNumber } from '../domain/numbering';
 import { blankContent, contentOf, lookOf, newDraft, withContent } from '../domain/receipt';
 import type { ReceiptWithLines } from '../domain/receipt';
 import { contentSchema, type ReceiptContent, type Settings } from '../domain/records';
@@ -10,10 +10,9 @@ import { canMove, needsLines, type Move } from '../domain/status';
 import type { Store } from '../domain/store';
 import type { Sql } from '../native/ports';
 import { checked, found, readSettings, requirePro, type StoreContext } from './common';
-import { putCustomer } from './customers';
+import { linkCustomer } from './customers';
 import { freeCounter, isTaken } from './numbers';
 import { countMatching, readReceipt } from './receiptQueries';
-import { countRows } from './table';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 import { readTemplate } from './templates';
 
@@ -74,16 +73,6 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
     return { id: receipt.id, counter };
   }
 
-  async function linkCustomer(sql: Sql, content: ReceiptContent): Promise<string | null> {
-    if (content.saveCustomer) {
-      const id = content.customerId ?? newId();
-      await putCustomer(sql, id, content.customerSnapshot, now());
-      return id;
-    }
-    const exists = await countRows(sql, 'customers WHERE id = ?', [content.customerId]);
-    return exists ? content.customerId : null;
-  }
-
   async function move(sql: Sql, receipt: ReceiptWithLines, to: Move): Promise<ReceiptWithLines> {
     if (!canMove(receipt.status, to)) throw new Refusal('forbiddenMove');
     if (needsLines(to) && receipt.lines.length === 0) throw new Refusal('noLines');
@@ -128,7 +117,7 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
 
         let receipt = withContent(
           { ...draft, updatedAt: now().toISOString() },
-          { ...content, customerId: await linkCustomer(sql, content) },
+          { ...content, customerId: await linkCustomer(sql, content, { now, newId }) },
         );
         await putReceipt(sql, receipt);
         await markSaved(sql, id);
@@ -139,6 +128,11 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
       db.write(async (sql) => {
         await move(sql, found(await readReceipt(sql, id)), to);
         await markSaved(sql, id);
+      }),
+
+    retireNumber: (number) =>
+      db.writeQuietly(async (sql) => {
+        await sql.all('INSERT OR IGNORE INTO sentNumbers VALUES (?)', [numberKey(number)]);
       }),
 
     deleteDraft: (id) =>

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { testKit, uuid } from '../../test/support/kit';
-import { BUSINESS, content, line, party, SALE } from '../../test/support/receipts';
+import { BUSINESS, line, party, SALE } from '../../test/support/receipts';
 import { BRAND, LENA, stockedKit } from '../../test/support/shop';
 import { CLASSIC, NO_FILTER } from '../domain/defaults';
 import { STATUSES } from '../domain/status';
-import { pagesOf } from '../services/pdf';
+import { pagesOf, sendPdf } from '../services/pdf';
 
 const refused = (promise, code) => expect(promise).rejects.toMatchObject({ code });
 
@@ -129,6 +129,16 @@ describe('numbers', () => {
     expect(await store.peekNumber({ prefix: 'R-', nextNumber: 8, padding: 4 })).toBe('R-0010');
   });
 
+  test('a typed number that was shared is never generated, even after its Draft is gone', async () => {
+    const kit = await atSeven();
+    const id = await kit.sell({ number: 'R-0009' });
+    await sendPdf(kit, await kit.store.getReceipt(id), 'share');
+    await kit.store.deleteDraft(id);
+    await kit.sell();
+    await kit.sell();
+    expect(await kit.numbers()).toEqual(['R-0010', 'R-0008']);
+  });
+
   test('the counter stops at its limit', async () => {
     const { store, sell } = await testKit();
     await store.updateSettings({ nextNumber: 999_999_999 });
@@ -224,18 +234,26 @@ describe('history', () => {
   });
 });
 
-test('saving a Draft twice with "save this customer" makes one customer', async () => {
-  const { store } = await testKit();
-  const id = await store.createDraft();
-  const typed = content({
-    customerId: uuid(50),
-    customerSnapshot: party('Ortiz'),
-    saveCustomer: true,
-  });
-  await store.saveDraft(id, typed);
-  await store.saveDraft(id, typed);
-  expect(await store.listCustomers('')).toMatchObject([
-    { id: uuid(50), name: 'Ortiz', email: null },
+test('a typed name is linked to its saved customer, unless the details say otherwise', async () => {
+  const { store, sell } = await testKit({ isPro: true });
+  const linkOf = async (customerSnapshot, saveCustomer) =>
+    (await store.getReceipt(await sell({ customerSnapshot, saveCustomer }))).customerId;
+  const ortiz = await linkOf(party('Ortiz', { phone: '555' }), true);
+
+  expect(await linkOf(party('ORTIZ'), false)).toBe(ortiz);
+  expect(await linkOf(party('Ortiz', { email: 'o@x.example' }), true)).toBe(ortiz);
+  expect(await store.listCustomers('')).toMatchObject([{ phone: '555', email: 'o@x.example' }]);
+
+  expect(await linkOf(party('Ortiz', { phone: '777' }), false)).toBeNull();
+  expect(await linkOf(party('Ortiz', { phone: '777' }), true)).not.toBe(ortiz);
+  expect(await linkOf(party('Ortiz'), false)).toBeNull();
+});
+
+test('a deleted customer’s details are not suggested again', async () => {
+  const { store } = await stockedKit();
+  await store.deleteCustomer(LENA);
+  expect(await store.suggestCustomers('lena')).toEqual([
+    { customerId: null, party: party('Lena Café') },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { partyOf } from '../domain/receipt';
+import { NO_PARTY, partyOf } from '../domain/receipt';
 import type { CustomerSuggestion, ItemSuggestion, Store } from '../domain/store';
 import { fold } from '../domain/text';
 import type { StoreContext } from './common';
@@ -44,7 +44,11 @@ export const suggestionMethods = ({ db }: StoreContext) =>
         );
         const suggestions: CustomerSuggestion[] = [
           ...saved.map((customer) => ({ customerId: customer.id, party: partyOf(customer) })),
-          ...earlier.map((receipt) => ({ customerId: null, party: receipt.customerSnapshot })),
+          // Only the name: these customers were never saved, or were deleted.
+          ...earlier.map((receipt) => ({
+            customerId: null,
+            party: { ...NO_PARTY, name: receipt.customerSnapshot.name },
+          })),
         ];
         return suggestions.slice(0, SHOWN);
       }),

@@ -13,6 +13,7 @@ import { settingsTable, statusEventsTable, templatesTable } from './tables';
 // Children come before their parents.
 const TABLES = [
   'recovery',
+  'sentNumbers',
   'provisionalDrafts',
   'statusEvents',
   'lineItems',

@@ -106,7 +106,7 @@ export const receiptFieldsSchema = z.object({
 
 export const contentSchema = z.extend(receiptFieldsSchema, {
   lines: z.array(lineContentSchema),
-  /** Keeps `customerSnapshot` as a customer, under `customerId`. */
+  /** Keeps `customerSnapshot` among the saved customers. */
   saveCustomer: z.boolean(),
 });
 /** All that a user decides about a Draft. */

@@ -50,6 +50,8 @@ export interface Store {
   saveDraft(id: string, content: ReceiptContent, moves?: readonly Move[]): Promise<void>;
   changeStatus(id: string, to: Move): Promise<void>;
   deleteDraft(id: string): Promise<void>;
+  /** Keeps a Draft's number from being generated again, even if the Draft is renamed or deleted. */
+  retireNumber(number: string): Promise<void>;
 
   /** Keeps what is typed in the editor, or forgets it if `form` is null. */
   keepRecovery(id: string, form: string | null): Promise<void>;

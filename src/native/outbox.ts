@@ -7,6 +7,7 @@ import type { ReceiptPages } from '../documents/pdf/receiptPages';
 import { failingAs, Refusal } from '../domain/refusal';
 import { errorCode } from './errorCode';
 import { FILE_TYPES, type FileKind } from './fileTypes';
+import { platformModule } from './platformModule';
 import type { Delivery, Destination, Outbox } from './ports';
 
 const PRINT_TIMEOUT_MS = 30_000;
@@ -86,10 +87,11 @@ export const outbox: Outbox = {
     }),
 
   clear: () =>
-    failingAs('fileFailed', () => {
+    failingAs('fileFailed', async () => {
       for (const entry of Paths.cache.list()) {
         // On iOS the image picker can leave its copy directly in the cache.
         if (entry instanceof File || CACHE_FOLDERS.includes(entry.name)) entry.delete();
       }
+      await platformModule?.clearPickerInbox?.();
     }),
 };

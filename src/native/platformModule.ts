@@ -4,6 +4,8 @@ import type { StoreModule } from './storeBilling';
 interface PlatformModule extends StoreModule {
   /** iOS only. */
   excludeFromBackup?(folderUri: string): Promise<void>;
+  /** iOS only. */
+  clearPickerInbox?(): Promise<void>;
 }
 
 /** The module in modules/receipt-platform. It is null on web and in Expo Go. */

@@ -219,12 +219,11 @@ test('whatever a run of user actions leaves backs up and restores to identical r
         discountValue: n,
         number: `${words}${n % 3}`,
       }),
-    (kit, { id, words, n }) =>
+    (kit, { id, words }) =>
       id &&
       kit.edit(id, {
         ...SALE,
         saveCustomer: true,
-        customerId: uuid(800 + (n % 2)),
         customerSnapshot: person(words),
       }),
     (kit, { id }) => id && kit.edit(id, { templateId: BRAND.id }),
@@ -233,7 +232,7 @@ test('whatever a run of user actions leaves backs up and restores to identical r
     (kit, { id }) => kit.store.duplicate(id ?? ''),
     (kit, { id }) => kit.store.deleteDraft(id ?? ''),
     (kit, { id }) => kit.store.abandonEdit(id ?? ''),
-    (kit, { n }) => kit.store.deleteCustomer(uuid(800 + (n % 2))),
+    async (kit) => kit.store.deleteCustomer((await kit.store.listCustomers(''))[0]?.id ?? ''),
     (kit, { words, n }) =>
       saveTemplate(kit, { ...BRAND, footer: words }, [RED_PNG, BLUE_PNG, null][n % 3]),
     (kit) => deleteTemplate(kit, BRAND.id),

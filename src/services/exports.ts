@@ -7,7 +7,7 @@ import { Refusal } from '../domain/refusal';
 import { t } from '../i18n';
 import type { TextFile } from '../native/ports';
 import { pause, type Kit } from './kit';
-import { pagesOf, storedReceipt } from './pdf';
+import { sendPdf, storedReceipt } from './pdf';
 
 // A share sheet covers the screen, so this is the user's chance to tap Stop.
 const BETWEEN_FILES_MS = 800;
@@ -49,7 +49,7 @@ export async function sharePdfs(
     onProgress({ current: done + 1, total });
     if (done > 0) await pause(BETWEEN_FILES_MS);
     if (stop.aborted) return { current: done, total };
-    await kit.device.outbox.sendPages(await pagesOf(kit, receipt), 'share');
+    await sendPdf(kit, receipt, 'share');
   }
   return { current: total, total };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { BLUE_PNG } from '../../test/support/images';
-import { fileOf, quietly, testKit, uuid } from '../../test/support/kit';
+import { fileOf, quietly, testKit } from '../../test/support/kit';
 import { content, party, SALE } from '../../test/support/receipts';
 import { BRAND, stockedKit } from '../../test/support/shop';
 import { failureText } from '../i18n';
@@ -17,7 +17,6 @@ const sale = content({
   ...SALE,
   number: 'New',
   saveCustomer: true,
-  customerId: uuid(70),
   customerSnapshot: party('Ortiz'),
 });
 

@@ -23,12 +23,13 @@ export async function storedReceipt({ store }: Kit, id: string): Promise<Receipt
   return receipt;
 }
 
-/** A PDF is always made from what is stored, so what leaves the phone is on record. */
+/** Takes a stored receipt only, so that what leaves the phone is on record. */
 export async function sendPdf(
   kit: Kit,
-  id: string,
+  receipt: ReceiptWithLines,
   to: Destination | 'print',
 ): Promise<{ delivery: Delivery; name: string }> {
-  const pages = await pagesOf(kit, await storedReceipt(kit, id));
+  const pages = await pagesOf(kit, receipt);
+  if (receipt.status === 'draft') await kit.store.retireNumber(receipt.number);
   return { delivery: await kit.device.outbox.sendPages(pages, to), name: pages.fileName };
 }

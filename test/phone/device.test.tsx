@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { DeviceEventEmitter, Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, ScrollView, TextInput, View } from 'react-native';
 import App from '../../App';
 import { addDrafts, buyPro, deleteAll, startDraft } from '../acceptance';
 import { RED_PNG } from '../support/images';
@@ -59,6 +59,26 @@ test('the totals stay while the keyboard is up, and Next on a price starts a lin
   });
   await fireEvent(screen.getByTestId('line-1-price'), 'submitEditing');
   await app.counts('line-2-description', 1);
+});
+
+test('a field that the keyboard has covered is scrolled into view', async () => {
+  await launchApp();
+  await startDraft(app);
+  const at = (top, height) => (report) => report(0, top, 390, height);
+  const spies = [
+    jest
+      .spyOn(TextInput.State, 'currentlyFocusedInput')
+      .mockReturnValue({ measureInWindow: at(600, 48) }),
+    jest.spyOn(View.prototype, 'measureInWindow').mockImplementation(at(100, 300)),
+  ];
+  await fireEvent(screen.getByTestId('editor-list').parent, 'focus');
+  ScrollView.prototype.scrollTo.mockClear();
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 340 } }),
+  );
+  // The field ends at 648, and 64 more are kept for its message. The form ends at 400.
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 312 }));
+  spies.forEach((spy) => spy.mockRestore());
 });
 
 test('a failed save says why, keeps what was typed, and can be tried again', async () => {
@@ -165,6 +185,11 @@ test('a logo is a square PNG in a file, which is backed up, wiped and restored',
   const backup = await app.exported('backup');
   const [name] = Object.keys(JSON.parse(backup.text).logos);
 
+  await app.picks('restore', backup.text);
+  await app.tap('cancel');
+  await app.counts('cancel', 0);
+  phone.pickedText = null;
+  getDocumentAsync.mockClear();
   await deleteAll(app);
   expect([...phone.files.keys()]).toEqual([]);
   await app.tap('tab-settings');

@@ -34,6 +34,7 @@ jest.mock('expo', () => {
   const module = Object.fromEntries(
     ['price', 'purchase', 'purchases', 'settle', 'addListener'].map(forward),
   );
+  if (isIos) module.clearPickerInbox = async () => void phone.files.delete('file:///tmp/Inbox');
   if (isIos) module.sync = async () => 'ok';
   if (isIos) module.excludeFromBackup = async (uri) => void phone.excluded.push(uri);
   const actual = jest.requireActual('expo');
@@ -97,6 +98,9 @@ jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => {
     const { pickedText } = require('./phone').phone;
     if (pickedText === null) return { canceled: true, assets: null };
+    if (require('react-native').Platform.OS === 'ios') {
+      require('./phone').phone.files.set('file:///tmp/Inbox', pickedText);
+    }
     const uri = require('./fileSystemDouble').cached('DocumentPicker', pickedText);
     return { canceled: false, assets: [{ uri, name: 'backup.json', size: null }] };
   }),

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chips';
 import { Column } from '../../components/Layout';
 import { useStored } from '../../context/queries';
-import { useServices } from '../../context/services';
 import type { CustomerSuggestion } from '../../domain/store';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
@@ -44,10 +43,9 @@ function CustomerSuggestions() {
 
 function SaveCustomer() {
   const { session } = useEditor();
-  const { device } = useServices();
   const isOn = useEditorValue(({ form }) => form.saveCustomer);
   const isLinked = useEditorValue(({ form }) => form.customerId !== null);
-  if (isLinked && !isOn) return null;
+  if (isLinked) return null;
   return (
     <Chip
       role="checkbox"
@@ -55,11 +53,7 @@ function SaveCustomer() {
       testID="save-customer"
       icon={isOn ? 'check' : 'add'}
       chosen={isOn}
-      onPress={() => {
-        // The id is chosen now, so that saving the Draft twice makes one customer.
-        session.set('customerId', isOn ? null : device.newId());
-        session.set('saveCustomer', !isOn);
-      }}
+      onPress={() => session.set('saveCustomer', !isOn)}
     />
   );
 }
@@ -92,10 +86,8 @@ export function CustomerFields() {
         {...contact('name')}
         keypad="name"
         placeholder={t('editor.optional')}
-        onTyped={() => {
-          // Another name is another customer.
-          if (!session.getState().form.saveCustomer) session.set('customerId', null);
-        }}
+        // Another name is another customer.
+        onTyped={() => session.set('customerId', null)}
       />
       {(isAtName || !hasName) && <CustomerSuggestions />}
       {isOpen && (

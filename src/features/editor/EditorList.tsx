@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
-import { Platform, StyleSheet, View, type HostInstance } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Allowance } from '../../components/Allowance';
 import { Button } from '../../components/Button';
-import { revealFocus } from '../../components/keyboard';
+import { useFocusInView } from '../../components/keyboard';
 import { Card, Column } from '../../components/Layout';
 import { pageStyles } from '../../components/Page';
 import { space } from '../../design/tokens';
@@ -77,7 +77,6 @@ export function EditorList(props: EditorListProps) {
   const order = useEditorValue((state) => state.order);
   const activeLine = useEditorValue(({ active }) => lineOf(active)?.id);
   const list = useRef<FlashListRef<string>>(null);
-  const viewport = useRef<HostInstance>(null);
 
   // The line being typed in is of a type of its own, so that its cell is never given to another
   // line, and it keeps the focus when scrolled away. New data makes the list take note.
@@ -104,16 +103,15 @@ export function EditorList(props: EditorListProps) {
     });
   }, [fields, session]);
 
-  const reveal = () =>
-    revealFocus(viewport, (by) =>
-      list.current?.scrollToOffset({
-        offset: list.current.getAbsoluteLastScrollOffset() + by,
-        animated: true,
-      }),
-    );
+  const viewport = useFocusInView((by) =>
+    list.current?.scrollToOffset({
+      offset: list.current.getAbsoluteLastScrollOffset() + by,
+      animated: true,
+    }),
+  );
 
   return (
-    <View ref={viewport} style={styles.viewport} onLayout={reveal} onFocus={reveal}>
+    <View {...viewport} style={styles.viewport}>
       <FlashList
         ref={list}
         testID="editor-list"

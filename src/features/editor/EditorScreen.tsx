@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Unread } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
@@ -14,7 +14,7 @@ import { t } from '../../i18n';
 import { EditorContext, useEditor, useEditorValue, type OpenEditor } from './editorContext';
 import { EditorList } from './EditorList';
 import { createFocusKeeper } from './focusKeeper';
-import { formOf, recoveredForm } from './form';
+import { recoveredForm } from './form';
 import { LivePage } from './LivePage';
 import { createSession } from './session';
 import { TotalsPanel } from './TotalsPanel';
@@ -27,7 +27,6 @@ type EditorProps = ScreenProps<'Editor'> & { receipt: ReceiptWithLines };
 function useFollowPreview({ navigation, route, receipt }: EditorProps) {
   const { session } = useEditor();
   const { templateId } = route.params;
-  const seen = useRef(receipt.updatedAt);
 
   useEffect(() => {
     if (!templateId) return;
@@ -35,10 +34,7 @@ function useFollowPreview({ navigation, route, receipt }: EditorProps) {
     navigation.setParams({ templateId: undefined });
   }, [navigation, session, templateId]);
 
-  useEffect(() => {
-    if (receipt.updatedAt !== seen.current && !navigation.isFocused()) session.markSettled();
-    seen.current = receipt.updatedAt;
-  }, [navigation, session, receipt.updatedAt]);
+  useEffect(() => session.followStored(receipt), [session, receipt]);
 }
 
 function Form(props: EditorProps) {
@@ -69,7 +65,7 @@ function Editor({ recovery, ...props }: EditorProps & { recovery: string | null 
   const [editor] = useState((): OpenEditor => ({
     fields: createFocusKeeper(),
     session: createSession({
-      saved: formOf(receipt, formats.mark),
+      receipt,
       recovered: recovery === null ? undefined : recoveredForm(recovery),
       mark: formats.mark,
       newId: device.newId,

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { line, receipt, SALE } from '../../../test/support/receipts';
 import { contentOf } from '../../domain/receipt';
-import { formOf, recoveredForm } from './form';
+import { recoveredForm } from './form';
 import { faultSummary } from './labels';
 import { createSession, PAUSE_MS } from './session';
 
@@ -10,8 +10,12 @@ afterEach(() => vi.useRealTimers());
 
 function open(change = {}, mark = '.', recovered = undefined) {
   let ids = 100;
-  const saved = formOf(receipt(change), mark);
-  const session = createSession({ saved, recovered, mark, newId: () => String(ids++) });
+  const session = createSession({
+    receipt: receipt(change),
+    recovered,
+    mark,
+    newId: () => String(ids++),
+  });
   /** Types a key at a time, and returns every message that was shown on the way. */
   const type = (name, text) => {
     session.setActive(name);
@@ -88,6 +92,8 @@ test('lines move, and removed ones come back in their places', () => {
   session.removeLine('line0');
   session.removeLine('line2');
   expect(order()).toBe('b');
+  session.set('paymentMethod', 'Card');
+  session.set('paymentMethod', 'Cash');
   session.undoRemoval();
   session.undoRemoval();
   expect(order()).toBe('cab');
@@ -105,11 +111,11 @@ test('new lines share no text, and there is no 501st', () => {
 
 test('what is typed during a save still counts as a change', () => {
   const { session } = open(SALE);
-  session.set('notes', 'a');
-  const { form } = session.getState();
   session.set('notes', 'ab');
-  session.markSettled(form);
+  session.followStored(receipt({ ...SALE, notes: 'a' }));
   expect(session.hasChanges()).toBe(true);
+  session.followStored(receipt({ ...SALE, notes: 'ab' }));
+  expect(session.hasChanges()).toBe(false);
 });
 
 test('recovered text comes back as typed, faults and all', () => {

@@ -1,9 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import { createFormControl, get, type Path, type PathValue } from 'react-hook-form';
 import { unpackProblem, type ProblemCode } from '../../domain/problems';
+import { contentOf, withContent, type ReceiptWithLines } from '../../domain/receipt';
 import { LIMITS } from '../../domain/text';
 import type { DecimalMark } from '../../domain/typedNumber';
-import { BLANK_LINE, lineOf, type EditorForm, type FieldName } from './form';
+import { BLANK_LINE, formOf, lineOf, type EditorForm, type FieldName } from './form';
 import { createReader, type Fault, type Reading } from './reading';
 
 /** How long typing must pause before half-typed text is pointed out. */
@@ -22,7 +23,7 @@ export interface EditorState {
   shown: Map<FieldName, ShownFault>;
   /** The field that had the focus last. A tap on a chip or button doesn't change it. */
   active: FieldName | null;
-  /** Lines that Undo can bring back, until something is typed. */
+  /** Lines that Undo can bring back, until a line is added or typed in. */
   removed: { id: string; index: number }[];
   isEdited: boolean;
 }
@@ -51,7 +52,7 @@ const visible = (form: EditorForm) => ({
 });
 
 export interface SessionStart {
-  saved: EditorForm;
+  receipt: ReceiptWithLines;
   recovered?: EditorForm;
   mark: DecimalMark;
   newId(): string;
@@ -61,15 +62,15 @@ export interface SessionStart {
  * One open editor. Each field and figure subscribes to its own value here, so a keystroke redraws
  * only what it changes, however many lines there are.
  */
-export function createSession({ saved: first, recovered, mark, newId }: SessionStart) {
-  const control = createFormControl<EditorForm>({ defaultValues: recovered ?? first });
+export function createSession({ receipt: opened, recovered, mark, newId }: SessionStart) {
+  let saved = formOf(opened, mark);
+  const start = recovered ?? saved;
+  const control = createFormControl<EditorForm>({ defaultValues: start });
   const read = createReader(mark);
   const listeners = new Set<() => void>();
-  let saved = first;
   let takenNumber: string | null = null;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const start = recovered ?? first;
   let state: EditorState = {
     form: start,
     order: start.order,
@@ -107,8 +108,13 @@ export function createSession({ saved: first, recovered, mark, newId }: SessionS
   control.subscribe({
     formState: { values: true },
     callback({ values: form, name }) {
-      const change = { form, reading: readingOf(form), isEdited: true };
-      publish(name === 'order' ? { ...change, order: form.order } : { ...change, removed: [] });
+      publish({
+        form,
+        reading: readingOf(form),
+        isEdited: true,
+        order: name === 'order' ? form.order : state.order,
+        removed: name?.startsWith('lines.') ? [] : state.removed,
+      });
     },
   });
   publish({});
@@ -119,6 +125,12 @@ export function createSession({ saved: first, recovered, mark, newId }: SessionS
   function place(id: string, index: number): void {
     const others = state.order.filter((other) => other !== id);
     set('order', [...others.slice(0, index), id, ...others.slice(index)]);
+  }
+
+  /** What is on the screen is now stored, or given up. */
+  function markSettled(): void {
+    saved = state.form;
+    publish({ isEdited: false });
   }
 
   return {
@@ -170,10 +182,19 @@ export function createSession({ saved: first, recovered, mark, newId }: SessionS
 
     hasChanges: () => state.isEdited && !isEqual(visible(state.form), visible(saved)),
 
-    /** `form` is now stored, or given up. What was typed since then still counts as a change. */
-    markSettled(form = state.form) {
-      saved = form;
-      publish({ isEdited: form !== state.form });
+    markSettled,
+
+    /** Takes note if the stored receipt is now what is on the screen, whoever saved it. */
+    followStored(receipt: ReceiptWithLines) {
+      const { content } = state.reading;
+      if (receipt === opened || !content) return;
+      const { customerId } = receipt;
+      if (!isEqual(contentOf(withContent(receipt, { ...content, customerId })), contentOf(receipt)))
+        return;
+      // The customer is saved now, so another name must not be saved over them.
+      set('saveCustomer', false);
+      set('customerId', customerId);
+      markSettled();
     },
 
     close: () => clearTimeout(pauseTimer),

@@ -5,6 +5,7 @@ import { useTask } from '../../context/useTask';
 import type { ReceiptContent } from '../../domain/records';
 import type { Move } from '../../domain/status';
 import { t } from '../../i18n';
+import { storedReceipt } from '../../services/pdf';
 import { useConfirmMove } from '../receipts';
 import { useEditor, useEditorValue } from './editorContext';
 
@@ -18,16 +19,16 @@ export interface EditorActions {
 
 export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): EditorActions {
   const { id } = route.params;
-  const { store, device } = useServices();
+  const kit = useServices();
   const { session } = useEditor();
   const confirmMove = useConfirmMove();
   const task = useTask<'save' | 'move'>();
 
   async function commit(moves: Move[] = []): Promise<boolean> {
-    const { form, reading } = session.getState();
+    const { reading } = session.getState();
     if (!reading.content) return false;
-    await store.saveDraft(id, reading.content, moves);
-    session.markSettled(form);
+    await kit.store.saveDraft(id, reading.content, moves);
+    session.followStored(await storedReceipt(kit, id));
     return true;
   }
 
@@ -42,7 +43,7 @@ export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): 
       task.run('move', async () => {
         if (!(await confirmMove(to, number, action)) || !(await commit(moves))) return;
         session.markSettled();
-        device.acknowledge();
+        kit.device.acknowledge();
         navigation.popTo('Detail', { id, shareNow: to === 'paid' });
       }),
     );

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { Button, IconButton, Tap } from '../../components/Button';
 import { Choices } from '../../components/Chips';
 import { Unread } from '../../components/EmptyState';
-import { Card, Column, Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { BottomBar, pageStyles, Screen } from '../../components/Page';
 import { useReceipt, useSettings } from '../../context/queries';
@@ -12,7 +12,6 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
 import { space } from '../../design/tokens';
-import type { ReceiptPages } from '../../documents/pdf/receiptPages';
 import { contentOf, type ReceiptWithLines } from '../../domain/receipt';
 import { PAPERS } from '../../domain/records';
 import { t } from '../../i18n';
@@ -28,26 +27,21 @@ const PAPER_CHOICES = PAPERS.map((value) => ({
 }));
 const MAX_ZOOM = 3;
 
-function Sheets({ pages }: { pages: ReceiptPages }) {
-  const [zoom, setZoom] = useState(1);
-  const zoomer = (icon: 'zoomIn' | 'zoomOut', to: number) => (
+/** For web. On a phone, a pinch zooms. */
+function ZoomButtons({ zoom, onZoom }: { zoom: number; onZoom(zoom: number): void }) {
+  const button = (icon: 'zoomIn' | 'zoomOut', to: number) => (
     <IconButton
       icon={icon}
       label={t(`preview.${icon}`)}
       disabled={to < 1 || to > MAX_ZOOM}
-      onPress={() => setZoom(to)}
+      onPress={() => onZoom(to)}
     />
   );
   return (
-    <>
-      <PagesView pages={pages} label={pages.title} testID="pdf-frame" zoom={zoom} />
-      {Platform.OS === 'web' && (
-        <Card flush style={styles.zoom}>
-          {zoomer('zoomOut', zoom - 0.5)}
-          {zoomer('zoomIn', zoom + 0.5)}
-        </Card>
-      )}
-    </>
+    <Row style={styles.zoom}>
+      {button('zoomOut', zoom - 0.5)}
+      {button('zoomIn', zoom + 0.5)}
+    </Row>
   );
 }
 
@@ -59,6 +53,7 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
   const { paper } = useSettings();
   const pages = usePages(id, unsaved?.content);
   const { lacksBusiness, offerBusiness, send } = useSendPdf(receipt);
+  const [zoom, setZoom] = useState(1);
   const choosing = useTask<'choose'>();
   const sending = useTask<'share' | 'save' | 'print'>();
 
@@ -87,16 +82,21 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
   return (
     <Screen>
       <Column style={[pageStyles.column, styles.options]}>
-        <Choices
-          label={t('preview.paper')}
-          hideLabel
-          scrolls
-          choices={PAPER_CHOICES}
-          value={paper}
-          onChoose={(chosen) =>
-            choosing.run('choose', () => store.updateSettings({ paper: chosen }))
-          }
-        />
+        <Row>
+          <Column fill>
+            <Choices
+              label={t('preview.paper')}
+              hideLabel
+              scrolls
+              choices={PAPER_CHOICES}
+              value={paper}
+              onChoose={(chosen) =>
+                choosing.run('choose', () => store.updateSettings({ paper: chosen }))
+              }
+            />
+          </Column>
+          {Platform.OS === 'web' && <ZoomButtons zoom={zoom} onZoom={setZoom} />}
+        </Row>
         {receipt.status === 'draft' && (
           <TemplateChoices
             inStrip
@@ -116,7 +116,11 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
         )}
       </Column>
       <Column fill>
-        {pages.data ? <Sheets pages={pages.data} /> : <Unread queries={[pages]} />}
+        {pages.data ? (
+          <PagesView pages={pages.data} label={pages.data.title} testID="pdf-frame" zoom={zoom} />
+        ) : (
+          <Unread queries={[pages]} />
+        )}
       </Column>
       <BottomBar>
         <Row wrap>
@@ -140,5 +144,5 @@ export function PreviewScreen(props: ScreenProps<'Preview'>) {
 
 const styles = StyleSheet.create({
   options: { paddingVertical: space.xxs },
-  zoom: { position: 'absolute', right: space.lg, bottom: space.sm, flexDirection: 'row' },
+  zoom: { gap: 0, marginRight: -space.sm },
 });

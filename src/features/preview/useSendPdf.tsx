@@ -4,7 +4,7 @@ import { useServices } from '../../context/services';
 import type { Receipt } from '../../domain/records';
 import { t } from '../../i18n';
 import type { Destination } from '../../native/ports';
-import { sendPdf } from '../../services/pdf';
+import { sendPdf, storedReceipt } from '../../services/pdf';
 import { BusinessSheet } from './BusinessSheet';
 
 /** Sends a receipt's PDF, and offers to take the business name if the page would lack one. */
@@ -19,7 +19,7 @@ export function useSendPdf(receipt: Receipt) {
     !lacksBusiness || (await ask<true>((close) => <BusinessSheet close={close} />)) === true;
 
   async function send(to: Destination | 'print') {
-    const { delivery, name } = await sendPdf(kit, receipt.id, to);
+    const { delivery, name } = await sendPdf(kit, await storedReceipt(kit, receipt.id), to);
     if (delivery === 'saved') toast(t('preview.saved', { name }));
   }
 

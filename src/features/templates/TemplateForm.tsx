@@ -5,6 +5,7 @@ import { Choices } from '../../components/Chips';
 import { BoundText, useCheckedForm } from '../../components/form';
 import { FormPage } from '../../components/FormPage';
 import { Column, TwoColumns } from '../../components/Layout';
+import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { LAYOUTS, templateSchema, type Template } from '../../domain/records';
 import { t } from '../../i18n';
@@ -35,6 +36,7 @@ interface TemplateFormProps {
 
 export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
   const kit = useServices();
+  const { toast } = useOverlays();
   const [id] = useState(() => (isNew ? kit.device.newId() : start.id));
   const form = useCheckedForm(schema, { ...start, logo });
   const { control, setValue } = form;
@@ -87,7 +89,10 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
     <FormPage
       wide
       form={form}
-      onSave={({ logo: png, ...template }) => saveTemplate(kit, { ...template, id }, png)}
+      onSave={async ({ logo: png, ...template }) => {
+        await saveTemplate(kit, { ...template, id }, png);
+        if (isNew) toast(t('templates.created', { name: template.name }));
+      }}
       deletion={
         isNew
           ? undefined

@@ -13,6 +13,7 @@ export const settingsStrings = {
     yours: 'Your templates',
     yoursHint: 'Add your logo, colour and footer.',
     create: 'New template',
+    created: 'Saved. Choose {{name}} under Template on your next receipt, and later ones keep it.',
     copyName: '{{name}} copy',
     layout: 'Layout',
     layouts: { classic: 'Classic', compact: 'Compact', modern: 'Modern' },
