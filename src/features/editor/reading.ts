@@ -33,6 +33,16 @@ interface LineReading {
   faults: Fault[];
 }
 
+/** Most fields are the same from one key to the next, so each schema's last result is kept. */
+const lastResults = new WeakMap<z.ZodMiniType, { text: string; result: unknown }>();
+
+function parsed<T>(schema: z.ZodMiniType<T>, text: string) {
+  let last = lastResults.get(schema);
+  if (last?.text !== text)
+    lastResults.set(schema, (last = { text, result: schema.safeParse(text) }));
+  return last.result as ReturnType<typeof schema.safeParse>;
+}
+
 /** A field's value, or undefined after noting its fault. */
 function check<T>(
   faults: Fault[],
@@ -41,7 +51,7 @@ function check<T>(
   text: string,
   isFigure = false,
 ): T | undefined {
-  const { data, error } = schema.safeParse(text);
+  const { data, error } = parsed(schema, text);
   if (error) faults.push({ name, message: error.issues[0]?.message ?? '', isLeftOut: isFigure });
   return data;
 }
