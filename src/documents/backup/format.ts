@@ -1,4 +1,3 @@
-import { configure } from 'safe-stable-stringify';
 import type { AllRecords } from '../../domain/records';
 import type { RecordCounts } from '../../domain/store';
 
@@ -18,8 +17,15 @@ export interface Hasher {
   ofBase64(base64: string): Promise<string>;
 }
 
+function withSortedKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  const sorted: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort()) sorted[key] = value[key as keyof typeof value];
+  return sorted;
+}
+
 /** Sorted keys and no spaces, so that the checksum survives an editor's reformatting. */
-export const canonicalJson = configure({ maximumDepth: 8 }) as (value: unknown) => string;
+export const canonicalJson = (value: unknown): string => JSON.stringify(value, withSortedKeys);
 
 export const countsOf = ({ receipts, customers, templates }: AllRecords): RecordCounts => ({
   receipts: receipts.length,

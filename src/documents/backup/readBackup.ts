@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { allRecordsSchema, logoNameSchema, timestampSchema } from '../../domain/records';
-import { Refusal } from '../../domain/refusal';
+import { failingAs, Refusal } from '../../domain/refusal';
 import { checkConsistency } from './consistency';
 import { BACKUP_FORMAT, BACKUP_VERSION, canonicalJson, countsOf, logosOf } from './format';
 import type { Backup, Hasher } from './format';
@@ -63,7 +63,9 @@ export async function readBackup(
   if (version !== BACKUP_VERSION) throw new Refusal('backupVersion');
   await onStep(0.2);
 
-  const checksum = await hasher.ofText(canonicalJson(file.data ?? null));
+  // Data that is nested too deeply to be written out again can't have the right checksum.
+  const body = await failingAs('backupChecksum', () => canonicalJson(file.data ?? null));
+  const checksum = await hasher.ofText(body);
   if (file.checksum !== checksum) throw new Refusal('backupChecksum');
   await onStep(0.5);
 
