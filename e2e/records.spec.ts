@@ -26,6 +26,15 @@ test('a filter is plain to see, and one tap clears it', async ({ app }) => {
   await app.counts('receipt-row', 4);
 });
 
+test('a tap beside a question dismisses it, and changes nothing', async ({ app }) => {
+  await saveDraft(app);
+  await app.tap('status-void');
+  await app.find('confirm').hover();
+  await app.page.mouse.click(200, 100);
+  await app.counts('confirm', 0);
+  await app.sees('status', 'Draft');
+});
+
 test('the list goes on past its first page', async ({ app }) => {
   await stockWith(app, async (kit) => {
     for (let made = 0; made < 100; made++) await kit.sell({ lines: [line('Tea')] });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../design/theme';
@@ -38,7 +38,16 @@ export function SheetFrame({ isOpen, onDismiss, onClosed, children }: SheetFrame
       onModalWillHide={() => setSettled(false)}
       // On iOS the modal is still there when onModalHide fires, and would block a share sheet.
       {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
-      onBackdropPress={() => isSettled && onDismiss()}
+      // The library's own backdrop logs an error under React 19 on web.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="backdrop"
+          style={styles.backdrop}
+          onPress={() => isSettled && onDismiss()}
+        />
+      }
       onBackButtonPress={onDismiss}
     >
       <KeyboardAvoidingView
@@ -60,6 +69,7 @@ export function SheetFrame({ isOpen, onDismiss, onClosed, children }: SheetFrame
 
 const useStyles = themedStyles((palette) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: '#000000' },
   avoider: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
