@@ -6,13 +6,13 @@ import { Button } from './Button';
 
 type HeaderButtonProps = Pick<
   ComponentProps<typeof Button>,
-  'label' | 'testID' | 'onPress' | 'disabled' | 'busy' | 'locked' | 'icon'
+  'label' | 'testID' | 'onPress' | 'disabled' | 'busy' | 'locked'
 >;
 
 /** Puts a button at the right of the screen's header, and draws nothing where it stands. */
 export function HeaderButton({ onPress, ...button }: HeaderButtonProps) {
   const stack = useStack();
-  const { label, testID, disabled, busy, locked, icon } = button;
+  const { label, testID, disabled, busy, locked } = button;
   const press = useRef(onPress);
 
   useLayoutEffect(() => {
@@ -24,7 +24,7 @@ export function HeaderButton({ onPress, ...button }: HeaderButtonProps) {
     stack.setOptions({
       headerRight: () => (
         <Button
-          {...{ label, testID, disabled, busy, locked, icon }}
+          {...{ label, testID, disabled, busy, locked }}
           kind="header"
           style={styles.button}
           onPress={() => press.current()}
@@ -32,7 +32,7 @@ export function HeaderButton({ onPress, ...button }: HeaderButtonProps) {
       ),
     });
     return () => stack.setOptions({ headerRight: undefined });
-  }, [stack, label, testID, disabled, busy, locked, icon]);
+  }, [stack, label, testID, disabled, busy, locked]);
 
   return null;
 }

@@ -18,7 +18,6 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
@@ -60,7 +59,6 @@ const ICONS = {
   next: ChevronRight,
   number: Hash,
   preview: Eye,
-  print: Printer,
   pro: Sparkles,
   receipt: ReceiptText,
   restore: ArchiveRestore,

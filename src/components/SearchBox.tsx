@@ -50,11 +50,10 @@ export function useSearch(): Search {
 interface SearchBoxProps {
   search: Search;
   label: string;
-  placeholder?: string;
   testID: string;
 }
 
-export function SearchBox({ search, label, placeholder = label, testID }: SearchBoxProps) {
+export function SearchBox({ search, label, testID }: SearchBoxProps) {
   const field = useFieldStyles();
   const styles = useStyles();
   return (
@@ -67,7 +66,7 @@ export function SearchBox({ search, label, placeholder = label, testID }: Search
           testID={testID}
           value={search.text}
           onChangeText={search.onType}
-          placeholder={placeholder}
+          placeholder={label}
           placeholderTextColor={usePalette().soft}
           autoCapitalize="none"
           autoCorrect={false}

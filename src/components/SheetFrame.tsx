@@ -43,7 +43,6 @@ export function SheetFrame({ isOpen, onDismiss, onClosed, children }: SheetFrame
         <Pressable
           aria-hidden
           tabIndex={-1}
-          testID="backdrop"
           style={styles.backdrop}
           onPress={() => isSettled && onDismiss()}
         />

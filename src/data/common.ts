@@ -1,7 +1,7 @@
 import type * as z from 'zod/mini';
 import type { RegionDefaults } from '../domain/defaults';
 import type { Settings } from '../domain/records';
-import { Refusal } from '../domain/refusal';
+import { found, Refusal } from '../domain/refusal';
 import type { Sql } from '../native/ports';
 import type { Connection } from './connection';
 import { settingsTable } from './tables';
@@ -22,11 +22,6 @@ export function checked<T>(schema: z.ZodMiniType<T>, value: unknown): T {
   const result = schema.safeParse(value);
   if (!result.success) throw new Refusal('invalid', result.error.issues[0]?.path.join('.'));
   return result.data;
-}
-
-export function found<T>(row: T | null | undefined): T {
-  if (row == null) throw new Refusal('missing');
-  return row;
 }
 
 export const readSettings = async (sql: Sql): Promise<Settings> =>

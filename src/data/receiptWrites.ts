@@ -5,14 +5,15 @@ import { numberKey, receiptNumber } from '../domain/numbering';
 import { blankContent, contentOf, lookOf, newDraft, withContent } from '../domain/receipt';
 import type { ReceiptWithLines } from '../domain/receipt';
 import { contentSchema, type ReceiptContent, type Settings } from '../domain/records';
-import { Refusal } from '../domain/refusal';
+import { found, Refusal } from '../domain/refusal';
 import { canMove, needsLines, type Move } from '../domain/status';
 import type { Store } from '../domain/store';
 import type { Sql } from '../native/ports';
-import { checked, found, readSettings, requirePro, type StoreContext } from './common';
+import { checked, readSettings, requirePro, type StoreContext } from './common';
 import { linkCustomer } from './customers';
 import { freeCounter, isTaken } from './numbers';
 import { countMatching, readReceipt } from './receiptQueries';
+import { dropRecovery } from './recovery';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 import { readTemplate } from './templates';
 
@@ -26,7 +27,7 @@ async function readDraft(sql: Sql, id: string): Promise<ReceiptWithLines> {
 
 async function markSaved(sql: Sql, id: string): Promise<void> {
   await sql.all('DELETE FROM provisionalDrafts WHERE receiptId = ?', [id]);
-  await sql.all('DELETE FROM recovery WHERE receiptId = ?', [id]);
+  await dropRecovery(sql, id);
 }
 
 /** New starts with the last-used template and payment method. */

@@ -3,8 +3,12 @@ import type { Sql } from '../native/ports';
 import type { StoreContext } from './common';
 import { values } from './table';
 
-async function abandon(sql: Sql, id: string): Promise<void> {
+export async function dropRecovery(sql: Sql, id: string): Promise<void> {
   await sql.all('DELETE FROM recovery WHERE receiptId = ?', [id]);
+}
+
+async function abandon(sql: Sql, id: string): Promise<void> {
+  await dropRecovery(sql, id);
   const [counter] = await values<number>(
     sql,
     'SELECT counter AS value FROM provisionalDrafts WHERE receiptId = ?',
@@ -19,7 +23,7 @@ export const recoveryMethods = ({ db }: StoreContext) =>
   ({
     keepRecovery: (id, form) =>
       db.writeQuietly(async (sql) => {
-        if (form === null) await sql.all('DELETE FROM recovery WHERE receiptId = ?', [id]);
+        if (form === null) await dropRecovery(sql, id);
         else {
           // A late write must not bring work back to a receipt that was issued or removed.
           await sql.all(

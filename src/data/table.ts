@@ -12,7 +12,6 @@ interface TableSpec<Row, Written> {
 }
 
 export interface Table<Row, Written = Row> {
-  name: string;
   /** `clause` is all that follows `FROM table`. */
   select(sql: Sql, clause: string, params?: SqlValue[]): Promise<Row[]>;
   insert(sql: Sql, rows: readonly Written[], onRows?: (count: number) => void): Promise<void>;
@@ -50,7 +49,6 @@ export function defineTable<Row extends object, Written extends Row = Row>(
     );
 
   return {
-    name,
     async select(sql, clause, params) {
       const rows = await sql.all<{ record: string }>(
         `SELECT ${record} AS record FROM ${name} ${clause}`,

@@ -9,7 +9,6 @@ export const TWO_COLUMNS_FROM = 720;
 export const COLUMN_WIDTH = 680;
 
 export const typeScale = {
-  display: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },

@@ -1,13 +1,12 @@
+import upperFirst from 'lodash/upperFirst';
 import { plainAmount, plainQuantity } from '../domain/money';
 import type { ReceiptWithLines } from '../domain/receipt';
 
 type Line = ReceiptWithLines['lines'][number];
 
-const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
-
 const RECEIPT_COLUMNS: Record<string, (receipt: ReceiptWithLines) => string> = {
   receipt_number: (receipt) => receipt.number,
-  receipt_status: (receipt) => capitalised(receipt.status),
+  receipt_status: (receipt) => upperFirst(receipt.status),
   receipt_issue_date: (receipt) => receipt.issueDate,
   receipt_currency: (receipt) => receipt.currency,
   receipt_payment_method: (receipt) => receipt.paymentMethod,

@@ -2,7 +2,7 @@ import type { Business, Customer, LineContent, Look, Party } from './records';
 import type { Receipt, ReceiptContent, Settings, Template } from './records';
 import { CLASSIC } from './defaults';
 import type { Hundredths } from './money';
-import { Refusal } from './refusal';
+import { found, Refusal } from './refusal';
 import { LIMITS } from './text';
 import { computeTotals, storedDiscountValue } from './totals';
 
@@ -102,6 +102,5 @@ export function presentationOf(
   templates: readonly Template[],
 ): { business: Business; look: Look } {
   const look = receipt.templateSnapshot ?? templates.find(({ id }) => id === receipt.templateId);
-  if (!look) throw new Refusal('missing');
-  return { business: receipt.businessSnapshot ?? settings.business, look };
+  return { business: receipt.businessSnapshot ?? settings.business, look: found(look) };
 }

@@ -58,6 +58,11 @@ export class Refusal extends Error {
   }
 }
 
+export function found<T>(record: T | null | undefined): T {
+  if (record == null) throw new Refusal('missing');
+  return record;
+}
+
 export const isRefusal = (error: unknown, code: RefusalCode): boolean =>
   error instanceof Refusal && error.code === code;
 

@@ -1,4 +1,5 @@
 import type { Hundredths } from './money';
+import type { Numbering } from './numbering';
 import type { ReceiptWithLines } from './receipt';
 import type { AllRecords, Customer, Party, Receipt, ReceiptContent } from './records';
 import type { ReceiptFilter, SavedView, Settings, StatusEvent, Template } from './records';
@@ -41,7 +42,7 @@ export interface Store {
   updateSettings(change: SettingsChange): Promise<void>;
   setPro(isPro: boolean): Promise<void>;
   /** The number that New would give under this numbering, skipping any in use. */
-  peekNumber(numbering: Pick<Settings, 'prefix' | 'nextNumber' | 'padding'>): Promise<string>;
+  peekNumber(numbering: Numbering): Promise<string>;
 
   /** Makes a Draft that stays provisional until it is first saved. */
   createDraft(): Promise<string>;

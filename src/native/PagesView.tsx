@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { DESK } from '../documents/pdf/html';
-import type { PagesViewProps } from './views';
+import { MAX_FIT, type PagesViewProps } from './views';
 
 /** The HTML's viewport makes the page fit the width, and a pinch zooms it. */
 export function PagesView({ pages, label, testID }: PagesViewProps) {
@@ -11,7 +11,7 @@ export function PagesView({ pages, label, testID }: PagesViewProps) {
         testID={testID}
         accessibilityLabel={label}
         source={{ html: pages.html }}
-        containerStyle={[styles.frame, { maxWidth: pages.screenWidth * 1.3 }]}
+        containerStyle={[styles.frame, { maxWidth: pages.screenWidth * MAX_FIT }]}
         style={styles.desk}
         originWhitelist={['about:*']}
         javaScriptEnabled={false}

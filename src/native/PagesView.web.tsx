@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { DESK } from '../documents/pdf/html';
-import type { PagesViewProps } from './views';
+import { MAX_FIT, type PagesViewProps } from './views';
 
 export function PagesView({ pages, label, testID, zoom = 1 }: PagesViewProps) {
   const desk = useRef<HTMLDivElement>(null);
@@ -14,7 +14,7 @@ export function PagesView({ pages, label, testID, zoom = 1 }: PagesViewProps) {
 
   // The frame is as large as all its sheets, so the desk scrolls, and a new page keeps the place.
   const { screenWidth: width, screenHeight: height } = pages;
-  const scale = Math.min(room / width, 1.3) * zoom;
+  const scale = Math.min(room / width, MAX_FIT) * zoom;
   return (
     <div
       ref={desk}

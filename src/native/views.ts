@@ -17,6 +17,9 @@ export interface DayInputProps {
   onChange(day: Day): void;
 }
 
+/** How far a page grows to fill a wide screen. */
+export const MAX_FIT = 1.3;
+
 export interface PagesViewProps {
   pages: ReceiptPages;
   label: string;

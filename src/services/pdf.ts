@@ -1,6 +1,6 @@
 import { receiptPages, type ReceiptPages } from '../documents/pdf/receiptPages';
 import { presentationOf, type ReceiptWithLines } from '../domain/receipt';
-import { Refusal } from '../domain/refusal';
+import { found } from '../domain/refusal';
 import { pageLabels } from '../i18n/pageLabels';
 import type { Delivery, Destination } from '../native/ports';
 import type { Kit } from './kit';
@@ -18,9 +18,7 @@ export async function pagesOf(kit: Kit, receipt: ReceiptWithLines): Promise<Rece
 }
 
 export async function storedReceipt({ store }: Kit, id: string): Promise<ReceiptWithLines> {
-  const receipt = await store.getReceipt(id);
-  if (!receipt) throw new Refusal('missing');
-  return receipt;
+  return found(await store.getReceipt(id));
 }
 
 /** Takes a stored receipt only, so that what leaves the phone is on record. */

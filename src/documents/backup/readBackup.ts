@@ -51,7 +51,7 @@ export async function readBackup(
   text: string,
   hasher: Hasher,
   /** Awaited between the long steps, so that a screen can draw its progress. */
-  onStep: (fraction: number) => unknown = () => undefined,
+  onStep: (fraction: number) => unknown,
 ): Promise<Backup> {
   const file = loose(parse(text));
   if (file.format !== BACKUP_FORMAT) throw new Refusal('backupFormat');

@@ -133,16 +133,14 @@ function stacked(boxes: Box[], frame: Frame): Box {
   };
 }
 
+export const boxesOf = (parts: MaybePart[], width: number): Box[] =>
+  parts.flatMap((part) => (part ? [part(width)] : []));
+
 /** Parts one above another. */
 export const stack =
   (parts: MaybePart[], frame: Frame = {}): Part =>
-  (width) => {
-    const inner = width - edgesOf(frame).across;
-    return stacked(
-      parts.flatMap((part) => (part ? [part(inner)] : [])),
-      frame,
-    );
-  };
+  (width) =>
+    stacked(boxesOf(parts, width - edgesOf(frame).across), frame);
 
 function sideBySide(cells: Box[], widths: string[], down: number, css: string): Box {
   // Every box's HTML starts with a styled element, which takes the width.

@@ -56,8 +56,8 @@ export const customer = (words: Wording, size: number): MaybePart =>
   party(words.labels.customer, words.customerName, words.customerDetails, size);
 
 /** A label above its value. */
-export const factBlock = ({ label, value }: Fact, size: number, align?: Align): Part =>
-  stack([caption(label, size, align), text(value, { size, align })], { gap: 1.5 });
+export const factBlock = ({ label, value }: Fact, size: number): Part =>
+  stack([caption(label, size), text(value, { size })], { gap: 1.5 });
 
 /** Labels on the left, and their values on the right. */
 export const factList = (facts: Fact[], size: number): Part =>

@@ -3,7 +3,7 @@ import type { ReceiptWithLines } from '../../domain/receipt';
 import type { Business, Layout, Look, Paper } from '../../domain/records';
 import type { Formats } from '../../i18n/formats';
 import { fileNameOf } from '../fileName';
-import { figure, SOFT_INK, stack, text, type Box, type Frame, type MaybePart } from './boxes';
+import { boxesOf, figure, SOFT_INK, stack, text, type Box, type Frame } from './boxes';
 import { classic } from './classic';
 import { compact } from './compact';
 import { htmlOf, screenLength, SURE_SHARE, type PageSize } from './html';
@@ -45,7 +45,6 @@ export interface ReceiptPages {
 function flowOf(brief: Brief, look: Look, width: number): Flow {
   const { words, isRoll } = brief;
   const { size, opening, columnHeads, rows, totals } = DESIGNS[look.layout](brief);
-  const boxes = (parts: MaybePart[]) => parts.flatMap((part) => (part ? [part(width)] : []));
   const pad: Frame['pad'] = [isRoll ? 10 : 18, 0, 0];
 
   const notes =
@@ -59,11 +58,11 @@ function flowOf(brief: Brief, look: Look, width: number): Flow {
     });
 
   return {
-    opening: boxes(opening),
+    opening: boxesOf(opening, width),
     columnHeads: columnHeads(width),
-    rows: boxes(rows),
+    rows: boxesOf(rows, width),
     totals: totals(width),
-    closing: boxes([notes, footer]),
+    closing: boxesOf([notes, footer], width),
     runningHead: titleRow(words, 11, { pad: [0, 0, 10] })(width),
   };
 }

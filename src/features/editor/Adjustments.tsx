@@ -6,6 +6,7 @@ import { DISCOUNT_TYPES } from '../../domain/totals';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
 import { FieldWithMessage } from './EditorField';
+import { typedCurrency } from './form';
 import { FIELD_LABELS } from './labels';
 
 const TYPES = DISCOUNT_TYPES.map((value) => ({
@@ -17,7 +18,7 @@ const TYPES = DISCOUNT_TYPES.map((value) => ({
 export function Adjustments() {
   const { session } = useEditor();
   const type = useEditorValue(({ form }) => form.discountType);
-  const currency = useEditorValue(({ form }) => form.currency.trim().toUpperCase().slice(0, 3));
+  const currency = useEditorValue(({ form }) => typedCurrency(form).slice(0, 3));
   const isCapped = useEditorValue(({ reading }) => reading.isDiscountCapped);
 
   return (

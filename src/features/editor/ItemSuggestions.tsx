@@ -5,14 +5,14 @@ import { plainAmount } from '../../domain/money';
 import type { ItemSuggestion } from '../../domain/store';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
-import { isBlank, lineField } from './form';
+import { isBlank, lineField, typedCurrency } from './form';
 
 function Offered({ id }: { id: string }) {
   const { session, fields } = useEditor();
   const { formats } = useServices();
   const typed = useEditorValue(() => session.textOf(lineField(id, 'description')));
   const hasPrice = useEditorValue(() => session.textOf(lineField(id, 'price')) !== '');
-  const currency = useEditorValue(({ form }) => form.currency.trim().toUpperCase());
+  const currency = useEditorValue(({ form }) => typedCurrency(form));
   const { data = [] } = useStored(['items', typed, currency], (store) =>
     store.suggestItems(typed, currency),
   );

@@ -8,7 +8,8 @@ import { Txt, type TxtProps } from '../../components/Txt';
 import type { Totals } from '../../domain/totals';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
-import { faultSummary } from './labels';
+import { typedCurrency } from './form';
+import { faultSummary, foremostFaults } from './labels';
 import { LiveAmount } from './LiveAmount';
 import { useRoom } from './room';
 import { SendButtons } from './SendButtons';
@@ -37,7 +38,7 @@ const Part = ({ label, of, testID }: { label: string; of: keyof Totals; testID: 
 
 function Total({ kind }: Pick<TxtProps, 'kind'>) {
   const currency = useEditorValue(({ form, shown }) =>
-    shown.has('currency') ? '' : form.currency.trim().toUpperCase(),
+    shown.has('currency') ? '' : typedCurrency(form),
   );
   const isPartial = useEditorValue(({ shown }) => [...shown.values()].some((it) => it.isLeftOut));
   return (
@@ -65,8 +66,7 @@ function Status({ isBrief }: { isBrief: boolean }) {
   const removed = useEditorValue((state) => state.removed.at(-1));
 
   function goToFault() {
-    const faults = [...session.getState().shown.values()];
-    const fault = faults.find(({ isLeftOut }) => isLeftOut) ?? faults[0];
+    const [fault] = foremostFaults(session.getState());
     if (fault) void fields.reveal(fault.name);
   }
 

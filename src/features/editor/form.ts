@@ -50,6 +50,8 @@ export const BLANK_LINE: LineText = { description: '', quantity: '1', price: '' 
 
 export const isBlank = (line: LineText): boolean => !line.description.trim() && !line.price.trim();
 
+export const typedCurrency = (form: EditorForm): string => form.currency.trim().toUpperCase();
+
 export function formOf(receipt: ReceiptWithLines, mark: DecimalMark): EditorForm {
   const typed = receipt.lines.map((line) => ({
     description: line.description,

@@ -26,11 +26,17 @@ export const lineFieldLabel = (position: number, part: keyof LineText): string =
 
 const NAMED = 3;
 
-/** Says what stands in the way of saving, and above all what the totals lack. */
-export function faultSummary({ shown, order }: EditorState, isBrief = false): string {
+/** The faults that the totals lack or, if there are none, all of them. */
+export function foremostFaults({ shown }: EditorState) {
   const faults = [...shown.values()];
   const leftOut = faults.filter((fault) => fault.isLeftOut);
-  const named = (leftOut.length ? leftOut : faults).slice(0, isBrief ? 1 : NAMED);
+  return leftOut.length ? leftOut : faults;
+}
+
+/** Says what stands in the way of saving. */
+export function faultSummary(state: EditorState, isBrief = false): string {
+  const { shown, order } = state;
+  const named = foremostFaults(state).slice(0, isBrief ? 1 : NAMED);
   const [first] = named;
   if (!first) return '';
 
@@ -41,10 +47,10 @@ export function faultSummary({ shown, order }: EditorState, isBrief = false): st
       return FIELD_LABELS[name as keyof typeof FIELD_LABELS];
     })
     .join(', ');
-  const more = faults.length - named.length;
+  const more = shown.size - named.length;
   return [
-    t(leftOut.length ? 'editor.leftOut' : 'editor.toFix', { fields }),
-    faults.length === 1 && !isBrief && problemText(first.message),
+    t(first.isLeftOut ? 'editor.leftOut' : 'editor.toFix', { fields }),
+    shown.size === 1 && !isBrief && problemText(first.message),
     more > 0 && t('editor.more', { more }),
   ]
     .filter(Boolean)

@@ -33,13 +33,13 @@ export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): 
   }
 
   // A screen that is sliding away can still be tapped.
-  const withContent = (act: (content: ReceiptContent) => void) => () => {
+  const whenValid = (act: (content: ReceiptContent) => void) => () => {
     const { content } = session.getState().reading;
     if (content && navigation.isFocused()) act(content);
   };
 
   const moveTo = (to: Move, moves: Move[], action?: string) =>
-    withContent(({ number }) =>
+    whenValid(({ number }) =>
       task.run('move', async () => {
         if (!(await confirmMove(to, number, action)) || !(await commit(moves))) return;
         session.markSettled();
@@ -60,10 +60,10 @@ export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): 
 
   return {
     isSaving: task.running === 'save',
-    save: withContent(() =>
+    save: whenValid(() =>
       task.run('save', async () => (await commit()) && navigation.popTo('Detail', { id })),
     ),
-    preview: withContent((content) =>
+    preview: whenValid((content) =>
       navigation.navigate('Preview', { id, unsaved: { content, editorKey: route.key } }),
     ),
     issue: moveTo('issued', ['issued']),

@@ -1,13 +1,11 @@
-import { useState } from 'react';
 import * as z from 'zod/mini';
 import { BusinessFields } from '../../components/BusinessFields';
 import { Button } from '../../components/Button';
 import { useCheckedForm } from '../../components/form';
 import { Sheet } from '../../components/Sheet';
-import { FieldMessage } from '../../components/TextField';
+import { SheetSave } from '../../components/SheetSave';
 import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { useTask } from '../../context/useTask';
 import { requiredText } from '../../domain/fields';
 import { businessSchema } from '../../domain/records';
 import { t } from '../../i18n';
@@ -18,22 +16,15 @@ const schema = z.object({ ...businessSchema.shape, name: requiredText() });
 export function BusinessSheet({ close }: { close(goOn?: true): void }) {
   const { store } = useServices();
   const form = useCheckedForm(schema, useSettings().business);
-  const [failure, setFailure] = useState<string>();
-  const task = useTask<'save'>(setFailure);
-  const save = () =>
-    task.run(
-      'save',
-      form.handleSubmit(async (business) => {
-        await store.updateSettings({ business });
-        close(true);
-      }),
-    );
+  const save = form.handleSubmit(async (business) => {
+    await store.updateSettings({ business });
+    close(true);
+  });
 
   return (
     <Sheet title={t('preview.addBusiness')} body={t('preview.addBusinessBody')}>
       <BusinessFields control={form.control} />
-      <FieldMessage testID="business" text={failure} />
-      <Button label={t('common.save')} testID="business-save" onPress={save} />
+      <SheetSave save={save} testID="business-save" messageTestID="business" />
       <Button
         kind="plain"
         label={t('preview.skipBusiness')}

@@ -1,5 +1,4 @@
 import xor from 'lodash/xor';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { Button } from '../../components/Button';
@@ -7,7 +6,7 @@ import { Choices } from '../../components/Chips';
 import { BoundText, DayRange, useCheckedForm } from '../../components/form';
 import { Row } from '../../components/Layout';
 import { CancelButton, Sheet } from '../../components/Sheet';
-import { FieldMessage } from '../../components/TextField';
+import { SheetSave } from '../../components/SheetSave';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { useProGate, useTask } from '../../context/useTask';
@@ -27,8 +26,6 @@ const nameSchema = z.pick(savedViewSchema, { name: true });
 function ViewNameSheet({ filter, close }: { filter: ReceiptFilter; close(saved?: true): void }) {
   const { store } = useServices();
   const form = useCheckedForm(nameSchema, { name: '' });
-  const [failure, setFailure] = useState<string>();
-  const task = useTask<'save'>(setFailure);
   const save = form.handleSubmit(async ({ name }) => {
     await store.saveView(name, filter);
     close(true);
@@ -42,8 +39,7 @@ function ViewNameSheet({ filter, close }: { filter: ReceiptFilter; close(saved?:
         testID="view-name"
         autoFocus
       />
-      <FieldMessage testID="view" text={failure} />
-      <Button label={t('common.save')} testID="confirm" onPress={() => task.run('save', save)} />
+      <SheetSave save={save} testID="confirm" messageTestID="view" />
       <CancelButton onPress={close} />
     </Sheet>
   );
