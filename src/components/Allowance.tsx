@@ -1,6 +1,7 @@
 import { useOverlays } from '../context/overlays';
 import { useSettings, useStored } from '../context/queries';
 import { ACTIVE_FILTER, FREE_ACTIVE_LIMIT, hasFreeSlot } from '../domain/allowance';
+import { NO_FILTER } from '../domain/defaults';
 import { t } from '../i18n';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -11,15 +12,12 @@ export function Allowance({ offersPro }: { offersPro?: boolean }) {
   const { openUpgrade } = useOverlays();
   const { data } = useStored(
     ['allowance'],
-    async (store) => ({
-      used: await store.countReceipts(ACTIVE_FILTER),
-      all: (await store.countRecords()).receipts,
-    }),
+    (store) => Promise.all([store.countReceipts(ACTIVE_FILTER), store.listReceipts(NO_FILTER, 1)]),
     !isPro,
   );
-  if (isPro || !data?.all) return null;
+  const [used = 0, newest = []] = data ?? [];
+  if (isPro || newest.length === 0) return null;
 
-  const { used } = data;
   return (
     <Notice
       tone={hasFreeSlot(used) ? 'good' : 'warning'}

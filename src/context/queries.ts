@@ -1,4 +1,4 @@
-import { keepPreviousData, QueryClient, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, QueryClient, queryOptions, useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { Settings } from '../domain/records';
@@ -51,6 +51,14 @@ export function useLogo(name: string | null | undefined) {
   const { device } = useServices();
   return useStored(['logo', name], async () => (name ? device.logos.read(name) : null));
 }
+
+export const settingsQuery = (store: Store) =>
+  queryOptions({
+    queryKey: [STORED_KEY, 'settings'],
+    queryFn: () => store.getSettings(),
+    // They are asked for before any screen is drawn.
+    gcTime: Infinity,
+  });
 
 export const SettingsContext = createContext<Settings | null>(null);
 export const useSettings = (): Settings => useProvided(SettingsContext);

@@ -1,4 +1,4 @@
-import { asRefusal, type RefusalCode } from '../domain/refusal';
+import { failingAs, type RefusalCode } from '../domain/refusal';
 import type { Sql } from '../native/ports';
 
 type Work<T> = (sql: Sql) => Promise<T>;
@@ -10,6 +10,8 @@ export interface Connection {
   write<T>(work: Work<T>): Promise<T>;
   /** A transaction that changes nothing a screen shows. */
   writeQuietly<T>(work: Work<T>): Promise<T>;
+  /** Runs with nothing beside it, and in no transaction. */
+  alone<T>(work: Work<T>): Promise<T>;
 }
 
 // expo-sqlite's own transaction helpers roll each other back when they overlap.
@@ -26,21 +28,37 @@ export async function inTransaction<T>(sql: Sql, work: Work<T>): Promise<T> {
   }
 }
 
-export function connect(sql: Sql, onChange: () => unknown): Connection {
-  let queue: Promise<unknown> = Promise.resolve();
+// Holds no result, so that the queue keeps no record in memory.
+const settled = (...work: Promise<unknown>[]) => Promise.allSettled(work).then(() => undefined);
 
-  function enqueue<T>(work: () => Promise<T>, failure: RefusalCode): Promise<T> {
-    const result = queue.then(work).catch((error: unknown) => {
-      throw asRefusal(error, failure);
-    });
-    queue = result.catch(() => undefined);
+/**
+ * Takes work at once: it waits for `opening`, and fails as that does. A write runs alone, in its
+ * turn. The reads between two writes run together, since each step is a trip to another thread.
+ */
+export function connect(opening: Promise<Sql>, onChange: () => unknown): Connection {
+  let lastWrite = settled(opening);
+  let allWork = lastWrite;
+
+  const after = <T>(turn: Promise<unknown>, work: Work<T>, failure: RefusalCode) =>
+    failingAs(failure, () => turn.then(() => opening).then(work));
+
+  function read<T>(work: Work<T>) {
+    const result = after(lastWrite, work, 'readFailed');
+    allWork = settled(allWork, result);
     return result;
   }
 
-  const writeQuietly = <T>(work: Work<T>) => enqueue(() => inTransaction(sql, work), 'writeFailed');
+  function alone<T>(work: Work<T>) {
+    const result = after(allWork, work, 'writeFailed');
+    allWork = lastWrite = settled(result);
+    return result;
+  }
+
+  const writeQuietly = <T>(work: Work<T>) => alone((sql) => inTransaction(sql, work));
 
   return {
-    read: (work) => enqueue(() => work(sql), 'readFailed'),
+    read,
+    alone,
     writeQuietly,
     async write(work) {
       const result = await writeQuietly(work);

@@ -22,20 +22,25 @@ const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -64000;`;
 
-/** Opens the Store. A database that can't be read, or is newer, is refused and left as it is. */
-export async function openStore(
-  sql: Sql,
+/**
+ * The Store can be called at once. A database that can't be read, or is newer, is left as it is,
+ * and every call is then refused.
+ */
+export function openStore(
+  database: Promise<Sql>,
   environment: StoreEnvironment,
   onChange: () => unknown = () => undefined,
-): Promise<Store> {
-  await failingAs('databaseUnreadable', async () => {
+): Store {
+  const opening = failingAs('databaseUnreadable', async () => {
+    const sql = await database;
     await sql.exec(PRAGMAS);
     await inTransaction(sql, async () => {
       if ((await migrate(sql)) === 0) await insertAll(sql, freshRecords(environment.region));
     });
+    return sql;
   });
 
-  const context = { ...environment, db: connect(sql, onChange) };
+  const context = { ...environment, db: connect(opening, onChange) };
   return {
     ...settingsMethods(context),
     ...receiptWriteMethods(context),

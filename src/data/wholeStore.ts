@@ -66,8 +66,8 @@ export function wholeStoreMethods({ db, region }: StoreContext) {
   return {
     replaceAll,
     eraseAll: () => replaceAll(freshRecords(region)),
-    // VACUUM can't run inside a transaction.
-    compact: () => db.read((sql) => sql.exec('VACUUM')),
+    // VACUUM fails inside a transaction, and beside a statement that is under way.
+    compact: () => db.alone((sql) => sql.exec('VACUUM')),
 
     countRecords: () =>
       db.read(async (sql) => ({

@@ -6,9 +6,10 @@ import { useStack } from '../context/routes';
 import { useServices } from '../context/services';
 import { useTask } from '../context/useTask';
 import { t } from '../i18n';
+import type { Boot } from './boot';
 
 /** Offers, once, the work that was in the editor when the app was killed. */
-export function RecoveryOffer({ work }: { work: { id: string; number: string } }) {
+export function RecoveryOffer({ unsavedWork }: Pick<Boot, 'unsavedWork'>) {
   const { store } = useServices();
   const { ask } = useOverlays();
   const stack = useStack();
@@ -16,6 +17,8 @@ export function RecoveryOffer({ work }: { work: { id: string; number: string } }
 
   const offer = useEffectEvent(() =>
     task.run('offer', async () => {
+      const work = await unsavedWork;
+      if (!work) return;
       const answer = await ask<'discard'>((close) => (
         <Sheet title={t('editor.recoverTitle', work)} body={t('editor.recoverBody')}>
           <Button label={t('editor.recover')} testID="confirm" onPress={close} />

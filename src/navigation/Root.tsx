@@ -1,40 +1,36 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
-import { Failure } from '../components/EmptyState';
-import { Standalone } from '../components/Standalone';
-import { failureText, t } from '../i18n';
+import { startTransition, useCallback, useEffect, useMemo, useState } from 'react';
+import { ServicesContext } from '../context/services';
 import type { Device } from '../native/ports';
+import type { Kit } from '../services/kit';
+import { purchasesOf } from '../services/purchases';
 import { bootOn, type Boot } from './boot';
 import { Running } from './Running';
-import { Themed } from './Themed';
 
-/** Shows the app, or why its database would not open. Until then the splash screen stays. */
 export function Root({ device }: { device: Device }) {
   const [start] = useState(() => bootOn(device));
-  const [{ boot, run }, setState] = useState<{ boot?: Boot; run: number }>({ run: 0 });
+  const [boot, setBoot] = useState<Boot>();
 
-  const relaunch = useCallback(() => {
-    void start().then((next) => setState((last) => ({ boot: next, run: last.run + 1 })));
-  }, [start]);
-  useEffect(relaunch, [relaunch]);
+  const launch = useCallback(
+    (failed?: Kit) => {
+      // A transition draws in slices, and the database's steps go on between them.
+      void start(failed).then((next) => startTransition(() => setBoot(next)));
+    },
+    [start],
+  );
+  useEffect(() => launch(), [launch]);
 
-  if (!boot) return null;
-  if ('error' in boot) {
-    return (
-      <Themed choice={boot.preferences.theme}>
-        <Standalone>
-          <Failure title={t('common.cantOpen')} body={failureText(boot.error)} onRetry={relaunch} />
-        </Standalone>
-      </Themed>
-    );
-  }
+  const services = useMemo(
+    () => boot && { ...boot.kit, purchases: purchasesOf(boot.kit), relaunch: () => launch() },
+    [boot, launch],
+  );
+
+  if (!boot || !services) return null;
   return (
-    <QueryClientProvider key={run} client={boot.client}>
-      <Running
-        launched={boot.launched}
-        hasSeenDisclaimer={boot.preferences.hasSeenDisclaimer}
-        relaunch={relaunch}
-      />
+    <QueryClientProvider key={boot.run} client={boot.client}>
+      <ServicesContext value={services}>
+        <Running boot={boot} reopen={() => launch(boot.kit)} />
+      </ServicesContext>
     </QueryClientProvider>
   );
 }

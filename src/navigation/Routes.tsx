@@ -13,14 +13,14 @@ import { ReceiptDetail } from '../features/receipts';
 import { BusinessForm, DefaultsForm, NumberingForm } from '../features/settings';
 import { TemplateScreen } from '../features/templates';
 import { t } from '../i18n';
-import type { Launch } from '../services/launch';
+import type { Boot } from './boot';
 import { headerOptions } from './header';
 import { RecoveryOffer } from './RecoveryOffer';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function Routes({ unsavedWork }: Pick<Launch, 'unsavedWork'>) {
+export function Routes({ unsavedWork }: Pick<Boot, 'unsavedWork'>) {
   const palette = usePalette();
   const colors = {
     primary: palette.primary,
@@ -60,7 +60,7 @@ export function Routes({ unsavedWork }: Pick<Launch, 'unsavedWork'>) {
           {() => (
             <>
               <Tabs />
-              {unsavedWork && <RecoveryOffer work={unsavedWork} />}
+              <RecoveryOffer unsavedWork={unsavedWork} />
             </>
           )}
         </Stack.Screen>

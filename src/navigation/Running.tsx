@@ -1,81 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Failure } from '../components/EmptyState';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { OverlayHost } from '../components/OverlayHost';
-import { SettingsContext, useStored } from '../context/queries';
-import { ServicesContext, useServices } from '../context/services';
+import { Standalone } from '../components/Standalone';
+import { SettingsContext, settingsQuery } from '../context/queries';
+import { useServices } from '../context/services';
+import { firstSettings } from '../domain/defaults';
 import { upgradeSheet } from '../features/upgrade';
-import { tidyUp, type Launch } from '../services/launch';
-import { purchasesOf } from '../services/purchases';
+import { failureText, t } from '../i18n';
+import { dropSplash } from '../native/appearance';
+import type { Boot } from './boot';
 import { Routes } from './Routes';
 import { Themed } from './Themed';
+import { Upkeep } from './Upkeep';
 import { Welcome } from './Welcome';
 
-interface RunningProps {
-  launched: Launch;
-  hasSeenDisclaimer: boolean;
-  relaunch(): void;
-}
+const UNREAD = { ...firstSettings({ currency: 'USD', paper: 'a4' }), schemaVersion: 0 };
 
-/** Asks the store about Pro at launch, on each return to the app, and when the store calls. */
-function useUpkeep() {
-  const services = useServices();
-  useEffect(() => {
-    const refresh = () => void services.purchases.refresh();
-    refresh();
-    void tidyUp(services);
-    const resume = AppState.addEventListener('change', (state) => state === 'active' && refresh());
-    const stopListening = services.device.billing.onChange(refresh);
-    return () => {
-      resume.remove();
-      stopListening();
-    };
-  }, [services]);
-}
-
-function Screens({ launched, hasSeenDisclaimer, relaunch }: RunningProps) {
-  const { preferences } = launched.kit.device;
-  const { data: settings = launched.settings } = useStored(['settings'], (store) =>
-    store.getSettings(),
-  );
-  const [isWelcomed, setWelcomed] = useState(hasSeenDisclaimer);
-  const { theme } = settings;
-  useUpkeep();
-
-  useEffect(() => void preferences.write({ theme }).catch(console.warn), [preferences, theme]);
+function Screens({ boot }: { boot: Boot }) {
+  const { device, relaunch } = useServices();
+  const [isWelcomed, setWelcomed] = useState(boot.preferences.hasSeenDisclaimer);
 
   function accept() {
     setWelcomed(true);
-    preferences.write({ hasSeenDisclaimer: true }).catch(console.warn);
+    device.preferences.write({ hasSeenDisclaimer: true }).catch(console.warn);
   }
 
   return (
-    <SettingsContext value={settings}>
-      <Themed choice={theme}>
-        <ErrorBoundary onRetry={relaunch}>
-          {isWelcomed ? (
-            <OverlayHost upgradeSheet={upgradeSheet}>
-              <Routes unsavedWork={launched.unsavedWork} />
-            </OverlayHost>
-          ) : (
-            <Welcome onAccept={accept} />
-          )}
-        </ErrorBoundary>
-      </Themed>
-    </SettingsContext>
+    <ErrorBoundary onRetry={relaunch}>
+      {isWelcomed ? (
+        <OverlayHost upgradeSheet={upgradeSheet}>
+          <Routes unsavedWork={boot.unsavedWork} />
+        </OverlayHost>
+      ) : (
+        <Welcome onAccept={accept} />
+      )}
+    </ErrorBoundary>
   );
 }
 
-/** The app, once its database is open. */
-export function Running(props: RunningProps) {
-  const { launched, relaunch } = props;
-  const services = useMemo(
-    () => ({ ...launched.kit, purchases: purchasesOf(launched.kit), relaunch }),
-    [launched, relaunch],
-  );
+/**
+ * The app, or why its database would not open. The screens are drawn while it opens, unseen and on
+ * stand-in settings, and are shown once the real ones are read.
+ */
+export function Running({ boot, reopen }: { boot: Boot; reopen(): void }) {
+  const { data: settings, error } = useQuery(settingsQuery(boot.kit.store));
+  const screens = useMemo(() => <Screens boot={boot} />, [boot]);
+  const isKnown = Boolean(settings ?? error);
+
+  useEffect(() => {
+    if (isKnown) dropSplash();
+  }, [isKnown]);
+
   return (
-    <ServicesContext value={services}>
-      <Screens {...props} />
-    </ServicesContext>
+    <Themed choice={(settings ?? boot.preferences).theme}>
+      {error && !settings ? (
+        <Standalone>
+          <Failure title={t('common.cantOpen')} body={failureText(error)} onRetry={reopen} />
+        </Standalone>
+      ) : (
+        <SettingsContext value={settings ?? UNREAD}>
+          {/* Never flattened, or showing it would move the native stack to another parent. */}
+          <View
+            collapsable={false}
+            aria-hidden={!settings}
+            style={[styles.fill, !settings && styles.unseen]}
+          >
+            {screens}
+          </View>
+          {settings && <Upkeep />}
+        </SettingsContext>
+      )}
+    </Themed>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+});

@@ -3,16 +3,13 @@ import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { DARK_THEME, LIGHT_THEME } from '../design/theme';
 import type { ThemeChoice } from '../domain/records';
-import { applyTheme, dropSplash } from '../native/appearance';
+import { applyTheme } from '../native/appearance';
 
 export function Themed({ choice, children }: { choice: ThemeChoice; children: ReactNode }) {
   const system = useColorScheme();
   const theme = (choice === 'system' ? system : choice) === 'dark' ? DARK_THEME : LIGHT_THEME;
 
-  useLayoutEffect(() => {
-    applyTheme(choice, theme.palette.page);
-    dropSplash();
-  }, [choice, theme]);
+  useLayoutEffect(() => applyTheme(choice, theme.palette.page), [choice, theme]);
 
   return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }

@@ -1,32 +1,32 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { newQueryClient, refreshQueries } from '../context/queries';
+import { newQueryClient, refreshQueries, settingsQuery } from '../context/queries';
+import type { Receipt } from '../domain/records';
 import type { Device, Preferences } from '../native/ports';
 import type { Kit } from '../services/kit';
-import { launch, openKit, type Launch } from '../services/launch';
+import { openKit } from '../services/launch';
 
-export type Boot = { preferences: Preferences } & (
-  { launched: Launch; client: QueryClient } | { error: unknown }
-);
+/** What the screens are drawn from. The database may still be opening. */
+export interface Boot {
+  run: number;
+  kit: Kit;
+  client: QueryClient;
+  preferences: Preferences;
+  unsavedWork: Promise<Pick<Receipt, 'id' | 'number'> | null>;
+}
 
-/** Returns a function that starts the app. Starting again keeps the one Store, and so its queue. */
-export function bootOn(device: Device): () => Promise<Boot> {
+/** Returns a function that starts the app. Starting again keeps the one Store, unless it `failed`. */
+export function bootOn(device: Device): (failed?: Kit) => Promise<Boot> {
   let kit: Kit | undefined;
-  let client: QueryClient | undefined;
-  let starting: Promise<Boot> | null = null;
+  let client: QueryClient;
+  let runs = 0;
 
-  async function open() {
-    kit ??= await openKit(device, () => client && refreshQueries(client));
-    return { launched: await launch(kit), client: (client = newQueryClient()) };
-  }
-
-  async function start(): Promise<Boot> {
-    const [preferences, outcome] = await Promise.all([
-      device.preferences.read(),
-      open().catch((error: unknown) => ({ error })),
-    ]);
-    starting = null;
-    return { preferences, ...outcome };
-  }
-
-  return () => (starting ??= start());
+  return async (failed) => {
+    client = newQueryClient();
+    if (!kit || kit === failed) kit = openKit(device, () => refreshQueries(client));
+    // First in the Store's queue, because it removes abandoned Drafts and takes their numbers back.
+    // It writes, and a full disk must not keep the user from reading their records.
+    const unsavedWork = kit.store.findUnsavedWork().catch(() => null);
+    void client.prefetchQuery(settingsQuery(kit.store));
+    return { run: ++runs, kit, client, unsavedWork, preferences: await device.preferences.read() };
+  };
 }

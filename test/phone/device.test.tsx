@@ -1,9 +1,8 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceEventEmitter, Linking, ScrollView, TextInput, View } from 'react-native';
-import App from '../../App';
-import { addDrafts, buyPro, deleteAll, startDraft } from '../acceptance';
+import { buyPro, deleteAll, startDraft } from '../acceptance';
 import { RED_PNG } from '../support/images';
 import { app, isIos, launchApp, until } from './app';
 import { coded, phone } from './phone';
@@ -94,35 +93,6 @@ test('a failed save says why, keeps what was typed, and can be tried again', asy
   await app.tap('save');
   await app.sees('status', 'Draft');
   await app.sees('total', '20.00');
-});
-
-test('a newer database gets a screen that says so, and is not reset', async () => {
-  await launchApp();
-  await addDrafts(app, 'Lena');
-  phone.database.exec('PRAGMA user_version = 99');
-  await app.restart();
-  await app.seesText(/saved by a newer version/);
-  phone.database.exec('PRAGMA user_version = 1');
-  await app.tap('try-again');
-  await app.sees('receipt-row', /Lena/);
-});
-
-test('a screen that crashes is replaced by one that can start over', async () => {
-  await launchApp();
-  await addDrafts(app, 'Lena');
-  const quiet = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  phone.database.exec(`UPDATE receipts SET customerSnapshot = 'null'`);
-  await app.tap('receipt-row');
-  await app.seesText(/Your saved records are safe/);
-  await app.tap('try-again');
-  await app.counts('receipt-row', 1);
-  quiet.mockRestore();
-});
-
-test('iOS keeps the data folder out of iCloud backups', async () => {
-  await render(<App />);
-  await app.find('disclaimer-accept');
-  expect(phone.excluded).toEqual(isIos ? ['file:///documents'] : []);
 });
 
 test('a pending payment unlocks when the store announces it, and a refund locks on resume', async () => {

@@ -8,6 +8,7 @@ export const phone = {};
 export function resetPhone() {
   Object.assign(phone, {
     database: new DatabaseSync(':memory:'),
+    opening: Promise.resolve(),
     files: new Map(),
     folders: new Set(['file:///cache', 'file:///documents']),
     region: US,

@@ -53,6 +53,7 @@ jest.mock('expo-sqlite', () => {
   const bound = (value) => (isIos && typeof value === 'string' ? value.split('\0')[0] : value);
   return {
     async openDatabaseAsync() {
+      await phone.opening;
       const sql = sqlOn(phone.database, (statement) => phone.beforeSql(statement));
       return {
         execAsync: sql.exec,

@@ -25,10 +25,11 @@ export async function testKit({ file = ':memory:', isPro = false, firstId = 1, i
   const now = () => new Date((clock.time += 1000));
   let ids = firstId;
   const newId = () => idOf(ids++);
-  const store = await openStore(
-    sqlOn(database, (statement) => hooks.beforeStep(statement)),
+  const store = openStore(
+    Promise.resolve(sqlOn(database, (statement) => hooks.beforeStep(statement))),
     { now, newId, region: { currency: 'USD', paper: 'a4' } },
   );
+  await store.getSettings();
   if (isPro) await store.setPro(true);
 
   const fileStep = (name, work) =>
