@@ -9,12 +9,13 @@ export const logoFiles: LogoFiles = {
   write: (name, png) =>
     failingAs('fileFailed', async () => {
       const file = new File(folder(), name);
-      if (file.exists) return;
+      // A move that overwrites deletes first, so a sound file is never put through one.
+      if (file.exists && (await file.base64()) === png) return;
       folder().create({ idempotent: true });
       const partial = new File(folder(), `${name}.part`);
       partial.create({ overwrite: true });
       await partial.write(png, { encoding: 'base64' });
-      await partial.move(file);
+      await partial.move(file, { overwrite: true });
     }),
 
   read: (name) =>

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceEventEmitter, Linking, ScrollView, TextInput, View } from 'react-native';
+import { logoFiles } from '../../src/native/logoFiles';
 import { buyPro, deleteAll, startDraft } from '../acceptance';
 import { RED_PNG } from '../support/images';
 import { app, isIos, launchApp, until } from './app';
@@ -173,4 +174,15 @@ test('a logo is a square PNG in a file, which is backed up, wiped and restored',
   await app.tap('confirm');
   await app.seesText('The backup was restored.');
   expect(phone.files.get(`file:///documents/logos/${name}`).toString('base64')).toBe(RED_PNG);
+});
+
+test('writing a logo again mends a damaged file, and leaves a sound one alone', async () => {
+  await logoFiles.write('red', RED_PNG);
+  phone.files.set('file:///documents/logos/red', Buffer.from('cut sho'));
+  await logoFiles.write('red', RED_PNG);
+  expect(await logoFiles.read('red')).toBe(RED_PNG);
+
+  phone.beforeWrite = jest.fn();
+  await logoFiles.write('red', RED_PNG);
+  expect(phone.beforeWrite).not.toHaveBeenCalled();
 });

@@ -40,9 +40,9 @@ export class File extends Entry {
   }
   text = async () => (await this.bytes()).toString();
   base64 = async () => (await this.bytes()).toString('base64');
-  async move(target) {
+  async move(target, options) {
     const bytes = await this.bytes();
-    target.create();
+    target.create(options);
     phone.files.set(target.uri, bytes);
     this.delete();
     this.uri = target.uri;
