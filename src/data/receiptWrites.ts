@@ -25,6 +25,12 @@ async function readDraft(sql: Sql, id: string): Promise<ReceiptWithLines> {
   return receipt;
 }
 
+/** Without Pro, a Draft may keep the custom template that it has, but take no other. */
+async function checkTemplate(sql: Sql, draft: ReceiptWithLines, templateId: string) {
+  const { builtIn } = found(await readTemplate(sql, templateId));
+  if (!builtIn && templateId !== draft.templateId) await requirePro(sql);
+}
+
 async function markSaved(sql: Sql, id: string): Promise<void> {
   await sql.all('DELETE FROM provisionalDrafts WHERE receiptId = ?', [id]);
   await dropRecovery(sql, id);
@@ -113,8 +119,7 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
         const content = checked(contentSchema, typed);
         if (await isTaken(sql, content.number, id))
           throw new Refusal('numberTaken', content.number);
-        const template = found(await readTemplate(sql, content.templateId));
-        if (!template.builtIn && template.id !== draft.templateId) await requirePro(sql);
+        await checkTemplate(sql, draft, content.templateId);
 
         let receipt = withContent(
           { ...draft, updatedAt: now().toISOString() },
@@ -123,6 +128,13 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
         await putReceipt(sql, receipt);
         await markSaved(sql, id);
         for (const to of moves) receipt = await move(sql, receipt, to);
+      }),
+
+    chooseTemplate: (id, templateId) =>
+      db.write(async (sql) => {
+        const draft = await readDraft(sql, id);
+        await checkTemplate(sql, draft, templateId);
+        await receiptsTable.put(sql, { ...draft, templateId, updatedAt: now().toISOString() });
       }),
 
     changeStatus: (id, to) =>

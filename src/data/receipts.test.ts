@@ -185,6 +185,8 @@ describe('the free plan', () => {
     const copy = await store.duplicate(paid);
     expect((await store.getReceipt(copy)).templateId).toBe(CLASSIC.id);
     await refused(edit(copy, { templateId: BRAND.id }), 'proOnly');
+    await refused(store.chooseTemplate(copy, BRAND.id), 'proOnly');
+    await refused(store.chooseTemplate(paid, CLASSIC.id), 'notDraft');
     await store.deleteDraft(copy);
     expect((await store.getReceipt(await sell())).templateId).toBe(CLASSIC.id);
   });

@@ -49,6 +49,8 @@ export interface Store {
   duplicate(id: string): Promise<string>;
   /** Saves the Draft, then makes each move in turn. */
   saveDraft(id: string, content: ReceiptContent, moves?: readonly Move[]): Promise<void>;
+  /** Changes a Draft's template, and nothing else. */
+  chooseTemplate(id: string, templateId: string): Promise<void>;
   changeStatus(id: string, to: Move): Promise<void>;
   deleteDraft(id: string): Promise<void>;
   /** Keeps a Draft's number from being generated again, even if the Draft is renamed or deleted. */

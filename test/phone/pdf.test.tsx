@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { outbox } from '../../src/native/outbox';
-import { fillSale } from '../acceptance';
+import { fillSale, saveDraft } from '../acceptance';
 import { pagesFor, receipt } from '../support/receipts';
 import { app, isIos, launchApp, until } from './app';
 import { coded, phone } from './phone';
@@ -124,4 +124,25 @@ test('"Paid and share" asks, takes the business name, and shares a paid receipt'
   expect(await app.printed('business-save')).toMatch(/Harbour Tea.*PAID.*USD 24\.84/s);
   await app.sees('status-history', /Draft → Issued.*Issued → Paid/);
   expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('choosing a template for a stored Draft changes nothing else', async () => {
+  await launchApp();
+  await saveDraft(app, 'Lena');
+  // A namesake saved later, and unsaved work that a kill left.
+  phone.database.exec(`
+    INSERT INTO customers VALUES (1, 'c', 'Lena', NULL, NULL, NULL, '', 'lena', 'lena');
+    INSERT INTO recovery SELECT id, '{}' FROM receipts`);
+  const stored = () =>
+    phone.database
+      .prepare(
+        `SELECT name, customerId, (SELECT form FROM recovery) AS form
+         FROM receipts JOIN templates ON templates.id = templateId`,
+      )
+      .get();
+
+  await app.tap('preview');
+  await app.tapNamed('Modern');
+  await until(() => expect(stored().name).toBe('Modern'));
+  expect(stored()).toMatchObject({ customerId: null, form: '{}' });
 });

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
 import { space } from '../../design/tokens';
-import { contentOf, type ReceiptWithLines } from '../../domain/receipt';
+import type { ReceiptWithLines } from '../../domain/receipt';
 import { PAPERS } from '../../domain/records';
 import { t } from '../../i18n';
 import { PagesView } from '../../native/PagesView';
@@ -59,7 +59,7 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
 
   function chooseTemplate(templateId: string) {
     if (!unsaved) {
-      choosing.run('choose', () => store.saveDraft(id, { ...contentOf(receipt), templateId }));
+      choosing.run('choose', () => store.chooseTemplate(id, templateId));
       return;
     }
     navigation.setParams({ unsaved: { ...unsaved, content: { ...unsaved.content, templateId } } });
