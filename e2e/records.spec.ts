@@ -127,6 +127,19 @@ test('defaults and numbering are checked as typed, and reach the next receipt', 
   expect((await app.prints())[0].title).toBe('Receipt-2027-01');
 });
 
+test('Settings shows the number that New will give, when the counter is set back', async ({
+  app,
+}) => {
+  await addDrafts(app, 'Lena');
+  await app.tap('tab-settings');
+  await app.tap('numbering-setting');
+  await app.type('next-number', '1');
+  await app.sees('next-example', /R-0002/);
+  await app.type('prefix', 'r-');
+  await app.tap('save');
+  await app.sees('numbering-setting', /r-0002/);
+});
+
 test('the theme applies at once, and before the app has loaded', async ({ app }) => {
   const ground = () =>
     app.page.evaluate(() => getComputedStyle(document.documentElement).backgroundColor);

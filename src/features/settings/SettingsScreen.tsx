@@ -9,11 +9,11 @@ import { useSettings, useTemplates } from '../../context/queries';
 import { useStack } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useProGate, useTask } from '../../context/useTask';
-import { receiptNumber } from '../../domain/numbering';
 import { THEMES } from '../../domain/records';
 import { t } from '../../i18n';
 import { usePurchase } from '../upgrade';
 import { DataSettings } from './DataSettings';
+import { useNextNumber } from './useNextNumber';
 
 const THEME_CHOICES = THEMES.map((value) => ({
   value,
@@ -53,6 +53,7 @@ function ReceiptSettings() {
   const { formats } = useServices();
   const stack = useStack();
   const gate = useProGate();
+  const nextNumber = useNextNumber(settings);
   const own = useTemplates().data?.filter(({ builtIn }) => !builtIn) ?? [];
   const template = own.find(({ logoPath }) => logoPath) ?? own[0];
   return (
@@ -76,7 +77,7 @@ function ReceiptSettings() {
         <ListRow
           icon="number"
           title={t('settings.numbering')}
-          caption={[receiptNumber(settings)]}
+          caption={[nextNumber]}
           testID="numbering-setting"
           onPress={() => stack.navigate('Numbering')}
         />

@@ -3,12 +3,13 @@ import { BusinessFields } from '../../components/BusinessFields';
 import { BoundText, useCheckedForm } from '../../components/form';
 import { FormPage } from '../../components/FormPage';
 import { Notice } from '../../components/Notice';
-import { useSettings, useStored } from '../../context/queries';
+import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
 import { plainRate } from '../../domain/money';
 import { businessSchema } from '../../domain/records';
 import { t } from '../../i18n';
 import { defaultsSchema, numberingSchema } from './schemas';
+import { useNextNumber } from './useNextNumber';
 
 export function BusinessForm() {
   const { store } = useServices();
@@ -29,10 +30,7 @@ export function NumberingForm() {
     padding: String(padding),
   });
   const { control } = form;
-  const numbering = numberingSchema.safeParse(useWatch({ control })).data;
-  const { data: number } = useStored(['nextNumber', numbering], async () =>
-    numbering ? store.peekNumber(numbering) : null,
-  );
+  const number = useNextNumber(numberingSchema.safeParse(useWatch({ control })).data);
   return (
     <FormPage form={form} onSave={store.updateSettings}>
       <BoundText
