@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Unread } from '../../components/EmptyState';
@@ -5,7 +6,7 @@ import { HeaderButton } from '../../components/HeaderButton';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Page';
-import { useReceipt, useStored } from '../../context/queries';
+import { useReceipt } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTwoColumns } from '../../design/theme';
@@ -92,8 +93,10 @@ function Editor({ recovery, ...props }: EditorProps & { recovery: string | null 
 
 export function EditorScreen(props: ScreenProps<'Editor'>) {
   const { id } = props.route.params;
+  const { store } = useServices();
   const receipt = useReceipt(id);
-  const recovery = useStored(['recovery', id], (store) => store.getRecovery(id));
+  // Only the editor's start needs it, so it is not read again after each write.
+  const recovery = useQuery({ queryKey: ['recovery', id], queryFn: () => store.getRecovery(id) });
   if (!receipt.data || recovery.data === undefined) return <Unread queries={[receipt, recovery]} />;
   return <Editor {...props} receipt={receipt.data} recovery={recovery.data} />;
 }
