@@ -72,16 +72,12 @@ export const messageOf = (error: unknown): string =>
 const NO_SPACE = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
 
 /** Names a failure of the system by what was being done, unless the cause is better known. */
-export function asRefusal(error: unknown, code: RefusalCode): Refusal {
-  if (error instanceof Refusal) return error;
-  const message = messageOf(error);
-  return new Refusal(NO_SPACE.test(message) ? 'diskFull' : code, message);
-}
-
 export async function failingAs<T>(code: RefusalCode, work: () => T | Promise<T>): Promise<T> {
   try {
     return await work();
   } catch (error) {
-    throw asRefusal(error, code);
+    if (error instanceof Refusal) throw error;
+    const message = messageOf(error);
+    throw new Refusal(NO_SPACE.test(message) ? 'diskFull' : code, message);
   }
 }
