@@ -29,14 +29,12 @@ export function refreshQueries(client: QueryClient): Promise<void> {
 export function useStored<T>(
   key: readonly unknown[],
   read: (store: Store) => Promise<T>,
-  enabled = true,
 ): UseQueryResult<T> {
   const { store } = useServices();
   return useQuery({
     queryKey: [STORED_KEY, ...key],
     queryFn: () => read(store),
     placeholderData: keepPreviousData,
-    enabled,
   });
 }
 

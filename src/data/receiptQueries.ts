@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import { ACTIVE_FILTER } from '../domain/allowance';
 import type { ReceiptWithLines } from '../domain/receipt';
 import type { ReceiptFilter } from '../domain/records';
 import { searchTerms } from '../domain/search';
@@ -6,7 +7,7 @@ import type { ReceiptSummary, Store } from '../domain/store';
 import type { Sql, SqlValue } from '../native/ports';
 import type { StoreContext } from './common';
 import { isTaken } from './numbers';
-import { countRows } from './table';
+import { countRows, values } from './table';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 
 const BY_DATE = 'INDEXED BY receiptsByDate';
@@ -86,6 +87,19 @@ export const receiptQueryMethods = ({ db }: StoreContext) =>
       }),
 
     countReceipts: (filter) => db.read((sql) => countMatching(sql, filter)),
+
+    allowanceUsed: () =>
+      db.read(async (sql) => {
+        const [where, params] = matching(ACTIVE_FILTER);
+        // With Pro no row is selected, and so no receipt is counted.
+        const [used = null] = await values<number>(
+          sql,
+          `SELECT (SELECT count(*) FROM receipts ${where}) AS value FROM settings
+           WHERE NOT isPro AND EXISTS (SELECT 1 FROM receipts)`,
+          params,
+        );
+        return used;
+      }),
 
     isNumberTaken: (number, exceptId) => db.read((sql) => isTaken(sql, number, exceptId)),
   }) satisfies Partial<Store>;

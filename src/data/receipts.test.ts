@@ -168,6 +168,18 @@ describe('the free plan', () => {
     });
   });
 
+  test('counts its places from the first receipt on, and not with Pro', async () => {
+    const { store, sell } = await testKit();
+    expect(await store.allowanceUsed()).toBeNull();
+    await sell(SALE, ['voided']);
+    expect(await store.allowanceUsed()).toBe(0);
+    await sell(SALE, ['paid']);
+    await sell(SALE);
+    expect(await store.allowanceUsed()).toBe(2);
+    await store.setPro(true);
+    expect(await store.allowanceUsed()).toBeNull();
+  });
+
   test('keeps custom templates on their receipts, but lets none be edited or newly chosen', async () => {
     const { store, sell, edit, paid, draft } = await stockedKit();
     await edit(draft, { templateId: BRAND.id });

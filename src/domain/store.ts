@@ -73,6 +73,8 @@ export interface Store {
   /** Every receipt that matches, in the list's order. */
   readReceipts(filter: ReceiptFilter): Promise<ReceiptWithLines[]>;
   countReceipts(filter: ReceiptFilter): Promise<number>;
+  /** The free plan's places in use. Null with Pro, and before the first receipt. */
+  allowanceUsed(): Promise<number | null>;
   isNumberTaken(number: string, exceptId: string): Promise<boolean>;
 
   suggestItems(text: string, currency: string): Promise<ItemSuggestion[]>;
