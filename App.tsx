@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { thisDevice } from './src/native/device';
-import { Root } from './src/navigation/Root';
+import { createDevice } from './src/native/device';
+import { Root } from './src/startup/Root';
 
 export default function App() {
-  const [device] = useState(thisDevice);
+  const [device] = useState(createDevice);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Root device={device} />

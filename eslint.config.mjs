@@ -7,6 +7,7 @@ import tseslint from 'typescript-eslint';
 
 // A layer imports only from those after it.
 const LAYERS = [
+  'startup',
   'navigation',
   'features',
   'components',
@@ -36,9 +37,12 @@ function layerRules(layer, index) {
     patterns.push({ regex: '^(react|expo|@react)', message: 'This layer knows no React or Expo.' });
   }
   if (layer === 'services' || layer === 'data') {
-    patterns.push({ regex: '/native/(?!ports$)', message: 'This layer is handed its device.' });
+    patterns.push({
+      regex: '/native/(?!(\\w+/)?types$)',
+      message: 'This layer is handed its device.',
+    });
   }
-  if (layer === 'navigation' || layer === 'features') {
+  if (['startup', 'navigation', 'features'].includes(layer)) {
     const regex = layer === 'features' ? '^\\.\\./\\w+/' : '/features/\\w+/';
     patterns.push({ regex, message: 'Reach a feature through its index.' });
   }

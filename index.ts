@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
-// On web this starts SQLite's worker, which then loads while the app's code runs.
-import 'expo-sqlite';
 import App from './App';
-import { holdSplash } from './src/native/appearance';
+import { keepSplashVisible } from './src/native/system/appearance';
 
-holdSplash();
+keepSplashVisible();
 registerRootComponent(App);

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { printInChromium, readPdf } from '../test/support/pdf';
 
@@ -16,7 +16,7 @@ function recordPrints() {
   });
 }
 
-export function driverOf(page) {
+export function createDriver(page) {
   // Screens beneath the top one stay in the page, hidden.
   const all = (id) =>
     page.locator(`[data-testid="${id}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
@@ -74,7 +74,7 @@ export const test = base.extend({
     });
     await page.addInitScript(recordPrints);
     await page.goto(process.env.APP_URL);
-    const app = driverOf(page);
+    const app = createDriver(page);
     await app.tap('disclaimer-accept');
     await use(app);
     expect(faults).toEqual([]);

@@ -150,7 +150,7 @@ test('leaving with changes asks: keep editing, discard or save', async ({ app })
 test.describe('with 200 lines', () => {
   test.beforeEach(async ({ app }) => {
     const lines = Array.from({ length: 200 }, (_, index) => line(`Item ${index + 1}`));
-    await stockWith(app, (kit) => kit.sell({ lines }));
+    await stockWith(app, (deps) => deps.sell({ lines }));
     await app.tap('receipt-row');
     await app.tap('edit');
   });

@@ -1,4 +1,4 @@
-import { backupOfMany } from '../bench/shop';
+import { createShopBackup } from '../bench/shop';
 import { addDrafts } from '../test/acceptance';
 import { test } from './app';
 
@@ -15,7 +15,7 @@ test('a kill in the middle of a restore leaves the old records whole', async ({ 
     };
   });
   await app.tap('tab-settings');
-  await app.picks('restore', await backupOfMany(500));
+  await app.picks('restore', await createShopBackup(500));
   await app.tap('confirm');
   await app.page.waitForFunction(() => window.isStopped);
   await app.sees('progress', 'Restoring');

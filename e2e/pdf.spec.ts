@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
-import { PAGE_SIZES } from '../src/documents/pdf/receiptPages';
-import { formatsOf } from '../src/i18n/formats';
+import { PAGE_SIZES } from '../src/documents/pdf/renderReceipt';
+import { createFormats } from '../src/i18n/formats';
 import { printInChromium, printInWebKit, readPdf } from '../test/support/pdf';
-import { line, pagesFor, receipt, US } from '../test/support/receipts';
+import { line, receipt, renderPages, US } from '../test/support/receipts';
 import { pdfCases } from './pdfCases';
 
 // PDF_SET=whole prints every case in both engines. Otherwise a quick set is printed in Chromium.
@@ -12,7 +12,7 @@ const ENGINES = {
   ...(isWhole && { WebKit: (_, pages) => printInWebKit(pages) }),
 };
 
-const { amount } = formatsOf(US);
+const { amount } = createFormats(US);
 // A PDF's spaces are guessed from gaps, so text is compared without them.
 const squeezed = (text) => text.replace(/\s/g, '');
 const timesIn = (text, part) => text.split(part).length - 1;
@@ -83,12 +83,12 @@ function checkTallText(pdf, texts) {
 }
 
 for (const [engine, print] of Object.entries(ENGINES)) {
-  for (const { name, kind, shown, look } of pdfCases(isWhole)) {
+  for (const { name, kind, shown, style } of pdfCases(isWhole)) {
     test(`${engine}: ${name}`, async ({ browser }) => {
-      const expected = pagesFor(shown, look);
+      const expected = renderPages(shown, style);
       const pdf = await readPdf(await print(browser, expected));
       const texts = pdf.pages.map(({ text }) => squeezed(text));
-      checkPages(pdf, expected, look.paper);
+      checkPages(pdf, expected, style.paper);
       checkTotals(texts, shown);
       if (kind === 'tall') return checkTallText(pdf, texts);
 
@@ -104,7 +104,9 @@ for (const [engine, print] of Object.entries(ENGINES)) {
 
   test(`${engine}: text is printed as typed, in any script`, async ({ browser }) => {
     const typed = ['Pipe <15mm> & "tee"', '抹茶', '₹ 50', 'כבל USB 2m', 'شاي أخضر'];
-    const pages = pagesFor(receipt({ number: '7/2026', lines: typed.map((text) => line(text)) }));
+    const pages = renderPages(
+      receipt({ number: '7/2026', lines: typed.map((text) => line(text)) }),
+    );
     const pdf = await readPdf(await print(browser, pages));
     for (const text of typed.slice(0, 3)) expect(squeezed(pdf.text)).toContain(squeezed(text));
     expect(pdf.text).not.toMatch(/[\0\ufffd]/);
@@ -112,7 +114,7 @@ for (const [engine, print] of Object.entries(ENGINES)) {
 
     expect(pdf.title).toBe('Receipt 7/2026');
     // In a right-to-left line, the first word is at the right.
-    const leftOf = (word) => pdf.pages[0].pieces.find(({ text }) => text.includes(word)).left;
-    expect(leftOf('כבל')).toBeGreaterThan(leftOf('USB'));
+    const findLeft = (word) => pdf.pages[0].pieces.find(({ text }) => text.includes(word)).left;
+    expect(findLeft('כבל')).toBeGreaterThan(findLeft('USB'));
   });
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MAX_UNIT_PRICE } from '../src/domain/money';
 import { LAYOUTS, PAPERS } from '../src/domain/records';
 import { RED_PNG } from '../test/support/images';
-import { BUSINESS, line, party, receipt } from '../test/support/receipts';
+import { BUSINESS, customer, line, receipt } from '../test/support/receipts';
 
 const ORDINARY = 'copper pipe fitting labour per hour valve with sealant 15 mm chrome'.split(' ');
 const AWKWARD = [
@@ -20,7 +20,7 @@ const AWKWARD = [
 ];
 
 /** Each description starts and ends with a mark of its own, by which it is found in the PDF. */
-function linesOf(count, words, seed) {
+function sampleLines(count, words, seed) {
   const sample = fc.record({
     words: fc.array(fc.constantFrom(...words), { maxLength: 7 }),
     price: fc.integer({ min: 1, max: words === AWKWARD ? MAX_UNIT_PRICE : 99_999 }),
@@ -38,21 +38,21 @@ const TERMS = {
   discountType: 'percent',
   discountValue: 1250,
   taxRateBp: 825,
-  customerSnapshot: party('Lena Cafe', { address: '48 Market Lane\nPortland' }),
+  customerSnapshot: customer('Lena Cafe', { address: '48 Market Lane\nPortland' }),
   notes: 'Guaranteed for a year.',
 };
 
 const KINDS = {
-  ordinary: (count, seed) => ({ lines: linesOf(count, ORDINARY, seed) }),
-  awkward: (count, seed) => ({ lines: linesOf(count, AWKWARD, seed) }),
+  ordinary: (count, seed) => ({ lines: sampleLines(count, ORDINARY, seed) }),
+  awkward: (count, seed) => ({ lines: sampleLines(count, AWKWARD, seed) }),
   // Every text that can be taller than a page is, and the others are at their limits.
   tall: () => ({
     number: `7/2026${'W'.repeat(34)}`,
     paymentMethod: 'W'.repeat(200),
     lines: [line(tall(80, 'a')), line('Q'.repeat(300)), line(tall(150, 'b'))],
-    customerSnapshot: party('M'.repeat(200), { address: tall(99, 'c') }),
+    customerSnapshot: customer('M'.repeat(200), { address: tall(99, 'c') }),
     notes: tall(200, 'n'),
-    look: {
+    style: {
       footer: tall(99, 'f'),
       business: { ...BUSINESS, name: 'W'.repeat(200), address: tall(99, 's') },
     },
@@ -73,14 +73,14 @@ const QUICK = [
 
 export function pdfCases(isWhole) {
   const looks = LAYOUTS.flatMap((layout) => PAPERS.map((paper) => ({ layout, paper })));
-  return looks.flatMap((look, seed) =>
+  return looks.flatMap((style, seed) =>
     (isWhole ? WHOLE : QUICK).map(([kind, count]) => {
-      const { look: more, ...change } = KINDS[kind](count, seed + count);
+      const { style: more, ...change } = KINDS[kind](count, seed + count);
       return {
-        name: `${look.layout} on ${look.paper}, ${count} ${kind}`,
+        name: `${style.layout} on ${style.paper}, ${count} ${kind}`,
         kind,
         shown: receipt({ ...TERMS, ...change }),
-        look: { ...look, ...more, logo: seed % 2 ? RED_PNG : null },
+        style: { ...style, ...more, logo: seed % 2 ? RED_PNG : null },
       };
     }),
   );

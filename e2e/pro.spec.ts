@@ -1,6 +1,6 @@
 import { buyPro, deleteAll, startDraft } from '../test/acceptance';
 import { SALE } from '../test/support/receipts';
-import { stockedKit } from '../test/support/shop';
+import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
 import { goPro, restoreFrom, stockWith } from './stock';
 
@@ -36,7 +36,7 @@ test('Pro outlives delete-all and an unreachable store, and no file or preferenc
   app,
 }) => {
   await goPro(app);
-  await restoreFrom(app, await stockedKit());
+  await restoreFrom(app, await createStockedDeps());
   await setStoreFault(app, 'unavailable');
   await app.tap('tab-settings');
   await app.tap('theme-dark');
@@ -115,7 +115,7 @@ test('a starter is duplicated, and the copy edited and deleted', async ({ app })
 });
 
 test('without Pro, custom templates and saved views are kept but locked', async ({ app }) => {
-  await restoreFrom(app, await stockedKit());
+  await restoreFrom(app, await createStockedDeps());
   const isLocked = async (tap) => {
     await tap();
     await app.counts('upgrade-sheet', 1);
@@ -134,8 +134,8 @@ test('without Pro, custom templates and saved views are kept but locked', async 
 });
 
 test('five restored receipts leave the free plan full, for New and Duplicate', async ({ app }) => {
-  await stockWith(app, async (kit) => {
-    for (let made = 0; made < 5; made++) await kit.sell(SALE);
+  await stockWith(app, async (deps) => {
+    for (let made = 0; made < 5; made++) await deps.sell(SALE);
   });
   await app.sees('allowance', '5 of 3 active receipts used');
   await app.tap('new-receipt');
@@ -147,7 +147,7 @@ test('five restored receipts leave the free plan full, for New and Duplicate', a
 
 test('Pro filters, views and exports work on the same receipts', async ({ app }) => {
   await goPro(app);
-  await restoreFrom(app, await stockedKit());
+  await restoreFrom(app, await createStockedDeps());
   await app.tap('saved-view');
   await app.counts('receipt-row', 1);
   await app.tap('filter-clear');

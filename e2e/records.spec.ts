@@ -1,11 +1,11 @@
 import { addDrafts, saveDraft } from '../test/acceptance';
-import { line, party, SALE } from '../test/support/receipts';
-import { stockedKit } from '../test/support/shop';
+import { customer, line, SALE } from '../test/support/receipts';
+import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
 import { restoreFrom, stockWith } from './stock';
 
 test('a filter is plain to see, and one tap clears it', async ({ app }) => {
-  await restoreFrom(app, await stockedKit());
+  await restoreFrom(app, await createStockedDeps());
   await app.tap('filter');
   await app.tap('filter-paid');
   await app.tap('filter-voided');
@@ -36,8 +36,8 @@ test('a tap beside a question dismisses it, and changes nothing', async ({ app }
 });
 
 test('the list goes on past its first page', async ({ app }) => {
-  await stockWith(app, async (kit) => {
-    for (let made = 0; made < 100; made++) await kit.sell({ lines: [line('Tea')] });
+  await stockWith(app, async (deps) => {
+    for (let made = 0; made < 100; made++) await deps.sell({ lines: [line('Tea')] });
   });
   await app.sees('receipt-row', /R-0100/);
   await app.page.mouse.move(200, 400);
@@ -153,7 +153,9 @@ test('the theme applies at once, and before the app has loaded', async ({ app })
 });
 
 test('the preview fits the screen, zooms, and keeps the chosen paper', async ({ app }) => {
-  await stockWith(app, (kit) => kit.sell({ ...SALE, customerSnapshot: party('Lena') }, ['issued']));
+  await stockWith(app, (deps) =>
+    deps.sell({ ...SALE, customerSnapshot: customer('Lena') }, ['issued']),
+  );
   await app.tap('receipt-row');
   await app.tap('preview');
   const width = async () => (await app.find('pdf-frame').boundingBox()).width;

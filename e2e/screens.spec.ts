@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import { createBackup } from '../src/services/backup';
 import { buyPro, fillSale } from '../test/acceptance';
-import { makeBackup } from '../src/services/backup';
-import { quietly } from '../test/support/kit';
-import { stockedKit } from '../test/support/shop';
+import { noop } from '../test/support/dependencies';
+import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
 
 // Visits every screen and sheet. SHOTS=<folder> also keeps a picture of each.
@@ -85,7 +85,7 @@ async function tour(app, look) {
   await visit('restore-error', 'restore-error');
   await visit('erase', 'delete-all');
   await app.tap('cancel');
-  await app.picks('restore', (await makeBackup(await stockedKit(), quietly)).text);
+  await app.picks('restore', (await createBackup(await createStockedDeps(), noop)).text);
   await visit('restore', 'restore-summary');
   await app.tap('confirm');
   await app.counts('toast', 1);

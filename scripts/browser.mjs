@@ -1,6 +1,6 @@
 // Finds a Chromium or Chrome for the tests and benchmarks, and installs one if there is none.
 import { chromium } from '@playwright/test';
-import { execSync } from 'node:child_process';
+import { execSync, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -29,12 +29,11 @@ function isInstalled(name) {
   }
 }
 
-/** Installs those of Debian's packages that are missing. */
+/** Installs those of Debian's packages that are missing. Only root calls this. */
 function aptInstall(names) {
   const missing = names.filter((name) => !isInstalled(name));
   if (missing.length === 0) return;
-  const sudo = process.getuid?.() === 0 ? '' : 'sudo ';
-  const apt = `${sudo}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
+  const apt = 'DEBIAN_FRONTEND=noninteractive apt-get -qq';
   console.log(`Installing ${missing.join(', ')}`);
   execSync(`${apt} update && ${apt} install -y --no-install-recommends ${missing.join(' ')}`, {
     stdio: ['inherit', 'ignore', 'inherit'],
@@ -42,12 +41,18 @@ function aptInstall(names) {
 }
 
 function ensureBrowser() {
-  const hasApt = existsSync('/etc/debian_version');
-  const isRoot = process.getuid?.() === 0;
-  if (hasApt && (isRoot || !findBrowser())) {
+  if (existsSync('/etc/debian_version') && process.getuid?.() === 0) {
     aptInstall(findBrowser() ? FONTS : ['chromium', ...FONTS]);
   }
-  if (!findBrowser()) execSync('playwright install chromium', { stdio: 'inherit' });
+  if (findBrowser()) return;
+  spawnSync('playwright install chromium', { shell: true, stdio: 'inherit' });
+  if (findBrowser()) return;
+  console.error(
+    'No browser was found, and Playwright could not download its own.\n' +
+      'Install Chromium or Chrome, or set CHROME_PATH to one, and run this again.\n' +
+      `On Debian, the packages are: chromium ${FONTS.join(' ')}`,
+  );
+  process.exit(1);
 }
 
 export const launchOptions = () => ({

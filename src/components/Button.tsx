@@ -2,12 +2,12 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import type { Palette } from '../design/palettes';
 import { usePalette } from '../design/theme';
-import { radius, space, TOUCH } from '../design/tokens';
+import { MIN_TOUCH_SIZE, radius, space } from '../design/tokens';
 import { t } from '../i18n';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
   onPress(): void;
@@ -17,7 +17,7 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** The base of all that can be tapped. */
-export const Tap = ({ label, locked, style, onPress, ...rest }: TapProps) => (
+export const Touchable = ({ label, locked, style, onPress, ...rest }: TouchableProps) => (
   <Pressable
     role="button"
     aria-label={locked ? t('common.locked', { label }) : label}
@@ -32,17 +32,17 @@ export const Tap = ({ label, locked, style, onPress, ...rest }: TapProps) => (
   />
 );
 
-type Ink = keyof Palette;
+type ColorName = keyof Palette;
 
 const KINDS = {
-  filled: { ink: 'onPrimary', ground: 'primary' },
-  tonal: { ink: 'onMint', ground: 'mint' },
-  plain: { ink: 'primary' },
-  header: { ink: 'headerAction' },
-  danger: { ink: 'danger', ground: 'blush' },
-} satisfies Record<string, { ink: Ink; ground?: Ink }>;
+  filled: { foreground: 'onPrimary', background: 'primary' },
+  tonal: { foreground: 'onPrimaryContainer', background: 'primaryContainer' },
+  plain: { foreground: 'primary' },
+  header: { foreground: 'headerAction' },
+  danger: { foreground: 'error', background: 'errorContainer' },
+} satisfies Record<string, { foreground: ColorName; background?: ColorName }>;
 
-interface ButtonProps extends TapProps {
+interface ButtonProps extends TouchableProps {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   busy?: boolean;
@@ -53,46 +53,46 @@ interface ButtonProps extends TapProps {
 // Not Paper's Button, whose label is cut off at large text sizes.
 export function Button({ kind = 'filled', icon, busy, grow, style, ...rest }: ButtonProps) {
   const palette = usePalette();
-  const { ink, ground }: { ink: Ink; ground?: Ink } = KINDS[kind];
+  const { foreground, background }: { foreground: ColorName; background?: ColorName } = KINDS[kind];
   const shown = rest.locked ? 'lock' : icon;
   return (
-    <Tap
+    <Touchable
       {...rest}
       aria-busy={busy}
       style={[
         styles.button,
-        ground && { backgroundColor: palette[ground] },
+        background && { backgroundColor: palette[background] },
         grow && styles.grow,
         style,
       ]}
     >
       {busy ? (
-        <ActivityIndicator size={18} color={palette[ink]} aria-label={t('common.working')} />
+        <ActivityIndicator size={18} color={palette[foreground]} aria-label={t('common.working')} />
       ) : (
-        shown && <Icon name={shown} color={ink} size={18} />
+        shown && <Icon name={shown} color={foreground} size={18} />
       )}
-      <Txt kind="strong" color={ink} align="center" style={styles.text}>
+      <AppText kind="strong" color={foreground} align="center" style={styles.text}>
         {rest.label}
-      </Txt>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
 export function IconButton({
   icon,
-  color = 'soft',
+  color = 'textMuted',
   style,
   ...rest
-}: TapProps & { icon: IconName; color?: Ink }) {
+}: TouchableProps & { icon: IconName; color?: ColorName }) {
   return (
-    <Tap {...rest} style={[styles.square, style]}>
+    <Touchable {...rest} style={[styles.square, style]}>
       <Icon name={icon} color={color} />
-    </Tap>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tap: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  tap: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   off: { opacity: 0.38 },
   button: {

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { themedStyles } from '../design/theme';
+import { createThemedStyles } from '../design/theme';
 import { space } from '../design/tokens';
-import { Tap, type TapProps } from './Button';
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Txt } from './Txt';
 
-interface ChipProps extends TapProps {
+interface ChipProps extends TouchableProps {
   /** Left out for a chip that acts and isn't a choice, such as a suggestion. */
-  chosen?: boolean;
+  selected?: boolean;
   /** Shown, on one line, in place of what a screen reader says. */
   text?: string;
   note?: string;
@@ -16,33 +16,35 @@ interface ChipProps extends TapProps {
 }
 
 /** The touch target is taller than what is drawn, which also spaces wrapped rows. */
-export function Chip({ chosen, text, note, icon, ...rest }: ChipProps) {
+export function Chip({ selected, text, note, icon, ...rest }: ChipProps) {
   const styles = useStyles();
-  const ink = chosen ? 'onPrimary' : 'text';
+  const foreground = selected ? 'onPrimary' : 'text';
   const shown = rest.locked ? 'lock' : icon;
   return (
-    <Tap
+    <Touchable
       {...rest}
-      aria-checked={chosen}
+      aria-checked={selected}
       style={[styles.target, text !== undefined && styles.short]}
     >
-      <View style={[styles.chip, chosen === undefined && styles.action, chosen && styles.chosen]}>
-        {shown && <Icon name={shown} color={ink} size={14} />}
-        <Txt
+      <View
+        style={[styles.chip, selected === undefined && styles.action, selected && styles.selected]}
+      >
+        {shown && <Icon name={shown} color={foreground} size={14} />}
+        <AppText
           kind="label"
-          color={ink}
+          color={foreground}
           numberOfLines={text === undefined ? 3 : 1}
           style={styles.text}
         >
           {text ?? rest.label}
-        </Txt>
+        </AppText>
         {note ? (
-          <Txt kind="caption" color="soft">
+          <AppText kind="caption" color="textMuted">
             {note}
-          </Txt>
+          </AppText>
         ) : null}
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -62,38 +64,38 @@ export function ChipRow({ scrolls, children }: { scrolls?: boolean; children: Re
   );
 }
 
-export interface Choice<Value> {
+export interface ChipOption<Value> {
   value: Value;
   label: string;
   testID?: string;
   locked?: boolean;
 }
 
-interface ChoicesProps<Value> {
+interface ChipGroupProps<Value> {
   label: string;
-  choices: readonly Choice<Value>[];
-  /** A list lets several be chosen. */
+  options: readonly ChipOption<Value>[];
+  /** A list lets several be selected. */
   value: Value | readonly Value[];
-  onChoose(value: NoInfer<Value>): void;
+  onSelect(value: NoInfer<Value>): void;
   /** For a row whose meaning is plain from its place. */
   hideLabel?: boolean;
   scrolls?: boolean;
 }
 
-export function Choices<Value extends string | null>(props: ChoicesProps<Value>) {
-  const { label, choices, value, onChoose, hideLabel, scrolls } = props;
+export function ChipGroup<Value extends string | null>(props: ChipGroupProps<Value>) {
+  const { label, options, value, onSelect, hideLabel, scrolls } = props;
   const several = Array.isArray(value);
   return (
     <View role={several ? 'group' : 'radiogroup'} aria-label={label}>
       {!hideLabel && <FieldLabel>{label}</FieldLabel>}
       <ChipRow scrolls={scrolls}>
-        {choices.map(({ value: own, ...choice }) => (
+        {options.map(({ value: own, ...option }) => (
           <Chip
             key={own ?? ''}
-            {...choice}
+            {...option}
             role={several ? 'checkbox' : 'radio'}
-            chosen={several ? value.includes(own) : value === own}
-            onPress={() => onChoose(own)}
+            selected={several ? value.includes(own) : value === own}
+            onPress={() => onSelect(own)}
           />
         ))}
       </ChipRow>
@@ -102,12 +104,12 @@ export function Choices<Value extends string | null>(props: ChoicesProps<Value>)
 }
 
 export const FieldLabel = ({ children }: { children: string }) => (
-  <Txt kind="label" color="soft" aria-hidden>
+  <AppText kind="label" color="textMuted" aria-hidden>
     {children}
-  </Txt>
+  </AppText>
 );
 
-const useStyles = themedStyles((palette) => ({
+const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   wrap: { flexWrap: 'wrap' },
   strip: { flexGrow: 0, flexShrink: 0 },
@@ -122,10 +124,14 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.sm,
     borderRadius: 10,
     borderWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
   },
-  action: { borderRadius: 19, borderColor: palette.tile, backgroundColor: palette.tile },
-  chosen: { borderColor: palette.primary, backgroundColor: palette.primary },
+  action: {
+    borderRadius: 19,
+    borderColor: palette.surfaceVariant,
+    backgroundColor: palette.surfaceVariant,
+  },
+  selected: { borderColor: palette.primary, backgroundColor: palette.primary },
   text: { flexShrink: 1 },
 }));

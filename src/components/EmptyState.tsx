@@ -2,12 +2,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../design/tokens';
-import { failureText, t } from '../i18n';
+import { t, translateError } from '../i18n';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Column } from './Layout';
 import { IconTile } from './ListRow';
-import { Txt } from './Txt';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -19,23 +19,23 @@ interface EmptyStateProps {
 export const EmptyState = ({ icon, title, body, children }: EmptyStateProps) => (
   <Column gap="sm" style={styles.state}>
     <IconTile icon={icon} tone="good" size={64} />
-    <Txt kind="title" align="center" role="heading" aria-level={2}>
+    <AppText kind="title" align="center" role="heading" aria-level={2}>
       {title}
-    </Txt>
-    <Txt color="soft" align="center">
+    </AppText>
+    <AppText color="textMuted" align="center">
       {body}
-    </Txt>
+    </AppText>
     {children}
   </Column>
 );
 
-interface FailureProps {
+interface ErrorStateProps {
   title?: string;
   body: string;
   onRetry(): void;
 }
 
-export const Failure = ({ title = t('common.crashTitle'), body, onRetry }: FailureProps) => (
+export const ErrorState = ({ title = t('common.crashTitle'), body, onRetry }: ErrorStateProps) => (
   <EmptyState icon="alert" title={title} body={body}>
     <Button icon="retry" label={t('common.tryAgain')} testID="try-again" onPress={onRetry} />
   </EmptyState>
@@ -44,10 +44,10 @@ export const Failure = ({ title = t('common.crashTitle'), body, onRetry }: Failu
 type Query = Pick<UseQueryResult, 'error' | 'refetch'>;
 
 /** Stands in for what is still being read. That takes too little time for a spinner. */
-export function Unread({ queries }: { queries: Query[] }) {
+export function QueryFallback({ queries }: { queries: Query[] }) {
   const failed = queries.find((query) => query.error);
   return failed ? (
-    <Failure body={failureText(failed.error)} onRetry={() => void failed.refetch()} />
+    <ErrorState body={translateError(failed.error)} onRetry={() => void failed.refetch()} />
   ) : null;
 }
 

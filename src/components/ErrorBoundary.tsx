@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
-import { messageOf } from '../domain/refusal';
+import { getErrorMessage } from '../domain/errors';
 import { t } from '../i18n';
-import { Failure } from './EmptyState';
-import { Standalone } from './Standalone';
+import { CenteredScreen } from './CenteredScreen';
+import { ErrorState } from './EmptyState';
 
 interface Props {
   onRetry(): void;
@@ -13,16 +13,16 @@ export class ErrorBoundary extends Component<Props, { detail: string | null }> {
   override state = { detail: null };
 
   static getDerivedStateFromError(error: unknown) {
-    return { detail: messageOf(error) };
+    return { detail: getErrorMessage(error) };
   }
 
   override render() {
     const { detail } = this.state;
     if (detail === null) return this.props.children;
     return (
-      <Standalone>
-        <Failure body={t('common.crashBody', { detail })} onRetry={this.props.onRetry} />
-      </Standalone>
+      <CenteredScreen>
+        <ErrorState body={t('common.crashBody', { detail })} onRetry={this.props.onRetry} />
+      </CenteredScreen>
     );
   }
 }

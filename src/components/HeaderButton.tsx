@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type ComponentProps } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { useStack } from '../context/routes';
+import { useStackNavigation } from '../context/routes';
 import { space } from '../design/tokens';
 import { Button } from './Button';
 
@@ -11,7 +11,7 @@ type HeaderButtonProps = Pick<
 
 /** Puts a button at the right of the screen's header, and draws nothing where it stands. */
 export function HeaderButton({ onPress, ...button }: HeaderButtonProps) {
-  const stack = useStack();
+  const stack = useStackNavigation();
   const { label, testID, disabled, busy, locked } = button;
   const press = useRef(onPress);
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { themedStyles, useTwoColumns } from '../design/theme';
+import { createThemedStyles, useTwoColumns } from '../design/theme';
 import { radius, space } from '../design/tokens';
-import { Txt } from './Txt';
+import { AppText } from './AppText';
 
 interface SpacedProps extends ViewProps {
   gap?: keyof typeof space;
@@ -34,14 +34,14 @@ export function TwoColumns({ first, second }: { first: ReactNode; second: ReactN
 
 /** A flush card has no padding, for rows that bring their own. */
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
-  const look = useCardLook();
+  const look = useCardStyles();
   return <View {...rest} style={[look.card, flush ? styles.flush : styles.padded, style]} />;
 }
 
 export const Heading = ({ children }: { children: string }) => (
-  <Txt kind="heading" role="heading" aria-level={2}>
+  <AppText kind="heading" role="heading" aria-level={2}>
     {children}
-  </Txt>
+  </AppText>
 );
 
 export const Group = ({ title, children }: { title: string; children: ReactNode }) => (
@@ -51,10 +51,10 @@ export const Group = ({ title, children }: { title: string; children: ReactNode 
   </Column>
 );
 
-const useCardLook = themedStyles((palette) => ({
+const useCardStyles = createThemedStyles((palette) => ({
   card: {
-    backgroundColor: palette.card,
-    borderColor: palette.hairline,
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
     borderWidth: 1,
     borderRadius: radius.card,
   },

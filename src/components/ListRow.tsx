@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { themedStyles, usePalette } from '../design/theme';
+import { createThemedStyles, usePalette } from '../design/theme';
 import { space } from '../design/tokens';
 import { t } from '../i18n';
-import { Tap } from './Button';
+import { AppText } from './AppText';
+import { Touchable } from './Button';
 import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './Notice';
-import { Txt } from './Txt';
 
 interface IconTileProps {
   icon: IconName;
@@ -15,11 +15,11 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'quiet', size = 38 }: IconTileProps) {
-  const { ground, ink } = TONES[tone];
+  const { background, foreground } = TONES[tone];
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <View style={[useStyles().tile, shape, { backgroundColor: usePalette()[ground] }]}>
-      <Icon name={icon} color={tone === 'quiet' ? 'primary' : ink} size={size / 2} />
+    <View style={[useStyles().tile, shape, { backgroundColor: usePalette()[background] }]}>
+      <Icon name={icon} color={tone === 'quiet' ? 'primary' : foreground} size={size / 2} />
     </View>
   );
 }
@@ -46,7 +46,7 @@ export function ListRow(props: ListRowProps) {
   const palette = usePalette();
   const parts = caption.filter(Boolean);
   return (
-    <Tap
+    <Touchable
       {...tap}
       label={[title, ...parts, trailing?.label].filter(Boolean).join(', ')}
       style={styles.row}
@@ -54,26 +54,28 @@ export function ListRow(props: ListRowProps) {
       <IconTile icon={icon} tone={tone} />
       <View style={[styles.body, !first && styles.divided]}>
         <View style={styles.words}>
-          <Txt kind="strong" color={tone === 'error' ? 'danger' : 'text'} numberOfLines={2}>
+          <AppText kind="strong" color={tone === 'error' ? 'error' : 'text'} numberOfLines={2}>
             {title}
-          </Txt>
+          </AppText>
           {parts.length > 0 && (
-            <Txt kind="caption" color="soft" numberOfLines={2}>
+            <AppText kind="caption" color="textMuted" numberOfLines={2}>
               {parts.join(' · ')}
-            </Txt>
+            </AppText>
           )}
         </View>
         {busy ? (
           <ActivityIndicator color={palette.primary} aria-label={t('common.working')} />
         ) : (
-          (trailing?.node ?? <Icon name={tap.locked ? 'lock' : 'next'} color="soft" size={18} />)
+          (trailing?.node ?? (
+            <Icon name={tap.locked ? 'lock' : 'next'} color="textMuted" size={18} />
+          ))
         )}
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const useStyles = createThemedStyles((palette) => ({
   tile: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.sm },
   body: {
@@ -88,6 +90,6 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: space.xs,
     paddingRight: space.sm,
   },
-  divided: { borderTopWidth: 1, borderColor: palette.hairline },
+  divided: { borderTopWidth: 1, borderColor: palette.border },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
 }));

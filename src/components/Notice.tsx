@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { usePalette } from '../design/theme';
 import { radius, space } from '../design/tokens';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
-import { Txt } from './Txt';
 
 export const TONES = {
-  quiet: { ground: 'tile', ink: 'soft' },
-  good: { ground: 'mint', ink: 'onMint' },
-  warning: { ground: 'peach', ink: 'onPeach' },
-  error: { ground: 'blush', ink: 'danger' },
+  quiet: { background: 'surfaceVariant', foreground: 'textMuted' },
+  good: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
+  warning: { background: 'warningContainer', foreground: 'onWarningContainer' },
+  error: { background: 'errorContainer', foreground: 'error' },
 } as const;
 
 export type Tone = keyof typeof TONES;
@@ -26,20 +26,20 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, text, icon, testID, children }: NoticeProps) {
-  const { ground, ink } = TONES[tone];
+  const { background, foreground } = TONES[tone];
   return (
-    <Row wrap style={[styles.notice, { backgroundColor: usePalette()[ground] }]}>
-      {icon && <Icon name={icon} color={ink} size={16} />}
-      <Txt
+    <Row wrap style={[styles.notice, { backgroundColor: usePalette()[background] }]}>
+      {icon && <Icon name={icon} color={foreground} size={16} />}
+      <AppText
         kind="label"
-        color={ink}
+        color={foreground}
         style={styles.text}
         testID={testID}
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"
       >
         {text}
-      </Txt>
+      </AppText>
       {children}
     </Row>
   );
@@ -47,9 +47,9 @@ export function Notice({ tone, text, icon, testID, children }: NoticeProps) {
 
 export const Progress = ({ label, fraction }: { label: string; fraction: number }) => (
   <Column gap="xs" testID="progress">
-    <Txt kind="label" aria-live="polite">
+    <AppText kind="label" aria-live="polite">
       {label}
-    </Txt>
+    </AppText>
     <View style={styles.track}>
       <ProgressBar progress={fraction} aria-label={label} style={styles.track} />
     </View>

@@ -2,10 +2,10 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '../design/theme';
+import { createThemedStyles } from '../design/theme';
 import { COLUMN_WIDTH, space } from '../design/tokens';
-import { FormScroller } from './FormScroller';
-import { useKeyboardOpen } from './keyboard';
+import { FormScrollView } from './forms/FormScrollView';
+import { useKeyboardOpen } from './forms/keyboard';
 
 /** A screen's body, clear of the keyboard and of a notch at the side. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -36,12 +36,12 @@ export function Page({ wide, footer, children }: PageProps) {
   const content = [pageStyles.column, styles.content, wide && styles.wide];
   return (
     <Screen>
-      <FormScroller
+      <FormScrollView
         style={styles.fill}
         contentStyle={[content, { paddingBottom: space.xl + bottom }]}
       >
         {children}
-      </FormScroller>
+      </FormScrollView>
       {footer}
     </Screen>
   );
@@ -52,18 +52,18 @@ export function BottomBar({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   const inset = useKeyboardOpen() ? 0 : bottom;
   return (
-    <View style={[useBarLook().bar, { paddingBottom: Math.max(inset, space.xs) }]}>
+    <View style={[useBarStyles().bar, { paddingBottom: Math.max(inset, space.xs) }]}>
       <View style={[pageStyles.column, styles.barContent]}>{children}</View>
     </View>
   );
 }
 
-const useBarLook = themedStyles((palette) => ({
+const useBarStyles = createThemedStyles((palette) => ({
   bar: {
     paddingTop: space.xs,
     borderTopWidth: 1,
-    borderColor: palette.hairline,
-    backgroundColor: palette.card,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
   },
 }));
 

@@ -1,13 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { themedStyles } from '../design/theme';
+import { createThemedStyles } from '../design/theme';
 import { radius, space } from '../design/tokens';
-import { Tap, type TapProps } from './Button';
+import { AppText } from './AppText';
+import { Touchable, type TouchableProps } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { pageStyles, Screen } from './Page';
-import { Txt } from './Txt';
 
 interface RecordListProps<Item> {
   /** Stays in view above the list. */
@@ -18,7 +18,7 @@ interface RecordListProps<Item> {
   renderRow(item: Item, first: boolean): ReactNode;
   empty: ReactElement;
   onEndReached?(): void;
-  create: Pick<TapProps, 'label' | 'testID' | 'onPress'> & { text: string };
+  create: Pick<TouchableProps, 'label' | 'testID' | 'onPress'> & { text: string };
 }
 
 /** A tab's long list, drawn as one card, with the floating button that adds to it. */
@@ -59,22 +59,22 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <Tap {...tap} style={styles.create}>
+      <Touchable {...tap} style={styles.create}>
         <Icon name="add" color="onPrimary" size={24} />
-        <Txt kind="strong" color="onPrimary">
+        <AppText kind="strong" color="onPrimary">
           {text}
-        </Txt>
-      </Tap>
+        </AppText>
+      </Touchable>
     </Screen>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const useStyles = createThemedStyles((palette) => ({
   top: { paddingTop: space.md, paddingBottom: space.sm },
   content: { paddingBottom: 3 * space.xxl },
   row: {
-    backgroundColor: palette.card,
-    borderColor: palette.hairline,
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },

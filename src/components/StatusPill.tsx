@@ -3,10 +3,10 @@ import { usePalette } from '../design/theme';
 import { space } from '../design/tokens';
 import type { Status } from '../domain/status';
 import { t } from '../i18n';
+import { AppText } from './AppText';
 import { TONES, type Tone } from './Notice';
-import { Txt } from './Txt';
 
-const TONE_OF: Record<Status, Tone> = {
+const STATUS_TONES: Record<Status, Tone> = {
   draft: 'quiet',
   issued: 'warning',
   paid: 'good',
@@ -15,12 +15,12 @@ const TONE_OF: Record<Status, Tone> = {
 };
 
 export function StatusPill({ status, testID }: { status: Status; testID?: string }) {
-  const { ground, ink } = TONES[TONE_OF[status]];
+  const { background, foreground } = TONES[STATUS_TONES[status]];
   return (
-    <View style={[styles.pill, { backgroundColor: usePalette()[ground] }]}>
-      <Txt kind="caption" color={ink} style={styles.word} testID={testID}>
+    <View style={[styles.pill, { backgroundColor: usePalette()[background] }]}>
+      <AppText kind="caption" color={foreground} style={styles.word} testID={testID}>
         {t(`status.${status}`)}
-      </Txt>
+      </AppText>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode } from 'react';
-import { useProvided } from './services';
+import { useRequiredContext } from './services';
 
 export type SheetContent<T> = (close: (answer?: T) => void) => ReactNode;
 
@@ -8,10 +8,10 @@ export interface Overlays {
    * Shows a sheet, over any that is open. The answer comes only when it has closed, because iOS
    * shows nothing that is opened while a modal closes. It is undefined if the sheet was dismissed.
    */
-  ask<T = never>(content: SheetContent<T>): Promise<T | undefined>;
+  showSheet<T = never>(content: SheetContent<T>): Promise<T | undefined>;
   toast(message: string): void;
   openUpgrade(reason?: 'limit'): Promise<void>;
 }
 
 export const OverlaysContext = createContext<Overlays | null>(null);
-export const useOverlays = (): Overlays => useProvided(OverlaysContext);
+export const useOverlays = (): Overlays => useRequiredContext(OverlaysContext);

@@ -3,10 +3,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import type { Settings } from '../domain/records';
 import type { Store } from '../domain/store';
-import { useProvided, useServices } from './services';
+import { useRequiredContext, useServices } from './services';
 
 /** Nothing is kept once no screen shows it, so no screen can start from stale records. */
-export const newQueryClient = () =>
+export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
@@ -26,7 +26,7 @@ export function refreshQueries(client: QueryClient): Promise<void> {
 }
 
 /** Reads from the Store, and again after each write. While `key` changes, the last answer stays. */
-export function useStored<T>(
+export function useStoreQuery<T>(
   key: readonly unknown[],
   read: (store: Store) => Promise<T>,
 ): UseQueryResult<T> {
@@ -39,15 +39,15 @@ export function useStored<T>(
 }
 
 export const useReceipt = (id: string) =>
-  useStored(['receipt', id], (store) => store.getReceipt(id));
-export const useTemplates = () => useStored(['templates'], (store) => store.listTemplates());
+  useStoreQuery(['receipt', id], (store) => store.getReceipt(id));
+export const useTemplates = () => useStoreQuery(['templates'], (store) => store.listTemplates());
 export const useCustomers = (query: string) =>
-  useStored(['customers', query], (store) => store.listCustomers(query));
+  useStoreQuery(['customers', query], (store) => store.listCustomers(query));
 
 /** A logo's PNG in base64, or null for none. */
 export function useLogo(name: string | null | undefined) {
   const { device } = useServices();
-  return useStored(['logo', name], async () => (name ? device.logos.read(name) : null));
+  return useStoreQuery(['logo', name], async () => (name ? device.logos.read(name) : null));
 }
 
 export const settingsQuery = (store: Store) =>
@@ -59,4 +59,4 @@ export const settingsQuery = (store: Store) =>
   });
 
 export const SettingsContext = createContext<Settings | null>(null);
-export const useSettings = (): Settings => useProvided(SettingsContext);
+export const useSettings = (): Settings => useRequiredContext(SettingsContext);

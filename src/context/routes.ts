@@ -29,4 +29,4 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export const useStack = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();
+export const useStackNavigation = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();

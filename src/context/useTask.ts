@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
-import { isRefusal } from '../domain/refusal';
-import { failureText } from '../i18n';
+import { isAppError } from '../domain/errors';
+import { translateError } from '../i18n';
 import { useOverlays } from './overlays';
-import { useSettings } from './queries';
 
 export interface Task<Name> {
   /** What is running, if anything. */
@@ -26,9 +25,9 @@ export function useTask<Name extends string>(
     try {
       await work();
     } catch (error) {
-      if (isRefusal(error, 'freeLimit')) void openUpgrade('limit');
-      else if (isRefusal(error, 'proOnly')) void openUpgrade();
-      else (onFailure ?? toast)(failureText(error), name);
+      if (isAppError(error, 'freeLimit')) void openUpgrade('limit');
+      else if (isAppError(error, 'proOnly')) void openUpgrade();
+      else (onFailure ?? toast)(translateError(error), name);
     } finally {
       isRunning.current = false;
       setRunning(null);
@@ -36,14 +35,4 @@ export function useTask<Name extends string>(
   }
 
   return { running, run: (name, work) => void run(name, work) };
-}
-
-/** Gives the props of a control that only Pro may use: for a free user it opens the upgrade sheet. */
-export function useProGate() {
-  const { isPro } = useSettings();
-  const { openUpgrade } = useOverlays();
-  return (onPress: () => void) => ({
-    locked: !isPro,
-    onPress: isPro ? onPress : () => void openUpgrade(),
-  });
 }

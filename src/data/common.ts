@@ -1,8 +1,8 @@
 import type * as z from 'zod/mini';
 import type { RegionDefaults } from '../domain/defaults';
+import { AppError, requireRecord } from '../domain/errors';
 import type { Settings } from '../domain/records';
-import { found, Refusal } from '../domain/refusal';
-import type { Sql } from '../native/ports';
+import type { Sql } from '../native/database/types';
 import type { Connection } from './connection';
 import { settingsTable } from './tables';
 
@@ -18,15 +18,16 @@ export interface StoreContext extends StoreEnvironment {
 }
 
 /** Nothing is stored that a restore would refuse. */
-export function checked<T>(schema: z.ZodMiniType<T>, value: unknown): T {
+export function validate<T>(schema: z.ZodMiniType<T>, value: unknown): T {
   const result = schema.safeParse(value);
-  if (!result.success) throw new Refusal('invalid', result.error.issues[0]?.path.join('.'));
+  if (!result.success)
+    throw new AppError('invalid', result.error.issues[0]?.path.join('.'), result.error);
   return result.data;
 }
 
 export const readSettings = async (sql: Sql): Promise<Settings> =>
-  found((await settingsTable.select(sql, ''))[0]);
+  requireRecord((await settingsTable.select(sql, ''))[0]);
 
 export async function requirePro(sql: Sql): Promise<void> {
-  if (!(await readSettings(sql)).isPro) throw new Refusal('proOnly');
+  if (!(await readSettings(sql)).isPro) throw new AppError('proOnly');
 }

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { Refusal } from '../domain/refusal';
-import { connect } from './connection';
+import { AppError } from '../domain/errors';
+import { createConnection } from './connection';
 
 const sql = { exec: async () => undefined };
 const job = fc.record({
-  kind: fc.constantFrom('read', 'write', 'writeQuietly', 'alone'),
+  kind: fc.constantFrom('read', 'write', 'writeSilently', 'exclusive'),
   fails: fc.boolean(),
 });
 
 test('only reads overlap, and nothing overtakes a write or is overtaken by one', async () => {
   await fc.assert(
     fc.asyncProperty(fc.scheduler(), fc.array(job), async (scheduler, jobs) => {
-      const db = connect(scheduler.schedule(Promise.resolve(sql)), () => undefined);
+      const db = createConnection(scheduler.schedule(Promise.resolve(sql)), () => undefined);
       const ended = new Set();
       const early = [];
       const results = jobs.map(({ kind, fails }, at) =>
@@ -35,13 +35,13 @@ test('only reads overlap, and nothing overtakes a write or is overtaken by one',
 });
 
 test('a read does not wait for another read', async () => {
-  const db = connect(Promise.resolve(sql), () => undefined);
+  const db = createConnection(Promise.resolve(sql), () => undefined);
   void db.read(() => new Promise(() => undefined));
   expect(await db.read(async () => 'answered')).toBe('answered');
 });
 
 test('if the database does not open, all work is refused for that reason', async () => {
-  const db = connect(Promise.reject(new Refusal('databaseNewer')), () => undefined);
+  const db = createConnection(Promise.reject(new AppError('databaseNewer')), () => undefined);
   for (const run of [db.read, db.write, db.read]) {
     await expect(run(async () => 'ran')).rejects.toMatchObject({ code: 'databaseNewer' });
   }

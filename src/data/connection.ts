@@ -1,5 +1,5 @@
-import { failingAs, type RefusalCode } from '../domain/refusal';
-import type { Sql } from '../native/ports';
+import { wrapErrors, type AppErrorCode } from '../domain/errors';
+import type { Sql } from '../native/database/types';
 
 type Work<T> = (sql: Sql) => Promise<T>;
 
@@ -9,9 +9,9 @@ export interface Connection {
   /** Runs in one transaction, then waits for the change listener. */
   write<T>(work: Work<T>): Promise<T>;
   /** A transaction that changes nothing a screen shows. */
-  writeQuietly<T>(work: Work<T>): Promise<T>;
+  writeSilently<T>(work: Work<T>): Promise<T>;
   /** Runs with nothing beside it, and in no transaction. */
-  alone<T>(work: Work<T>): Promise<T>;
+  exclusive<T>(work: Work<T>): Promise<T>;
 }
 
 // expo-sqlite's own transaction helpers roll each other back when they overlap.
@@ -35,12 +35,12 @@ const settled = (...work: Promise<unknown>[]) => Promise.allSettled(work).then((
  * Takes work at once: it waits for `opening`, and fails as that does. A write runs alone, in its
  * turn. The reads between two writes run together, since each step is a trip to another thread.
  */
-export function connect(opening: Promise<Sql>, onChange: () => unknown): Connection {
+export function createConnection(opening: Promise<Sql>, onChange: () => unknown): Connection {
   let lastWrite = settled(opening);
   let allWork = lastWrite;
 
-  const after = <T>(turn: Promise<unknown>, work: Work<T>, failure: RefusalCode) =>
-    failingAs(failure, () => turn.then(() => opening).then(work));
+  const after = <T>(turn: Promise<unknown>, work: Work<T>, failure: AppErrorCode) =>
+    wrapErrors(failure, () => turn.then(() => opening).then(work));
 
   function read<T>(work: Work<T>) {
     const result = after(lastWrite, work, 'readFailed');
@@ -58,8 +58,8 @@ export function connect(opening: Promise<Sql>, onChange: () => unknown): Connect
 
   return {
     read,
-    alone,
-    writeQuietly,
+    exclusive: alone,
+    writeSilently: writeQuietly,
     async write(work) {
       const result = await writeQuietly(work);
       await onChange();

@@ -1,5 +1,5 @@
-import { Refusal } from '../domain/refusal';
-import type { Sql } from '../native/ports';
+import { AppError } from '../domain/errors';
+import type { Sql } from '../native/database/types';
 
 // A released step is never edited: add the next one. Step N brings `user_version` to N.
 // Columns are named as the records' fields are. `seq` keeps the order in which rows were written.
@@ -130,7 +130,7 @@ export const SCHEMA_VERSION = STEPS.length;
 export async function migrate(sql: Sql): Promise<number> {
   const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
   const found = row?.user_version ?? 0;
-  if (found > SCHEMA_VERSION) throw new Refusal('databaseNewer');
+  if (found > SCHEMA_VERSION) throw new AppError('databaseNewer');
   if (found < SCHEMA_VERSION) {
     await sql.exec(`${STEPS.slice(found).join('')}
       UPDATE settings SET schemaVersion = ${SCHEMA_VERSION};

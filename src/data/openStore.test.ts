@@ -2,11 +2,11 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from '
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { fileOf, quietly, testKit } from '../../test/support/kit';
+import { createTestDeps, noop, toPickedFile } from '../../test/support/dependencies';
 import { line, SALE } from '../../test/support/receipts';
-import { stockedKit } from '../../test/support/shop';
+import { createStockedDeps } from '../../test/support/shop';
 import { checkBackup, restoreBackup } from '../services/backup';
-import { eraseEverything } from '../services/erase';
+import { deleteAllData } from '../services/deleteAllData';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'receipts-'));
 const fileNamed = (name) => path.join(folder, name);
@@ -14,13 +14,13 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 async function expectRefusedUntouched(file, code) {
   const before = readFileSync(file);
-  await expect(testKit({ file })).rejects.toMatchObject({ code });
+  await expect(createTestDeps({ file })).rejects.toMatchObject({ code });
   expect(readFileSync(file).equals(before)).toBe(true);
 }
 
 test('a newer database is refused and left as it is', async () => {
   const file = fileNamed('newer.db');
-  (await stockedKit({ file })).database.exec('PRAGMA user_version = 2');
+  (await createStockedDeps({ file })).database.exec('PRAGMA user_version = 2');
   await expectRefusedUntouched(file, 'databaseNewer');
 });
 
@@ -31,7 +31,7 @@ test('a damaged database is refused and left as it is', async () => {
 });
 
 test('a full disk is named, and the Store goes on working', async () => {
-  const { store, sell, edit, database } = await testKit();
+  const { store, sell, edit, database } = await createTestDeps();
   const id = await sell(SALE);
   database.exec('PRAGMA max_page_count = 1');
   const long = { lines: Array(500).fill(line('x'.repeat(1000))) };
@@ -41,15 +41,17 @@ test('a full disk is named, and the Store goes on working', async () => {
 
 test('after delete-all nothing can be read from the file, and Pro stands', async () => {
   const file = fileNamed('erased.db');
-  const kit = await stockedKit({ file });
-  await kit.store.keepRecovery(kit.draft, 'Half-typed secret');
+  const deps = await createStockedDeps({ file });
+  await deps.store.saveRecovery(deps.draft, 'Half-typed secret');
   const SECRETS = /lena|harbour|copper|secret|old footer/i;
   expect(readFileSync(file, 'latin1')).toMatch(SECRETS);
 
-  await eraseEverything(kit);
+  await deleteAllData(deps);
   expect(readFileSync(file, 'latin1')).not.toMatch(SECRETS);
-  expect(kit.logoFiles.size).toBe(0);
-  expect(await kit.store.readAll()).toEqual(await (await testKit({ isPro: true })).store.readAll());
+  expect(deps.logoFiles.size).toBe(0);
+  expect(await deps.store.readAll()).toEqual(
+    await (await createTestDeps({ isPro: true })).store.readAll(),
+  );
 });
 
 // These two files stand for what users have stored. They are never made again.
@@ -58,16 +60,16 @@ const BACKUP_V1 = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 test('the version 1 database opens whole', async () => {
   const file = fileNamed('v1.db');
   copyFileSync('test/fixtures/database-v1.db', file);
-  const { store } = await testKit({ file });
+  const { store } = await createTestDeps({ file });
   expect(await store.readAll()).toMatchObject(JSON.parse(BACKUP_V1).data);
   const { id } = await store.findUnsavedWork();
   expect(await store.getRecovery(id)).toContain('Half typed');
 });
 
 test('the version 1 backup restores whole', async () => {
-  const kit = await testKit({ isPro: true });
-  await restoreBackup(kit, await checkBackup(kit, fileOf(BACKUP_V1), quietly), quietly);
+  const deps = await createTestDeps({ isPro: true });
+  await restoreBackup(deps, await checkBackup(deps, toPickedFile(BACKUP_V1), noop), noop);
   const { data, logos } = JSON.parse(BACKUP_V1);
-  expect(await kit.store.readAll()).toMatchObject(data);
-  expect(Object.fromEntries(kit.logoFiles)).toEqual(logos);
+  expect(await deps.store.readAll()).toMatchObject(data);
+  expect(Object.fromEntries(deps.logoFiles)).toEqual(logos);
 });

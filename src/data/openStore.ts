@@ -1,18 +1,18 @@
-import { failingAs } from '../domain/refusal';
+import { wrapErrors } from '../domain/errors';
 import type { Store } from '../domain/store';
-import type { Sql } from '../native/ports';
+import type { Sql } from '../native/database/types';
+import { createBulkMethods, createInitialRecords, insertAll } from './bulk';
 import type { StoreEnvironment } from './common';
-import { connect, inTransaction } from './connection';
-import { customerMethods } from './customers';
+import { createConnection, inTransaction } from './connection';
+import { createCustomerMethods } from './customers';
 import { migrate } from './migrations';
-import { receiptQueryMethods } from './receiptQueries';
-import { receiptWriteMethods } from './receiptWrites';
-import { recoveryMethods } from './recovery';
-import { settingsMethods } from './settings';
-import { suggestionMethods } from './suggestions';
-import { templateMethods } from './templates';
-import { viewMethods } from './views';
-import { freshRecords, insertAll, wholeStoreMethods } from './wholeStore';
+import { createReceiptQueryMethods } from './receiptQueries';
+import { createReceiptWriteMethods } from './receiptWrites';
+import { createRecoveryMethods } from './recovery';
+import { createSavedViewMethods } from './savedViews';
+import { createSettingsMethods } from './settings';
+import { createSuggestionMethods } from './suggestions';
+import { createTemplateMethods } from './templates';
 
 // secure_delete overwrites what is deleted. The cache is 64 MB at most, and grows only with use.
 const PRAGMAS = `
@@ -23,7 +23,7 @@ const PRAGMAS = `
   PRAGMA cache_size = -64000;`;
 
 /**
- * The Store can be called at once. A database that can't be read, or is newer, is left as it is,
+ * A database that can't be read, or is newer, is left as it is,
  * and every call is then refused.
  */
 export function openStore(
@@ -31,25 +31,26 @@ export function openStore(
   environment: StoreEnvironment,
   onChange: () => unknown = () => undefined,
 ): Store {
-  const opening = failingAs('databaseUnreadable', async () => {
+  const opening = wrapErrors('databaseUnreadable', async () => {
     const sql = await database;
     await sql.exec(PRAGMAS);
     await inTransaction(sql, async () => {
-      if ((await migrate(sql)) === 0) await insertAll(sql, freshRecords(environment.region));
+      if ((await migrate(sql)) === 0)
+        await insertAll(sql, createInitialRecords(environment.region));
     });
     return sql;
   });
 
-  const context = { ...environment, db: connect(opening, onChange) };
+  const context = { ...environment, db: createConnection(opening, onChange) };
   return {
-    ...settingsMethods(context),
-    ...receiptWriteMethods(context),
-    ...receiptQueryMethods(context),
-    ...recoveryMethods(context),
-    ...suggestionMethods(context),
-    ...customerMethods(context),
-    ...templateMethods(context),
-    ...viewMethods(context),
-    ...wholeStoreMethods(context),
+    ...createSettingsMethods(context),
+    ...createReceiptWriteMethods(context),
+    ...createReceiptQueryMethods(context),
+    ...createRecoveryMethods(context),
+    ...createSuggestionMethods(context),
+    ...createCustomerMethods(context),
+    ...createTemplateMethods(context),
+    ...createSavedViewMethods(context),
+    ...createBulkMethods(context),
   };
 }

@@ -2,18 +2,18 @@ import groupBy from 'lodash/groupBy';
 import { ACTIVE_FILTER } from '../domain/allowance';
 import type { ReceiptWithLines } from '../domain/receipt';
 import type { ReceiptFilter } from '../domain/records';
-import { searchTerms } from '../domain/search';
+import { parseSearch } from '../domain/search';
 import type { ReceiptSummary, Store } from '../domain/store';
-import type { Sql, SqlValue } from '../native/ports';
+import type { Sql, SqlValue } from '../native/database/types';
 import type { StoreContext } from './common';
 import { isTaken } from './numbers';
-import { countRows, values } from './table';
+import { countRows, selectValues } from './table';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 
 const BY_DATE = 'INDEXED BY receiptsByDate';
 const NEWEST_FIRST = 'ORDER BY issueDate DESC, createdAt DESC, id DESC';
 
-function matching(filter: ReceiptFilter, after?: ReceiptSummary): [string, SqlValue[]] {
+function buildWhere(filter: ReceiptFilter, after?: ReceiptSummary): [string, SqlValue[]] {
   const conditions = ['true'];
   const params: SqlValue[] = [];
   const add = (condition: string, ...given: (SqlValue | undefined)[]) => {
@@ -32,7 +32,7 @@ function matching(filter: ReceiptFilter, after?: ReceiptSummary): [string, SqlVa
   add('(issueDate, createdAt, id) < (?, ?, ?)', after?.issueDate, after?.createdAt, after?.id);
 
   // instr() has no wildcards, so "50%" and "a_b" are plain text.
-  const { words, days } = searchTerms(filter.query);
+  const { words, days } = parseSearch(filter.query);
   const hasWords = words.map(() => 'instr(searchText, ?)').join(' AND ');
   add(`(${[hasWords, ...days.map(() => 'issueDate LIKE ?')].join(' OR ')})`, ...words, ...days);
 
@@ -47,11 +47,11 @@ export async function readReceipt(sql: Sql, id: string): Promise<ReceiptWithLine
 }
 
 export function countMatching(sql: Sql, filter: ReceiptFilter): Promise<number> {
-  const [where, params] = matching(filter);
+  const [where, params] = buildWhere(filter);
   return countRows(sql, `receipts ${where}`, params);
 }
 
-export const receiptQueryMethods = ({ db }: StoreContext) =>
+export const createReceiptQueryMethods = ({ db }: StoreContext) =>
   ({
     getReceipt: (id) =>
       db.read(async (sql) => {
@@ -64,7 +64,7 @@ export const receiptQueryMethods = ({ db }: StoreContext) =>
 
     listReceipts: (filter, limit, after) =>
       db.read((sql) => {
-        const [where, params] = matching(filter, after);
+        const [where, params] = buildWhere(filter, after);
         return sql.all<ReceiptSummary>(
           `SELECT id, number, status, issueDate, currency, total, createdAt,
              customerSnapshot ->> 'name' AS customerName
@@ -75,24 +75,24 @@ export const receiptQueryMethods = ({ db }: StoreContext) =>
 
     readReceipts: (filter) =>
       db.read(async (sql) => {
-        const [where, params] = matching(filter);
+        const [where, params] = buildWhere(filter);
         const receipts = await receiptsTable.select(sql, `${where} ${NEWEST_FIRST}`, params);
         const lines = await lineItemsTable.select(
           sql,
           `WHERE receiptId IN (SELECT id FROM receipts ${where}) ORDER BY receiptId, position`,
           params,
         );
-        const linesOf = groupBy(lines, (line) => line.receiptId);
-        return receipts.map((receipt) => ({ ...receipt, lines: linesOf[receipt.id] ?? [] }));
+        const linesByReceipt = groupBy(lines, (line) => line.receiptId);
+        return receipts.map((receipt) => ({ ...receipt, lines: linesByReceipt[receipt.id] ?? [] }));
       }),
 
     countReceipts: (filter) => db.read((sql) => countMatching(sql, filter)),
 
-    allowanceUsed: () =>
+    countAllowanceUsed: () =>
       db.read(async (sql) => {
-        const [where, params] = matching(ACTIVE_FILTER);
+        const [where, params] = buildWhere(ACTIVE_FILTER);
         // With Pro no row is selected, and so no receipt is counted.
-        const [used = null] = await values<number>(
+        const [used = null] = await selectValues<number>(
           sql,
           `SELECT (SELECT count(*) FROM receipts ${where}) AS value FROM settings
            WHERE NOT isPro AND EXISTS (SELECT 1 FROM receipts)`,

@@ -1,33 +1,39 @@
 import { ACTIVE_FILTER, hasFreeSlot } from '../domain/allowance';
-import { dayOf } from '../domain/day';
-import { CLASSIC } from '../domain/defaults';
-import { numberKey, receiptNumber } from '../domain/numbering';
-import { blankContent, contentOf, lookOf, newDraft, withContent } from '../domain/receipt';
+import { toDay } from '../domain/day';
+import { CLASSIC_TEMPLATE } from '../domain/defaults';
+import { AppError, requireRecord } from '../domain/errors';
+import { formatReceiptNumber, toNumberKey } from '../domain/numbering';
+import {
+  applyContent,
+  createBlankContent,
+  createDraftBase,
+  pickTemplateStyle,
+  toContent,
+} from '../domain/receipt';
 import type { ReceiptWithLines } from '../domain/receipt';
 import { contentSchema, type ReceiptContent, type Settings } from '../domain/records';
-import { found, Refusal } from '../domain/refusal';
-import { canMove, needsLines, type Move } from '../domain/status';
+import { canTransition, needsLines, type StatusTransition } from '../domain/status';
 import type { Store } from '../domain/store';
-import type { Sql } from '../native/ports';
-import { checked, readSettings, requirePro, type StoreContext } from './common';
+import type { Sql } from '../native/database/types';
+import { readSettings, requirePro, validate, type StoreContext } from './common';
 import { linkCustomer } from './customers';
-import { freeCounter, isTaken } from './numbers';
+import { findFreeCounter, isTaken } from './numbers';
 import { countMatching, readReceipt } from './receiptQueries';
 import { dropRecovery } from './recovery';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 import { readTemplate } from './templates';
 
-type Seed = Omit<ReceiptContent, 'number' | 'issueDate'>;
+type InitialContent = Omit<ReceiptContent, 'number' | 'issueDate'>;
 
 async function readDraft(sql: Sql, id: string): Promise<ReceiptWithLines> {
-  const receipt = found(await readReceipt(sql, id));
-  if (receipt.status !== 'draft') throw new Refusal('notDraft');
+  const receipt = requireRecord(await readReceipt(sql, id));
+  if (receipt.status !== 'draft') throw new AppError('notDraft');
   return receipt;
 }
 
 /** Without Pro, a Draft may keep the custom template that it has, but take no other. */
 async function checkTemplate(sql: Sql, draft: ReceiptWithLines, templateId: string) {
-  const { builtIn } = found(await readTemplate(sql, templateId));
+  const { builtIn } = requireRecord(await readTemplate(sql, templateId));
   if (!builtIn && templateId !== draft.templateId) await requirePro(sql);
 }
 
@@ -37,15 +43,15 @@ async function markSaved(sql: Sql, id: string): Promise<void> {
 }
 
 /** New starts with the last-used template and payment method. */
-async function blankSeed(sql: Sql, settings: Settings): Promise<Seed> {
-  const blank = blankContent(settings);
+async function createInitialContent(sql: Sql, settings: Settings): Promise<InitialContent> {
+  const blank = createBlankContent(settings);
   const [last] = await receiptsTable.select(sql, 'ORDER BY seq DESC LIMIT 1');
   if (!last) return blank;
   const { paymentMethod } = settings.paymentMethods.includes(last.paymentMethod) ? last : blank;
   return { ...blank, paymentMethod, templateId: last.templateId };
 }
 
-export function receiptWriteMethods({ db, now, newId }: StoreContext) {
+export function createReceiptWriteMethods({ db, now, newId }: StoreContext) {
   async function putReceipt(sql: Sql, receipt: ReceiptWithLines): Promise<void> {
     await receiptsTable.put(sql, receipt);
     await sql.all('DELETE FROM lineItems WHERE receiptId = ?', [receipt.id]);
@@ -61,35 +67,42 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
   }
 
   /** The one way that a receipt comes to be, so the free limit has no way round it. */
-  async function insertDraft(sql: Sql, settings: Settings, seed: Seed) {
+  async function insertDraft(sql: Sql, settings: Settings, seed: InitialContent) {
     if (!settings.isPro && !hasFreeSlot(await countMatching(sql, ACTIVE_FILTER))) {
-      throw new Refusal('freeLimit');
+      throw new AppError('freeLimit');
     }
-    const counter = await freeCounter(sql, settings);
+    const counter = await findFreeCounter(sql, settings);
     await sql.all('UPDATE settings SET nextNumber = ?', [counter + 1]);
 
-    const allowed = settings.isPro || found(await readTemplate(sql, seed.templateId)).builtIn;
+    const allowed =
+      settings.isPro || requireRecord(await readTemplate(sql, seed.templateId)).builtIn;
     const instant = now();
-    const receipt = withContent(newDraft(newId(), instant.toISOString()), {
+    const receipt = applyContent(createDraftBase(newId(), instant.toISOString()), {
       ...seed,
-      number: receiptNumber({ ...settings, nextNumber: counter }),
-      issueDate: dayOf(instant),
-      templateId: allowed ? seed.templateId : CLASSIC.id,
+      number: formatReceiptNumber({ ...settings, nextNumber: counter }),
+      issueDate: toDay(instant),
+      templateId: allowed ? seed.templateId : CLASSIC_TEMPLATE.id,
     });
     await putReceipt(sql, receipt);
     return { id: receipt.id, counter };
   }
 
-  async function move(sql: Sql, receipt: ReceiptWithLines, to: Move): Promise<ReceiptWithLines> {
-    if (!canMove(receipt.status, to)) throw new Refusal('forbiddenMove');
-    if (needsLines(to) && receipt.lines.length === 0) throw new Refusal('noLines');
+  async function transition(
+    sql: Sql,
+    receipt: ReceiptWithLines,
+    to: StatusTransition,
+  ): Promise<ReceiptWithLines> {
+    if (!canTransition(receipt.status, to)) throw new AppError('forbiddenTransition');
+    if (needsLines(to) && receipt.lines.length === 0) throw new AppError('noLines');
 
     const at = now().toISOString();
     const moved = { ...receipt, status: to, updatedAt: at };
     if (receipt.status === 'draft') {
       const { business } = await readSettings(sql);
       moved.businessSnapshot = business.name ? business : null;
-      moved.templateSnapshot = lookOf(found(await readTemplate(sql, receipt.templateId)));
+      moved.templateSnapshot = pickTemplateStyle(
+        requireRecord(await readTemplate(sql, receipt.templateId)),
+      );
     }
     await receiptsTable.put(sql, moved);
     await statusEventsTable.insert(sql, [
@@ -102,32 +115,36 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
     createDraft: () =>
       db.write(async (sql) => {
         const settings = await readSettings(sql);
-        const { id, counter } = await insertDraft(sql, settings, await blankSeed(sql, settings));
+        const { id, counter } = await insertDraft(
+          sql,
+          settings,
+          await createInitialContent(sql, settings),
+        );
         await sql.all('INSERT INTO provisionalDrafts VALUES (?, ?)', [id, counter]);
         return id;
       }),
 
     duplicate: (id) =>
       db.write(async (sql) => {
-        const original = contentOf(found(await readReceipt(sql, id)));
+        const original = toContent(requireRecord(await readReceipt(sql, id)));
         return (await insertDraft(sql, await readSettings(sql), original)).id;
       }),
 
-    saveDraft: (id, typed, moves = []) =>
+    saveDraft: (id, typed, transitions = []) =>
       db.write(async (sql) => {
         const draft = await readDraft(sql, id);
-        const content = checked(contentSchema, typed);
+        const content = validate(contentSchema, typed);
         if (await isTaken(sql, content.number, id))
-          throw new Refusal('numberTaken', content.number);
+          throw new AppError('numberTaken', content.number);
         await checkTemplate(sql, draft, content.templateId);
 
-        let receipt = withContent(
+        let receipt = applyContent(
           { ...draft, updatedAt: now().toISOString() },
           { ...content, customerId: await linkCustomer(sql, content, { now, newId }) },
         );
         await putReceipt(sql, receipt);
         await markSaved(sql, id);
-        for (const to of moves) receipt = await move(sql, receipt, to);
+        for (const to of transitions) receipt = await transition(sql, receipt, to);
       }),
 
     chooseTemplate: (id, templateId) =>
@@ -139,13 +156,13 @@ export function receiptWriteMethods({ db, now, newId }: StoreContext) {
 
     changeStatus: (id, to) =>
       db.write(async (sql) => {
-        await move(sql, found(await readReceipt(sql, id)), to);
+        await transition(sql, requireRecord(await readReceipt(sql, id)), to);
         await markSaved(sql, id);
       }),
 
     retireNumber: (number) =>
-      db.writeQuietly(async (sql) => {
-        await sql.all('INSERT OR IGNORE INTO sentNumbers VALUES (?)', [numberKey(number)]);
+      db.writeSilently(async (sql) => {
+        await sql.all('INSERT OR IGNORE INTO sentNumbers VALUES (?)', [toNumberKey(number)]);
       }),
 
     deleteDraft: (id) =>

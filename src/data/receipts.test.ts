@@ -1,15 +1,15 @@
 import { describe, expect, test } from 'vitest';
-import { testKit, uuid } from '../../test/support/kit';
-import { BUSINESS, line, party, SALE } from '../../test/support/receipts';
-import { BRAND, LENA, stockedKit } from '../../test/support/shop';
-import { CLASSIC, NO_FILTER } from '../domain/defaults';
+import { createTestDeps, uuid } from '../../test/support/dependencies';
+import { BUSINESS, customer, line, SALE } from '../../test/support/receipts';
+import { BRAND, createStockedDeps, LENA } from '../../test/support/shop';
+import { CLASSIC_TEMPLATE, EMPTY_FILTER } from '../domain/defaults';
 import { STATUSES } from '../domain/status';
-import { pagesOf, sendPdf } from '../services/pdf';
+import { loadPages, sendPdf } from '../services/pdf';
 
 const refused = (promise, code) => expect(promise).rejects.toMatchObject({ code });
 
 test('a saved Draft holds totals that the Store worked out itself', async () => {
-  const { store, sell } = await testKit();
+  const { store, sell } = await createTestDeps();
   const saved = await store.getReceipt(await sell({ ...SALE, total: 1, status: 'paid' }));
   expect(saved).toMatchObject({ status: 'draft', subtotal: 2550, discountAmt: 255, total: 2484 });
   expect(saved.lines.map((it) => [it.position, it.lineTotal])).toEqual([
@@ -19,7 +19,7 @@ test('a saved Draft holds totals that the Store worked out itself', async () => 
 });
 
 test('a percentage above 100 is stored as 100', async () => {
-  const { store, sell } = await testKit();
+  const { store, sell } = await createTestDeps();
   const saved = await store.getReceipt(await sell({ ...SALE, discountValue: 15_000 }));
   expect(saved).toMatchObject({ discountValue: 10_000, total: 0 });
 });
@@ -35,7 +35,7 @@ test.each([
   [{ lines: [line('Everything', 9_999_999_999, 999_999_999)] }, 'subtotalTooLarge'],
   [{ templateId: uuid(404) }, 'missing'],
 ])('bad content %# is refused, and the Draft stays', async (change, code) => {
-  const { store, sell, edit } = await testKit();
+  const { store, sell, edit } = await createTestDeps();
   const id = await sell(SALE);
   const before = await store.readAll();
   await refused(edit(id, change), code);
@@ -62,11 +62,11 @@ describe('statuses', () => {
   test.each(STATUSES.flatMap((from) => STATUSES.map((to) => [from, to])))(
     '%s to %s',
     async (from, to) => {
-      const { store, sell } = await testKit();
+      const { store, sell } = await createTestDeps();
       const id = await sell(SALE, ROUTES[from]);
       const isAllowed = ALLOWED.includes(`${from} ${to}`);
       if (isAllowed) await store.changeStatus(id, to);
-      else await refused(store.changeStatus(id, to), 'forbiddenMove');
+      else await refused(store.changeStatus(id, to), 'forbiddenTransition');
       const { status, history } = await store.getReceipt(id);
       expect(status).toBe(isAllowed ? to : from);
       expect(history.map((event) => event.to)).toEqual([
@@ -77,7 +77,7 @@ describe('statuses', () => {
   );
 
   test.each(STATUSES.slice(1))('a %s receipt can be neither edited nor deleted', async (status) => {
-    const { store, sell, edit } = await testKit();
+    const { store, sell, edit } = await createTestDeps();
     const id = await sell(SALE, ROUTES[status]);
     await refused(edit(id, { notes: 'changed' }), 'notDraft');
     await refused(store.deleteDraft(id), 'notDraft');
@@ -86,7 +86,7 @@ describe('statuses', () => {
   });
 
   test('a Draft with no lines can be voided, but not issued or paid', async () => {
-    const { store, sell, edit } = await testKit();
+    const { store, sell, edit } = await createTestDeps();
     const id = await sell();
     await refused(edit(id, { notes: 'lost with the move' }, ['issued']), 'noLines');
     await refused(store.changeStatus(id, 'paid'), 'noLines');
@@ -97,9 +97,9 @@ describe('statuses', () => {
 
 describe('numbers', () => {
   async function atSeven() {
-    const kit = await testKit({ isPro: true });
-    await kit.store.updateSettings({ nextNumber: 7 });
-    return kit;
+    const deps = await createTestDeps({ isPro: true });
+    await deps.store.updateSettings({ nextNumber: 7 });
+    return deps;
   }
 
   test('an abandoned new Draft gives its number back, unless a later one was taken', async () => {
@@ -130,17 +130,17 @@ describe('numbers', () => {
   });
 
   test('a typed number that was shared is never generated, even after its Draft is gone', async () => {
-    const kit = await atSeven();
-    const id = await kit.sell({ number: 'R-0009' });
-    await sendPdf(kit, await kit.store.getReceipt(id), 'share');
-    await kit.store.deleteDraft(id);
-    await kit.sell();
-    await kit.sell();
-    expect(await kit.numbers()).toEqual(['R-0010', 'R-0008']);
+    const deps = await atSeven();
+    const id = await deps.sell({ number: 'R-0009' });
+    await sendPdf(deps, await deps.store.getReceipt(id), 'share');
+    await deps.store.deleteDraft(id);
+    await deps.sell();
+    await deps.sell();
+    expect(await deps.numbers()).toEqual(['R-0010', 'R-0008']);
   });
 
   test('the counter stops at its limit', async () => {
-    const { store, sell } = await testKit();
+    const { store, sell } = await createTestDeps();
     await store.updateSettings({ nextNumber: 999_999_999 });
     await sell();
     await refused(store.createDraft(), 'numbersUsedUp');
@@ -149,7 +149,7 @@ describe('numbers', () => {
 
 describe('the free plan', () => {
   test('has three places, for New and Duplicate alike, however fast they come', async () => {
-    const { store, sell } = await testKit();
+    const { store, sell } = await createTestDeps();
     const first = await sell(SALE, ['paid']);
     const results = await Promise.allSettled([1, 2, 3, 4].map(() => store.createDraft()));
     expect(results.map((it) => it.reason?.code)).toEqual([
@@ -169,25 +169,25 @@ describe('the free plan', () => {
   });
 
   test('counts its places from the first receipt on, and not with Pro', async () => {
-    const { store, sell } = await testKit();
-    expect(await store.allowanceUsed()).toBeNull();
+    const { store, sell } = await createTestDeps();
+    expect(await store.countAllowanceUsed()).toBeNull();
     await sell(SALE, ['voided']);
-    expect(await store.allowanceUsed()).toBe(0);
+    expect(await store.countAllowanceUsed()).toBe(0);
     await sell(SALE, ['paid']);
     await sell(SALE);
-    expect(await store.allowanceUsed()).toBe(2);
+    expect(await store.countAllowanceUsed()).toBe(2);
     await store.setPro(true);
-    expect(await store.allowanceUsed()).toBeNull();
+    expect(await store.countAllowanceUsed()).toBeNull();
   });
 
   test('keeps custom templates on their receipts, but lets none be edited or newly chosen', async () => {
-    const { store, sell, edit, paid, draft } = await stockedKit();
+    const { store, sell, edit, paid, draft } = await createStockedDeps();
     await edit(draft, { templateId: BRAND.id });
     await store.setPro(false);
 
     await edit(draft, { notes: 'still editable' });
     await refused(store.saveTemplate({ ...BRAND, logoPath: null }), 'proOnly');
-    await refused(store.saveView('Mine', NO_FILTER), 'proOnly');
+    await refused(store.saveView('Mine', EMPTY_FILTER), 'proOnly');
     await refused(
       store.updateSettings({ isPro: true }).then(() => store.deleteTemplate(BRAND.id)),
       'proOnly',
@@ -195,24 +195,24 @@ describe('the free plan', () => {
     expect(await store.listViews()).toHaveLength(1);
 
     const copy = await store.duplicate(paid);
-    expect((await store.getReceipt(copy)).templateId).toBe(CLASSIC.id);
+    expect((await store.getReceipt(copy)).templateId).toBe(CLASSIC_TEMPLATE.id);
     await refused(edit(copy, { templateId: BRAND.id }), 'proOnly');
     await refused(store.chooseTemplate(copy, BRAND.id), 'proOnly');
-    await refused(store.chooseTemplate(paid, CLASSIC.id), 'notDraft');
+    await refused(store.chooseTemplate(paid, CLASSIC_TEMPLATE.id), 'notDraft');
     await store.deleteDraft(copy);
-    expect((await store.getReceipt(await sell())).templateId).toBe(CLASSIC.id);
+    expect((await store.getReceipt(await sell())).templateId).toBe(CLASSIC_TEMPLATE.id);
   });
 });
 
 test('starter templates, and templates in use, stay', async () => {
-  const { store } = await stockedKit();
-  await refused(store.saveTemplate({ ...CLASSIC, footer: 'Mine' }), 'starterTemplate');
-  await refused(store.deleteTemplate(CLASSIC.id), 'starterTemplate');
+  const { store } = await createStockedDeps();
+  await refused(store.saveTemplate({ ...CLASSIC_TEMPLATE, footer: 'Mine' }), 'starterTemplate');
+  await refused(store.deleteTemplate(CLASSIC_TEMPLATE.id), 'starterTemplate');
   await refused(store.deleteTemplate(BRAND.id), 'templateInUse');
 });
 
 test('New takes the last template and payment method, and Duplicate takes today', async () => {
-  const { store, edit, draft } = await stockedKit();
+  const { store, edit, draft } = await createStockedDeps();
   await edit(draft, { paymentMethod: 'Card', templateId: BRAND.id, issueDate: '2020-01-01' });
   expect(await store.getReceipt(await store.createDraft())).toMatchObject({
     paymentMethod: 'Card',
@@ -225,22 +225,22 @@ test('New takes the last template and payment method, and Duplicate takes today'
 
 describe('history', () => {
   test('an issued page keeps its customer, business, footer and logo', async () => {
-    const kit = await stockedKit();
-    const { store, paid } = kit;
-    const htmlNow = async () => (await pagesOf(kit, await store.getReceipt(paid))).html;
+    const deps = await createStockedDeps();
+    const { store, paid } = deps;
+    const htmlNow = async () => (await loadPages(deps, await store.getReceipt(paid))).html;
     const before = await htmlNow();
     expect(before).toMatch(/data:image\/png.*12 Quay Street.*48 Market Lane.*Old footer/s);
 
-    await store.saveCustomer(LENA, party('Lena', { address: 'New street' }));
+    await store.saveCustomer(LENA, customer('Lena', { address: 'New street' }));
     await store.updateSettings({ business: { ...BUSINESS, address: 'New quay' } });
     await store.saveTemplate({ ...BRAND, footer: 'New footer', logoPath: null });
     await store.deleteCustomer(LENA);
     expect(await htmlNow()).toBe(before);
-    expect(await store.logosInUse()).toHaveLength(1);
+    expect(await store.listLogosInUse()).toHaveLength(1);
   });
 
   test('a receipt issued before any business details takes the first ones', async () => {
-    const { store, sell } = await testKit();
+    const { store, sell } = await createTestDeps();
     const id = await sell(SALE, ['issued']);
     await store.updateSettings({ business: BUSINESS });
     await store.updateSettings({ business: { ...BUSINESS, name: 'Later' } });
@@ -249,37 +249,37 @@ describe('history', () => {
 });
 
 test('a typed name is linked to its saved customer, unless the details say otherwise', async () => {
-  const { store, sell } = await testKit({ isPro: true });
-  const linkOf = async (customerSnapshot, saveCustomer) =>
+  const { store, sell } = await createTestDeps({ isPro: true });
+  const sellTo = async (customerSnapshot, saveCustomer) =>
     (await store.getReceipt(await sell({ customerSnapshot, saveCustomer }))).customerId;
-  const ortiz = await linkOf(party('Ortiz', { phone: '555' }), true);
+  const ortiz = await sellTo(customer('Ortiz', { phone: '555' }), true);
 
-  expect(await linkOf(party('ORTIZ'), false)).toBe(ortiz);
-  expect(await linkOf(party('Ortiz', { email: 'o@x.example' }), true)).toBe(ortiz);
+  expect(await sellTo(customer('ORTIZ'), false)).toBe(ortiz);
+  expect(await sellTo(customer('Ortiz', { email: 'o@x.example' }), true)).toBe(ortiz);
   expect(await store.listCustomers('')).toMatchObject([{ phone: '555', email: 'o@x.example' }]);
 
-  expect(await linkOf(party('Ortiz', { phone: '777' }), false)).toBeNull();
-  expect(await linkOf(party('Ortiz', { phone: '777' }), true)).not.toBe(ortiz);
-  expect(await linkOf(party('Ortiz'), false)).toBeNull();
+  expect(await sellTo(customer('Ortiz', { phone: '777' }), false)).toBeNull();
+  expect(await sellTo(customer('Ortiz', { phone: '777' }), true)).not.toBe(ortiz);
+  expect(await sellTo(customer('Ortiz'), false)).toBeNull();
 });
 
 test('a deleted customer’s details are not suggested again', async () => {
-  const { store } = await stockedKit();
+  const { store } = await createStockedDeps();
   await store.deleteCustomer(LENA);
   expect(await store.suggestCustomers('lena')).toEqual([
-    { customerId: null, party: party('Lena Café') },
+    { customerId: null, details: customer('Lena Café') },
   ]);
 });
 
 test('launch removes an untouched new Draft, and offers one with typed work', async () => {
-  const { store, edit, numbers } = await testKit();
+  const { store, edit, numbers } = await createTestDeps();
   const typedIn = await store.createDraft();
-  await store.keepRecovery(typedIn, '{"typed":true}');
+  await store.saveRecovery(typedIn, '{"typed":true}');
   await store.createDraft();
   expect(await store.findUnsavedWork()).toEqual({ id: typedIn, number: 'R-0001' });
   expect(await numbers()).toEqual(['R-0001']);
 
   await edit(typedIn, SALE, ['issued']);
-  await store.keepRecovery(typedIn, '{"late":true}');
+  await store.saveRecovery(typedIn, '{"late":true}');
   expect(await store.findUnsavedWork()).toBeNull();
 });

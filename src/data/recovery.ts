@@ -1,7 +1,7 @@
 import type { Store } from '../domain/store';
-import type { Sql } from '../native/ports';
+import type { Sql } from '../native/database/types';
 import type { StoreContext } from './common';
-import { values } from './table';
+import { selectValues } from './table';
 
 export async function dropRecovery(sql: Sql, id: string): Promise<void> {
   await sql.all('DELETE FROM recovery WHERE receiptId = ?', [id]);
@@ -9,7 +9,7 @@ export async function dropRecovery(sql: Sql, id: string): Promise<void> {
 
 async function abandon(sql: Sql, id: string): Promise<void> {
   await dropRecovery(sql, id);
-  const [counter] = await values<number>(
+  const [counter] = await selectValues<number>(
     sql,
     'SELECT counter AS value FROM provisionalDrafts WHERE receiptId = ?',
     [id],
@@ -19,10 +19,10 @@ async function abandon(sql: Sql, id: string): Promise<void> {
   await sql.all('UPDATE settings SET nextNumber = ? WHERE nextNumber = ?', [counter, counter + 1]);
 }
 
-export const recoveryMethods = ({ db }: StoreContext) =>
+export const createRecoveryMethods = ({ db }: StoreContext) =>
   ({
-    keepRecovery: (id, form) =>
-      db.writeQuietly(async (sql) => {
+    saveRecovery: (id, form) =>
+      db.writeSilently(async (sql) => {
         if (form === null) await dropRecovery(sql, id);
         else {
           // A late write must not bring work back to a receipt that was issued or removed.
@@ -37,14 +37,14 @@ export const recoveryMethods = ({ db }: StoreContext) =>
     getRecovery: (id) =>
       db.read(async (sql) => {
         const query = 'SELECT form AS value FROM recovery WHERE receiptId = ?';
-        return (await values<string>(sql, query, [id]))[0] ?? null;
+        return (await selectValues<string>(sql, query, [id]))[0] ?? null;
       }),
 
     abandonEdit: (id) => db.write((sql) => abandon(sql, id)),
 
     findUnsavedWork: () =>
-      db.writeQuietly(async (sql) => {
-        const untouched = await values<string>(
+      db.writeSilently(async (sql) => {
+        const untouched = await selectValues<string>(
           sql,
           `SELECT receiptId AS value FROM provisionalDrafts
            WHERE receiptId NOT IN (SELECT receiptId FROM recovery) ORDER BY counter DESC`,

@@ -1,16 +1,16 @@
 import { beforeAll, expect, test } from 'vitest';
-import { testKit, uuid } from '../../test/support/kit';
-import { line, party } from '../../test/support/receipts';
-import { NO_FILTER } from '../domain/defaults';
+import { createTestDeps, uuid } from '../../test/support/dependencies';
+import { customer, line } from '../../test/support/receipts';
+import { EMPTY_FILTER } from '../domain/defaults';
 
-let kit;
+let deps;
 const MULLER = uuid(500);
 
 beforeAll(async () => {
-  kit = await testKit({ isPro: true });
-  await kit.store.saveCustomer(MULLER, party('Müller', { phone: '555 0100' }));
-  const sale = (number, name, issueDate, lines, more = {}, moves = []) =>
-    kit.sell({ number, customerSnapshot: party(name), issueDate, lines, ...more }, moves);
+  deps = await createTestDeps({ isPro: true });
+  await deps.store.saveCustomer(MULLER, customer('Müller', { phone: '555 0100' }));
+  const sale = (number, name, issueDate, lines, more = {}, transitions = []) =>
+    deps.sell({ number, customerSnapshot: customer(name), issueDate, lines, ...more }, transitions);
   await sale('A', 'Café Lena', '2027-01-06', [line('Sale 50% off', 500)], {}, ['paid']);
   await sale('B', 'Müller', '2027-01-16', [line('Pipe 500 mm', 2000)], { customerId: MULLER });
   await sale('C', "Janet O'Neil", '2026-12-06', [line('pipe 500 MM', 2100), line('a_b', 0)], {
@@ -41,7 +41,7 @@ test.each([
   ['16/1/2027', 'B'],
   ['jan', 'C'],
 ])('searching %j finds %j', async (query, numbers) => {
-  expect((await kit.numbers({ query })).join('')).toBe(numbers);
+  expect((await deps.numbers({ query })).join('')).toBe(numbers);
 });
 
 test.each([
@@ -52,35 +52,35 @@ test.each([
   [{ customerId: MULLER }, 'B'],
   [{ paymentMethod: 'Card', query: 'pipe', to: '2026-12-31' }, 'C'],
 ])('the filter %j finds %j, in the list and in an export', async (filter, numbers) => {
-  expect((await kit.numbers(filter)).join('')).toBe(numbers);
-  const exported = await kit.store.readReceipts({ ...NO_FILTER, ...filter });
+  expect((await deps.numbers(filter)).join('')).toBe(numbers);
+  const exported = await deps.store.readReceipts({ ...EMPTY_FILTER, ...filter });
   expect(exported.map(({ number }) => number).join('')).toBe(numbers);
 });
 
 test('pages follow one another with no gap and no repeat', async () => {
   const seen = [];
-  for (let page = await kit.store.listReceipts(NO_FILTER, 1); page.length;) {
+  for (let page = await deps.store.listReceipts(EMPTY_FILTER, 1); page.length;) {
     seen.push(page[0].number);
-    page = await kit.store.listReceipts(NO_FILTER, 1, page[0]);
+    page = await deps.store.listReceipts(EMPTY_FILTER, 1, page[0]);
   }
   expect(seen.join('')).toBe('BDAC');
 });
 
 test('an item is suggested once, with its last price in that currency', async () => {
-  expect(await kit.store.suggestItems('PIP', 'USD')).toEqual([
+  expect(await deps.store.suggestItems('PIP', 'USD')).toEqual([
     { description: 'Pipe 500 mm', unitPrice: 2100 },
     { description: 'Drain pipe', unitPrice: null },
   ]);
-  expect((await kit.store.suggestItems('pipe 5', 'EUR'))[0].unitPrice).toBe(1800);
+  expect((await deps.store.suggestItems('pipe 5', 'EUR'))[0].unitPrice).toBe(1800);
 });
 
 test('saved customers are suggested first, then names from earlier receipts', async () => {
-  const suggested = await kit.store.suggestCustomers('');
-  expect(suggested.map((it) => [it.party.name, it.customerId])).toEqual([
+  const suggested = await deps.store.suggestCustomers('');
+  expect(suggested.map((it) => [it.details.name, it.customerId])).toEqual([
     ['Müller', MULLER],
     ["Janet O'Neil", null],
     ['Café Lena', null],
   ]);
-  expect(await kit.store.listCustomers('0100')).toHaveLength(1);
-  expect(await kit.store.recentCurrencies()).toEqual(['EUR', 'USD']);
+  expect(await deps.store.listCustomers('0100')).toHaveLength(1);
+  expect(await deps.store.listRecentCurrencies()).toEqual(['EUR', 'USD']);
 });

@@ -1,18 +1,18 @@
-import { receiptNumber } from '../domain/numbering';
+import { formatReceiptNumber } from '../domain/numbering';
 import { settingsSchema } from '../domain/records';
 import type { Store } from '../domain/store';
-import { checked, readSettings, type StoreContext } from './common';
-import { freeCounter } from './numbers';
+import { readSettings, validate, type StoreContext } from './common';
+import { findFreeCounter } from './numbers';
 import { settingsTable } from './tables';
 
-export const settingsMethods = ({ db }: StoreContext) =>
+export const createSettingsMethods = ({ db }: StoreContext) =>
   ({
     getSettings: () => db.read(readSettings),
 
     updateSettings: (change) =>
       db.write(async (sql) => {
         const before = await readSettings(sql);
-        const after = checked(settingsSchema, { ...before, ...change, isPro: before.isPro });
+        const after = validate(settingsSchema, { ...before, ...change, isPro: before.isPro });
         await settingsTable.put(sql, after, 'single');
         if (after.business.name && !before.business.name) {
           await sql.all(
@@ -27,6 +27,6 @@ export const settingsMethods = ({ db }: StoreContext) =>
 
     peekNumber: (numbering) =>
       db.read(async (sql) =>
-        receiptNumber({ ...numbering, nextNumber: await freeCounter(sql, numbering) }),
+        formatReceiptNumber({ ...numbering, nextNumber: await findFreeCounter(sql, numbering) }),
       ),
   }) satisfies Partial<Store>;

@@ -1,8 +1,8 @@
-import { NO_PARTY, partyOf } from '../domain/receipt';
+import { EMPTY_CUSTOMER, toCustomerDetails } from '../domain/receipt';
 import type { CustomerSuggestion, ItemSuggestion, Store } from '../domain/store';
-import { fold } from '../domain/text';
+import { toSearchKey } from '../domain/text';
 import type { StoreContext } from './common';
-import { values } from './table';
+import { selectValues } from './table';
 import { customersTable, receiptsTable } from './tables';
 
 const SHOWN = 4;
@@ -13,7 +13,7 @@ const latestMatches = (table: string, key: string) =>
    WHERE ${key} > '' AND instr(${key}, ?1)
    GROUP BY ${key} ORDER BY starts DESC, latest DESC LIMIT ${SHOWN}`;
 
-export const suggestionMethods = ({ db }: StoreContext) =>
+export const createSuggestionMethods = ({ db }: StoreContext) =>
   ({
     suggestItems: (text, currency) =>
       db.read((sql) =>
@@ -23,13 +23,13 @@ export const suggestionMethods = ({ db }: StoreContext) =>
               WHERE itemKey = name AND currency = ?2
               ORDER BY lineItems.seq DESC LIMIT 1) AS unitPrice
            FROM (${latestMatches('lineItems', 'itemKey')})`,
-          [fold(text), currency],
+          [toSearchKey(text), currency],
         ),
       ),
 
     suggestCustomers: (text) =>
       db.read(async (sql) => {
-        const params = [fold(text)];
+        const params = [toSearchKey(text)];
         const saved = await customersTable.select(
           sql,
           `WHERE instr(nameKey, ?1) ORDER BY instr(nameKey, ?1) = 1 DESC, seq DESC LIMIT ${SHOWN}`,
@@ -43,19 +43,22 @@ export const suggestionMethods = ({ db }: StoreContext) =>
           params,
         );
         const suggestions: CustomerSuggestion[] = [
-          ...saved.map((customer) => ({ customerId: customer.id, party: partyOf(customer) })),
+          ...saved.map((customer) => ({
+            customerId: customer.id,
+            details: toCustomerDetails(customer),
+          })),
           // Only the name: these customers were never saved, or were deleted.
           ...earlier.map((receipt) => ({
             customerId: null,
-            party: { ...NO_PARTY, name: receipt.customerSnapshot.name },
+            details: { ...EMPTY_CUSTOMER, name: receipt.customerSnapshot.name },
           })),
         ];
         return suggestions.slice(0, SHOWN);
       }),
 
-    recentCurrencies: () =>
+    listRecentCurrencies: () =>
       db.read((sql) =>
-        values<string>(
+        selectValues<string>(
           sql,
           `SELECT currency AS value
            FROM (SELECT seq, currency FROM receipts ORDER BY seq DESC LIMIT 200)
@@ -63,9 +66,9 @@ export const suggestionMethods = ({ db }: StoreContext) =>
         ),
       ),
 
-    usedPaymentMethods: () =>
+    listUsedPaymentMethods: () =>
       db.read((sql) =>
-        values<string>(
+        selectValues<string>(
           sql,
           `SELECT DISTINCT paymentMethod AS value FROM receipts WHERE paymentMethod <> ''`,
         ),

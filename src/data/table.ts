@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import type { Sql, SqlValue } from '../native/ports';
+import type { Sql, SqlValue } from '../native/database/types';
 
 interface TableSpec<Row, Written> {
   name: string;
@@ -74,12 +74,16 @@ export function defineTable<Row extends object, Written extends Row = Row>(
 }
 
 /** The first column of each row, which the query must call `value`. */
-export async function values<T>(sql: Sql, query: string, params?: SqlValue[]): Promise<T[]> {
+export async function selectValues<T>(sql: Sql, query: string, params?: SqlValue[]): Promise<T[]> {
   return (await sql.all<{ value: T }>(query, params)).map((row) => row.value);
 }
 
 /** `from` is all that follows `FROM`. */
 export async function countRows(sql: Sql, from: string, params?: SqlValue[]): Promise<number> {
-  const [count = 0] = await values<number>(sql, `SELECT count(*) AS value FROM ${from}`, params);
+  const [count = 0] = await selectValues<number>(
+    sql,
+    `SELECT count(*) AS value FROM ${from}`,
+    params,
+  );
   return count;
 }

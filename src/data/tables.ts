@@ -1,12 +1,13 @@
-import { numberKey } from '../domain/numbering';
+import { toNumberKey } from '../domain/numbering';
 import * as records from '../domain/records';
 import type { Customer, LineItem, Receipt, SavedView } from '../domain/records';
 import type { Settings, StatusEvent, Template } from '../domain/records';
-import { fold } from '../domain/text';
+import { toSearchKey } from '../domain/text';
 import { defineTable } from './table';
 
 // Joined by line breaks, which no query holds, so that a match never spans two parts.
-const searchable = (parts: (string | null)[]) => parts.map((part) => fold(part ?? '')).join('\n');
+const toSearchText = (parts: (string | null)[]) =>
+  parts.map((part) => toSearchKey(part ?? '')).join('\n');
 
 export const settingsTable = defineTable<Settings>({
   name: 'settings',
@@ -19,8 +20,8 @@ export const customersTable = defineTable<Customer>({
   name: 'customers',
   shape: records.customerSchema.shape,
   derived: {
-    nameKey: ({ name }) => fold(name),
-    searchText: ({ name, email, phone, address }) => searchable([name, email, phone, address]),
+    nameKey: ({ name }) => toSearchKey(name),
+    searchText: ({ name, email, phone, address }) => toSearchText([name, email, phone, address]),
   },
 });
 
@@ -35,17 +36,17 @@ export const receiptsTable = defineTable<Receipt, Receipt & { lines: { descripti
   shape: records.receiptSchema.shape,
   json: ['customerSnapshot', 'businessSnapshot', 'templateSnapshot'],
   derived: {
-    numberKey: ({ number }) => numberKey(number),
-    customerKey: ({ customerSnapshot }) => fold(customerSnapshot.name),
+    numberKey: ({ number }) => toNumberKey(number),
+    customerKey: ({ customerSnapshot }) => toSearchKey(customerSnapshot.name),
     searchText: ({ number, customerSnapshot, lines }) =>
-      searchable([number, customerSnapshot.name, ...lines.map((line) => line.description)]),
+      toSearchText([number, customerSnapshot.name, ...lines.map((line) => line.description)]),
   },
 });
 
 export const lineItemsTable = defineTable<LineItem>({
   name: 'lineItems',
   shape: records.lineItemSchema.shape,
-  derived: { itemKey: ({ description }) => fold(description) },
+  derived: { itemKey: ({ description }) => toSearchKey(description) },
 });
 
 export const statusEventsTable = defineTable<StatusEvent>({

@@ -1,9 +1,9 @@
+import { AppError } from '../domain/errors';
 import { templateSchema, type Template } from '../domain/records';
-import { Refusal } from '../domain/refusal';
 import type { Store } from '../domain/store';
-import type { Sql } from '../native/ports';
-import { checked, requirePro, type StoreContext } from './common';
-import { countRows, values } from './table';
+import type { Sql } from '../native/database/types';
+import { requirePro, validate, type StoreContext } from './common';
+import { countRows, selectValues } from './table';
 import { templatesTable } from './tables';
 
 export const readTemplate = async (sql: Sql, id: string): Promise<Template | undefined> =>
@@ -11,30 +11,30 @@ export const readTemplate = async (sql: Sql, id: string): Promise<Template | und
 
 async function requireEditable(sql: Sql, id: string): Promise<void> {
   await requirePro(sql);
-  if ((await readTemplate(sql, id))?.builtIn) throw new Refusal('starterTemplate');
+  if ((await readTemplate(sql, id))?.builtIn) throw new AppError('starterTemplate');
 }
 
-export const templateMethods = ({ db }: StoreContext) =>
+export const createTemplateMethods = ({ db }: StoreContext) =>
   ({
     listTemplates: () => db.read((sql) => templatesTable.select(sql, 'ORDER BY seq')),
 
     saveTemplate: (template) =>
       db.write(async (sql) => {
         await requireEditable(sql, template.id);
-        await templatesTable.put(sql, checked(templateSchema, { ...template, builtIn: false }));
+        await templatesTable.put(sql, validate(templateSchema, { ...template, builtIn: false }));
       }),
 
     deleteTemplate: (id) =>
       db.write(async (sql) => {
         await requireEditable(sql, id);
         const users = await countRows(sql, 'receipts WHERE templateId = ?', [id]);
-        if (users) throw new Refusal('templateInUse');
+        if (users) throw new AppError('templateInUse');
         await sql.all('DELETE FROM templates WHERE id = ?', [id]);
       }),
 
-    logosInUse: () =>
+    listLogosInUse: () =>
       db.read((sql) =>
-        values<string>(
+        selectValues<string>(
           sql,
           `SELECT logoPath AS value FROM templates WHERE logoPath IS NOT NULL
            UNION SELECT templateSnapshot ->> 'logoPath' FROM receipts

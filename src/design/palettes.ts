@@ -1,21 +1,21 @@
 export interface Palette {
-  page: string;
-  card: string;
+  background: string;
+  surface: string;
   /** Icon tiles, and chips that are not chosen. */
-  tile: string;
-  hairline: string;
+  surfaceVariant: string;
+  border: string;
   /** The outline of an input, which has to stand out more than a hairline. */
   outline: string;
   text: string;
-  soft: string;
+  textMuted: string;
   primary: string;
   onPrimary: string;
-  mint: string;
-  onMint: string;
-  peach: string;
-  onPeach: string;
-  danger: string;
-  blush: string;
+  primaryContainer: string;
+  onPrimaryContainer: string;
+  warningContainer: string;
+  onWarningContainer: string;
+  error: string;
+  errorContainer: string;
   header: string;
   onHeader: string;
   /** Buttons in the header. */
@@ -23,53 +23,53 @@ export interface Palette {
 }
 
 const light: Palette = {
-  page: '#FBFAF6',
-  card: '#FFFFFF',
-  tile: '#EFF5EF',
-  hairline: '#DDE3DC',
+  background: '#FBFAF6',
+  surface: '#FFFFFF',
+  surfaceVariant: '#EFF5EF',
+  border: '#DDE3DC',
   outline: '#8A948B',
   text: '#1B1C1A',
-  soft: '#5A615B',
+  textMuted: '#5A615B',
   primary: '#006C4C',
   onPrimary: '#FFFFFF',
-  mint: '#D7F6E4',
-  onMint: '#00513A',
-  peach: '#FFF0E2',
-  onPeach: '#A04200',
-  danger: '#BA1A1A',
-  blush: '#FFEDEA',
+  primaryContainer: '#D7F6E4',
+  onPrimaryContainer: '#00513A',
+  warningContainer: '#FFF0E2',
+  onWarningContainer: '#A04200',
+  error: '#BA1A1A',
+  errorContainer: '#FFEDEA',
   header: '#006C4C',
   onHeader: '#FFFFFF',
   headerAction: '#FFFFFF',
 };
 
 const dark: Palette = {
-  page: '#0F1512',
-  card: '#18201C',
-  tile: '#24322B',
-  hairline: '#38433C',
+  background: '#0F1512',
+  surface: '#18201C',
+  surfaceVariant: '#24322B',
+  border: '#38433C',
   outline: '#6F7C73',
   text: '#E2E8E2',
-  soft: '#A9B3AB',
+  textMuted: '#A9B3AB',
   primary: '#73DDA9',
   onPrimary: '#003824',
-  mint: '#064E38',
-  onMint: '#B4F2D2',
-  peach: '#4A2507',
-  onPeach: '#FFB77C',
-  danger: '#FFB4AB',
-  blush: '#4B1A17',
+  primaryContainer: '#064E38',
+  onPrimaryContainer: '#B4F2D2',
+  warningContainer: '#4A2507',
+  onWarningContainer: '#FFB77C',
+  error: '#FFB4AB',
+  errorContainer: '#4B1A17',
   header: '#12291F',
   onHeader: '#E2E8E2',
   headerAction: '#73DDA9',
 };
 
 /** iOS has grouped grey and a plain header. */
-const grouped = (base: Palette, page: string, card: string, hairline: string): Palette => ({
+const toGrouped = (base: Palette, page: string, card: string, hairline: string): Palette => ({
   ...base,
-  page,
-  card,
-  hairline,
+  background: page,
+  surface: card,
+  border: hairline,
   header: page,
   onHeader: base.text,
   headerAction: base.primary,
@@ -78,7 +78,7 @@ const grouped = (base: Palette, page: string, card: string, hairline: string): P
 export const PALETTES = {
   material: { light, dark },
   ios: {
-    light: grouped(light, '#F2F2F7', '#FFFFFF', '#D1D1D6'),
-    dark: grouped(dark, '#000000', '#1C1C1E', '#38383A'),
+    light: toGrouped(light, '#F2F2F7', '#FFFFFF', '#D1D1D6'),
+    dark: toGrouped(dark, '#000000', '#1C1C1E', '#38383A'),
   },
 };

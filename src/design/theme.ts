@@ -11,7 +11,7 @@ export interface ReceiptTheme extends MD3Theme {
   palette: Palette;
 }
 
-function themeOf(base: MD3Theme): ReceiptTheme {
+function createTheme(base: MD3Theme): ReceiptTheme {
   const { light, dark } = Platform.OS === 'ios' ? PALETTES.ios : PALETTES.material;
   const [palette, opposite] = base.dark ? [dark, light] : [light, dark];
   return {
@@ -21,35 +21,35 @@ function themeOf(base: MD3Theme): ReceiptTheme {
       ...base.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
-      primaryContainer: palette.mint,
-      onPrimaryContainer: palette.onMint,
-      background: palette.page,
+      primaryContainer: palette.primaryContainer,
+      onPrimaryContainer: palette.onPrimaryContainer,
+      background: palette.background,
       onBackground: palette.text,
-      surface: palette.card,
+      surface: palette.surface,
       onSurface: palette.text,
-      surfaceVariant: palette.tile,
-      onSurfaceVariant: palette.soft,
+      surfaceVariant: palette.surfaceVariant,
+      onSurfaceVariant: palette.textMuted,
       outline: palette.outline,
-      error: palette.danger,
-      inverseSurface: opposite.tile,
+      error: palette.error,
+      inverseSurface: opposite.surfaceVariant,
       inverseOnSurface: opposite.text,
       inversePrimary: opposite.primary,
     },
   };
 }
 
-export const LIGHT_THEME = themeOf(MD3LightTheme);
-export const DARK_THEME = themeOf(MD3DarkTheme);
+export const LIGHT_THEME = createTheme(MD3LightTheme);
+export const DARK_THEME = createTheme(MD3DarkTheme);
 
 export const usePalette = (): Palette => useTheme<ReceiptTheme>().palette;
 
 /** Makes a hook for styles that depend on the palette. Each palette's are built once. */
-export function themedStyles<T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+export function createThemedStyles<T extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (palette: Palette) => T,
 ): () => T {
-  const stylesOf = memoize((palette: Palette) => StyleSheet.create(build(palette)) as T);
+  const getStyles = memoize((palette: Palette) => StyleSheet.create(build(palette)) as T);
   return function useStyles() {
-    return stylesOf(usePalette());
+    return getStyles(usePalette());
   };
 }
 

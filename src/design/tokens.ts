@@ -4,7 +4,7 @@ const isIos = Platform.OS === 'ios';
 
 export const space = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 20, xl: 24, xxl: 32 } as const;
 export const radius = { control: isIos ? 10 : 12, card: isIos ? 12 : 16, sheet: 24 } as const;
-export const TOUCH = isIos ? 44 : 48;
+export const MIN_TOUCH_SIZE = isIos ? 44 : 48;
 export const TWO_COLUMNS_FROM = 720;
 export const COLUMN_WIDTH = 680;
 

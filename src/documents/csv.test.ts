@@ -1,14 +1,14 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { line, party, receipt, SALE } from '../../test/support/receipts';
-import { receiptsCsv } from './csv';
-import { fileNameOf } from './fileName';
+import { customer, line, receipt, SALE } from '../../test/support/receipts';
+import { formatCsv } from './csv';
+import { createFileName } from './fileName';
 
-const rowsOf = (...receipts) => parse(receiptsCsv(receipts), { bom: true, columns: true });
+const parseRows = (...receipts) => parse(formatCsv(receipts), { bom: true, columns: true });
 
 test('each line is a row, with the receipt’s fields beside it', () => {
-  expect(rowsOf(receipt(SALE))[1]).toEqual({
+  expect(parseRows(receipt(SALE))[1]).toEqual({
     receipt_number: 'R-0001',
     receipt_status: 'Issued',
     receipt_issue_date: '2027-01-06',
@@ -35,14 +35,14 @@ test('each line is a row, with the receipt’s fields beside it', () => {
 });
 
 test('the file starts with a byte-order mark, and its rows end in CRLF', () => {
-  expect(receiptsCsv([receipt(SALE)])).toMatch(/^\ufeffreceipt_number,.*\r\n.*\r\n.*\r\n$/);
+  expect(formatCsv([receipt(SALE)])).toMatch(/^\ufeffreceipt_number,.*\r\n.*\r\n.*\r\n$/);
 });
 
 test('an independent parser reads any text back, guarded if it could be a formula', () => {
   const text = fc.string({ unit: fc.constantFrom(...'=+-@\t\r\n",;\' aé€🍵'), minLength: 1 });
   fc.assert(
     fc.property(text, (typed) => {
-      const [row] = rowsOf(receipt({ customerSnapshot: party(typed), lines: [line(typed)] }));
+      const [row] = parseRows(receipt({ customerSnapshot: customer(typed), lines: [line(typed)] }));
       const right = '=+-@\t\r'.includes(typed[0]) ? `'${typed}` : typed;
       expect([row.receipt_customer_name, row.line_description]).toEqual([right, right]);
     }),
@@ -51,7 +51,7 @@ test('an independent parser reads any text back, guarded if it could be a formul
 });
 
 test('a Draft with no lines is one row, with empty line cells', () => {
-  expect(rowsOf(receipt({ status: 'draft' }))).toMatchObject([
+  expect(parseRows(receipt({ status: 'draft' }))).toMatchObject([
     { receipt_status: 'Draft', line_position: '', line_description: '', line_total: '' },
   ]);
 });
@@ -63,5 +63,5 @@ test.each([
   ['領収-7', 'Receipt-領収-7.pdf'],
   ['///', 'Receipt.pdf'],
 ])('the number %s gives the file %s', (number, name) => {
-  expect(fileNameOf('Receipt', number, 'pdf')).toBe(name);
+  expect(createFileName('Receipt', number, 'pdf')).toBe(name);
 });

@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import { plainAmount, plainQuantity } from '../domain/money';
+import { formatPlainAmount, formatPlainQuantity } from '../domain/money';
 import type { ReceiptWithLines } from '../domain/receipt';
 
 type Line = ReceiptWithLines['lines'][number];
@@ -14,40 +14,40 @@ const RECEIPT_COLUMNS: Record<string, (receipt: ReceiptWithLines) => string> = {
   receipt_customer_email: (receipt) => receipt.customerSnapshot.email,
   receipt_customer_phone: (receipt) => receipt.customerSnapshot.phone,
   receipt_customer_address: (receipt) => receipt.customerSnapshot.address,
-  receipt_subtotal: (receipt) => plainAmount(receipt.subtotal),
+  receipt_subtotal: (receipt) => formatPlainAmount(receipt.subtotal),
   receipt_discount_type: (receipt) => receipt.discountType,
-  receipt_discount_value: (receipt) => plainAmount(receipt.discountValue),
-  receipt_discount_amount: (receipt) => plainAmount(receipt.discountAmt),
-  receipt_tax_rate_percent: (receipt) => plainAmount(receipt.taxRateBp),
-  receipt_tax_amount: (receipt) => plainAmount(receipt.taxAmt),
-  receipt_total: (receipt) => plainAmount(receipt.total),
+  receipt_discount_value: (receipt) => formatPlainAmount(receipt.discountValue),
+  receipt_discount_amount: (receipt) => formatPlainAmount(receipt.discountAmt),
+  receipt_tax_rate_percent: (receipt) => formatPlainAmount(receipt.taxRateBp),
+  receipt_tax_amount: (receipt) => formatPlainAmount(receipt.taxAmt),
+  receipt_total: (receipt) => formatPlainAmount(receipt.total),
   receipt_notes: (receipt) => receipt.notes,
 };
 
 const LINE_COLUMNS: Record<string, (line: Line, index: number) => string> = {
   line_position: (_, index) => String(index + 1),
   line_description: (line) => line.description,
-  line_quantity: (line) => plainQuantity(line.quantityMilli),
-  line_unit_price: (line) => plainAmount(line.unitPrice),
-  line_total: (line) => plainAmount(line.lineTotal),
+  line_quantity: (line) => formatPlainQuantity(line.quantityMilli),
+  line_unit_price: (line) => formatPlainAmount(line.unitPrice),
+  line_total: (line) => formatPlainAmount(line.lineTotal),
 };
 
-function cell(text: string): string {
+function formatCell(text: string): string {
   const guarded = /^[=+\-@\t\r]/.test(text) ? `'${text}` : text;
   // Semicolons and tabs are quoted too: some spreadsheets split on them, which could start a formula.
   return /[",;\t\r\n]/.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded;
 }
 
 /** One row for each line. The byte-order mark makes Excel read it as UTF-8. */
-export function receiptsCsv(receipts: readonly ReceiptWithLines[]): string {
+export function formatCsv(receipts: readonly ReceiptWithLines[]): string {
   const receiptCells = Object.values(RECEIPT_COLUMNS);
   const lineCells = Object.values(LINE_COLUMNS);
   const rows = [Object.keys({ ...RECEIPT_COLUMNS, ...LINE_COLUMNS }).join()];
   for (const receipt of receipts) {
-    const shared = receiptCells.map((read) => cell(read(receipt))).join();
+    const shared = receiptCells.map((read) => formatCell(read(receipt))).join();
     if (receipt.lines.length === 0) rows.push(shared + ','.repeat(lineCells.length));
     receipt.lines.forEach((line, index) => {
-      rows.push(`${shared},${lineCells.map((read) => cell(read(line, index))).join()}`);
+      rows.push(`${shared},${lineCells.map((read) => formatCell(read(line, index))).join()}`);
     });
   }
   return `\ufeff${rows.join('\r\n')}\r\n`;

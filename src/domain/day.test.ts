@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { dayOf, isDay, noonOf } from './day';
+import { isDay, toDay, toLocalNoon } from './day';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -9,14 +9,14 @@ test.each(['America/Los_Angeles', 'Pacific/Tongatapu', 'America/Havana'])(
     vi.stubEnv('TZ', zone);
     for (let offset = 0; offset < 365; offset++) {
       const day = new Date(Date.UTC(2026, 0, 1 + offset)).toISOString().slice(0, 10);
-      expect(dayOf(noonOf(day))).toBe(day);
+      expect(toDay(toLocalNoon(day))).toBe(day);
     }
   },
 );
 
 test('23:30 on 30 June in New York is 30 June', () => {
   vi.stubEnv('TZ', 'America/New_York');
-  expect(dayOf(new Date('2026-07-01T03:30:00Z'))).toBe('2026-06-30');
+  expect(toDay(new Date('2026-07-01T03:30:00Z'))).toBe('2026-06-30');
 });
 
 test('a day is valid whatever the time zone, even one that a zone skipped', () => {

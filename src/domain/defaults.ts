@@ -6,7 +6,7 @@ export interface RegionDefaults {
   paper: Paper;
 }
 
-const starter = (n: number, name: string, layout: Layout, accentColor: string): Template => ({
+const createStarter = (n: number, name: string, layout: Layout, accentColor: string): Template => ({
   id: `00000000-0000-4000-8000-00000000000${n}`,
   name,
   builtIn: true,
@@ -16,14 +16,14 @@ const starter = (n: number, name: string, layout: Layout, accentColor: string): 
   footer: 'Thank you for your business.',
 });
 
-export const CLASSIC = starter(1, 'Classic', 'classic', '#1F3A5F');
+export const CLASSIC_TEMPLATE = createStarter(1, 'Classic', 'classic', '#1F3A5F');
 export const STARTER_TEMPLATES: readonly Template[] = [
-  CLASSIC,
-  starter(2, 'Compact', 'compact', '#33393F'),
-  starter(3, 'Modern', 'modern', '#006C4C'),
+  CLASSIC_TEMPLATE,
+  createStarter(2, 'Compact', 'compact', '#33393F'),
+  createStarter(3, 'Modern', 'modern', '#006C4C'),
 ];
 
-export const firstSettings = (region: RegionDefaults): Omit<Settings, 'schemaVersion'> => ({
+export const createDefaultSettings = (region: RegionDefaults): Omit<Settings, 'schemaVersion'> => ({
   business: { name: '', address: '', taxId: '', contact: '' },
   prefix: 'R-',
   nextNumber: 1,
@@ -36,7 +36,7 @@ export const firstSettings = (region: RegionDefaults): Omit<Settings, 'schemaVer
   isPro: false,
 });
 
-export const NO_FILTER: ReceiptFilter = {
+export const EMPTY_FILTER: ReceiptFilter = {
   statuses: [],
   from: null,
   to: null,

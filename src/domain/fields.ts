@@ -1,13 +1,14 @@
 import * as z from 'zod/mini';
 import { isDay } from './day';
-import { problem } from './problems';
-import { cleanText, fitsLength, LIMITS } from './text';
-import { readNumber, readWholeNumber, type DecimalMark, type NumberKind } from './typedNumber';
+import { LIMITS } from './limits';
+import { parseNumber, parseWholeNumber, type DecimalMark, type NumberKind } from './parseNumber';
+import { cleanText, fitsLength } from './text';
+import { encodeIssue } from './validation';
 
 // Each input's rules, declared once for the forms, the Store and restore.
 
 const lengthAtMost = (max: number) =>
-  z.refine<string>((text) => fitsLength(text, max), problem('tooLong', max));
+  z.refine<string>((text) => fitsLength(text, max), encodeIssue('tooLong', max));
 
 export const optionalText = (max: number = LIMITS.text) =>
   z.string().check(
@@ -16,7 +17,7 @@ export const optionalText = (max: number = LIMITS.text) =>
   );
 
 export const requiredText = (max: number = LIMITS.text) =>
-  optionalText(max).check(z.minLength(1, problem('required')));
+  optionalText(max).check(z.minLength(1, encodeIssue('required')));
 
 /** A trailing space is kept, for numbers such as "No. 7". */
 export const prefixField = z.string().check(
@@ -26,9 +27,9 @@ export const prefixField = z.string().check(
 
 export const currencyField = z
   .string()
-  .check(z.trim(), z.regex(/^[A-Za-z]{3}$/, problem('currency')), z.toUpperCase());
+  .check(z.trim(), z.regex(/^[A-Za-z]{3}$/, encodeIssue('currency')), z.toUpperCase());
 
-export const dayField = z.string().check(z.refine(isDay, problem('date')));
+export const dayField = z.string().check(z.refine(isDay, encodeIssue('date')));
 
 const dayOrNone = z.pipe(
   z.pipe(
@@ -42,10 +43,10 @@ const dayOrNone = z.pipe(
 export const dayRangeFields = { from: dayOrNone, to: dayOrNone };
 
 /** Checks that a range doesn't end before it starts. */
-export const inOrder = <Key extends string>(start: Key, end: Key) =>
+export const checkRangeOrder = <Key extends string>(start: Key, end: Key) =>
   z.refine<Record<Key, string | number | null>>(
     ({ [start]: first, [end]: last }) => first === null || last === null || first <= last,
-    { path: [end], error: problem('backwardRange') },
+    { path: [end], error: encodeIssue('backwardRange') },
   );
 
 export const colorField = z.string().check(
@@ -56,7 +57,7 @@ export const colorField = z.string().check(
       .replace(/^#?/, '#')
       .replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3'),
   ),
-  z.regex(/^#[0-9A-F]{6}$/, problem('color')),
+  z.regex(/^#[0-9A-F]{6}$/, encodeIssue('color')),
 );
 
 /** Text to an integer of hundredths or thousandths, or to null if it is empty. */
@@ -64,9 +65,9 @@ export const numberField = (kind: NumberKind, mark: DecimalMark) =>
   z.pipe(
     z.string(),
     z.transform((input, context) => {
-      const read = readNumber(input, kind, mark);
+      const read = parseNumber(input, kind, mark);
       if ('value' in read) return read.value;
-      context.issues.push({ code: 'custom', message: read.problem, input });
+      context.issues.push({ code: 'custom', message: read.issue, input });
       return z.NEVER;
     }),
   );
@@ -75,9 +76,11 @@ export const wholeNumberField = (min: number, max: number) =>
   z.pipe(
     z.pipe(
       z.string(),
-      z.transform((input) => readWholeNumber(input) ?? -1),
+      z.transform((input) => parseWholeNumber(input) ?? -1),
     ),
     z
-      .number(problem('wholeNumber', min, max))
-      .check(z.refine((value) => value >= min && value <= max, problem('wholeNumber', min, max))),
+      .number(encodeIssue('wholeNumber', min, max))
+      .check(
+        z.refine((value) => value >= min && value <= max, encodeIssue('wholeNumber', min, max)),
+      ),
   );

@@ -27,15 +27,15 @@ export function splitDecimal(value: number, decimals: number): [whole: string, f
 }
 
 /** Two decimals and no grouping, as in "1234.50". */
-export function plainAmount(value: Hundredths, mark = '.'): string {
+export function formatPlainAmount(value: Hundredths, mark = '.'): string {
   return splitDecimal(value, 2).join(mark);
 }
 
-function withoutTrailingZeros(value: number, decimals: number, mark: string): string {
+function formatTrimmed(value: number, decimals: number, mark: string): string {
   const [whole, fraction] = splitDecimal(value, decimals);
   const kept = fraction.replace(/0+$/, '');
   return kept ? whole + mark + kept : whole;
 }
 
-export const plainQuantity = (milli: number, mark = '.') => withoutTrailingZeros(milli, 3, mark);
-export const plainRate = (rate: number, mark = '.') => withoutTrailingZeros(rate, 2, mark);
+export const formatPlainQuantity = (milli: number, mark = '.') => formatTrimmed(milli, 3, mark);
+export const formatPlainPercent = (rate: number, mark = '.') => formatTrimmed(rate, 2, mark);

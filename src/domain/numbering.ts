@@ -4,8 +4,8 @@ export interface Numbering {
   padding: number;
 }
 
-export const receiptNumber = ({ prefix, nextNumber, padding }: Numbering): string =>
+export const formatReceiptNumber = ({ prefix, nextNumber, padding }: Numbering): string =>
   prefix + String(nextNumber).padStart(padding, '0');
 
 /** Two numbers are the same if their keys are. */
-export const numberKey = (number: string): string => number.trim().normalize('NFC').toLowerCase();
+export const toNumberKey = (number: string): string => number.trim().normalize('NFC').toLowerCase();

@@ -1,18 +1,18 @@
-import type { Business, Customer, LineContent, Look, Party } from './records';
-import type { Receipt, ReceiptContent, Settings, Template } from './records';
-import { CLASSIC } from './defaults';
+import { CLASSIC_TEMPLATE } from './defaults';
+import { AppError, requireRecord } from './errors';
+import { LIMITS } from './limits';
 import type { Hundredths } from './money';
-import { found, Refusal } from './refusal';
-import { LIMITS } from './text';
-import { computeTotals, storedDiscountValue } from './totals';
+import type { Business, Customer, CustomerDetails, LineContent, TemplateStyle } from './records';
+import type { Receipt, ReceiptContent, Settings, Template } from './records';
+import { capDiscountValue, computeTotals } from './totals';
 
 export interface ReceiptWithLines extends Receipt {
   lines: (LineContent & { lineTotal: Hundredths })[];
 }
 
-export const NO_PARTY: Party = { name: '', email: '', phone: '', address: '' };
+export const EMPTY_CUSTOMER: CustomerDetails = { name: '', email: '', phone: '', address: '' };
 
-export const partyOf = ({ name, email, phone, address }: Customer): Party => ({
+export const toCustomerDetails = ({ name, email, phone, address }: Customer): CustomerDetails => ({
   name,
   email: email ?? '',
   phone: phone ?? '',
@@ -20,13 +20,15 @@ export const partyOf = ({ name, email, phone, address }: Customer): Party => ({
 });
 
 /** A new receipt's content, but for its number and date. */
-export const blankContent = (settings: Settings): Omit<ReceiptContent, 'number' | 'issueDate'> => ({
+export const createBlankContent = (
+  settings: Settings,
+): Omit<ReceiptContent, 'number' | 'issueDate'> => ({
   currency: settings.defaultCurrency,
   paymentMethod: settings.paymentMethods[0] ?? '',
   customerId: null,
-  customerSnapshot: NO_PARTY,
+  customerSnapshot: EMPTY_CUSTOMER,
   saveCustomer: false,
-  templateId: CLASSIC.id,
+  templateId: CLASSIC_TEMPLATE.id,
   discountType: 'none',
   discountValue: 0,
   taxRateBp: settings.defaultTaxBp,
@@ -34,7 +36,7 @@ export const blankContent = (settings: Settings): Omit<ReceiptContent, 'number' 
   lines: [],
 });
 
-export function contentOf(receipt: ReceiptWithLines): ReceiptContent {
+export function toContent(receipt: ReceiptWithLines): ReceiptContent {
   return {
     number: receipt.number,
     issueDate: receipt.issueDate,
@@ -56,12 +58,12 @@ export function contentOf(receipt: ReceiptWithLines): ReceiptContent {
   };
 }
 
-type ReceiptIdentity = Pick<
+type ReceiptBase = Pick<
   Receipt,
   'id' | 'status' | 'businessSnapshot' | 'templateSnapshot' | 'createdAt' | 'updatedAt'
 >;
 
-export const newDraft = (id: string, now: string): ReceiptIdentity => ({
+export const createDraftBase = (id: string, now: string): ReceiptBase => ({
   id,
   status: 'draft',
   businessSnapshot: null,
@@ -71,24 +73,29 @@ export const newDraft = (id: string, now: string): ReceiptIdentity => ({
 });
 
 /** The receipt as it stands with this content, priced. */
-export function withContent(base: ReceiptIdentity, content: ReceiptContent): ReceiptWithLines {
+export function applyContent(base: ReceiptBase, content: ReceiptContent): ReceiptWithLines {
   const { lines, saveCustomer: _, ...fields } = content;
-  if (lines.length > LIMITS.lines) throw new Refusal('tooManyLines', String(LIMITS.lines));
+  if (lines.length > LIMITS.lines) throw new AppError('tooManyLines', String(LIMITS.lines));
   const { totals, lineTotals } = computeTotals(lines, fields);
   return {
     ...base,
     ...fields,
     ...totals,
-    discountValue: storedDiscountValue(fields),
+    discountValue: capDiscountValue(fields),
     lines: lines.map((line, index) => {
       const lineTotal = lineTotals[index];
-      if (lineTotal == null) throw new Refusal('subtotalTooLarge');
+      if (lineTotal == null) throw new AppError('subtotalTooLarge');
       return { ...line, lineTotal };
     }),
   };
 }
 
-export const lookOf = ({ layout, accentColor, logoPath, footer }: Look): Look => ({
+export const pickTemplateStyle = ({
+  layout,
+  accentColor,
+  logoPath,
+  footer,
+}: TemplateStyle): TemplateStyle => ({
   layout,
   accentColor,
   logoPath,
@@ -96,11 +103,11 @@ export const lookOf = ({ layout, accentColor, logoPath, footer }: Look): Look =>
 });
 
 /** A Draft follows today's details and template. Any other receipt keeps its own copies. */
-export function presentationOf(
+export function resolvePresentation(
   receipt: Receipt,
   settings: Settings,
   templates: readonly Template[],
-): { business: Business; look: Look } {
-  const look = receipt.templateSnapshot ?? templates.find(({ id }) => id === receipt.templateId);
-  return { business: receipt.businessSnapshot ?? settings.business, look: found(look) };
+): { business: Business; style: TemplateStyle } {
+  const style = receipt.templateSnapshot ?? templates.find(({ id }) => id === receipt.templateId);
+  return { business: receipt.businessSnapshot ?? settings.business, style: requireRecord(style) };
 }

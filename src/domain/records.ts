@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import { colorField, currencyField, dayField } from './fields';
 import { optionalText, prefixField, requiredText } from './fields';
+import { LIMITS } from './limits';
 import { FULL_RATE, MAX_QUANTITY_MILLI, MAX_TOTAL, MAX_UNIT_PRICE } from './money';
-import { problem } from './problems';
 import { STATUSES } from './status';
-import { LIMITS } from './text';
 import { DISCOUNT_TYPES } from './totals';
+import { encodeIssue } from './validation';
 
 // One schema for each stored record gives both its type and its check.
 
@@ -25,13 +25,13 @@ export const timestampSchema = z.iso.datetime();
 /** The SHA-256 of the image, which is also its file's name. */
 export const logoNameSchema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
 
-export const partySchema = z.object({
+export const customerDetailsSchema = z.object({
   name: optionalText(),
   email: optionalText(),
   phone: optionalText(),
   address: optionalText(LIMITS.address),
 });
-export type Party = z.infer<typeof partySchema>;
+export type CustomerDetails = z.infer<typeof customerDetailsSchema>;
 
 export const businessSchema = z
   .object({
@@ -44,21 +44,21 @@ export const businessSchema = z
     // Issued receipts copy the details once, so a copy must never lack the name.
     z.refine(({ name, ...rest }) => name !== '' || !Object.values(rest).some(Boolean), {
       path: ['name'],
-      error: problem('needsName'),
+      error: encodeIssue('needsName'),
     }),
   );
 export type Business = z.infer<typeof businessSchema>;
 
-const lookSchema = z.object({
+const templateStyleSchema = z.object({
   layout: z.enum(LAYOUTS),
   accentColor: colorField,
   logoPath: z.nullable(logoNameSchema),
   footer: optionalText(LIMITS.footer),
 });
 /** What a template decides about the page. */
-export type Look = z.infer<typeof lookSchema>;
+export type TemplateStyle = z.infer<typeof templateStyleSchema>;
 
-export const templateSchema = z.extend(lookSchema, {
+export const templateSchema = z.extend(templateStyleSchema, {
   id,
   name: requiredText(),
   builtIn: z.boolean(),
@@ -68,9 +68,9 @@ export type Template = z.infer<typeof templateSchema>;
 export const customerSchema = z.object({
   id,
   name: requiredText(),
-  email: z.nullable(partySchema.shape.email),
-  phone: z.nullable(partySchema.shape.phone),
-  address: z.nullable(partySchema.shape.address),
+  email: z.nullable(customerDetailsSchema.shape.email),
+  phone: z.nullable(customerDetailsSchema.shape.phone),
+  address: z.nullable(customerDetailsSchema.shape.address),
   createdAt: timestampSchema,
 });
 export type Customer = z.infer<typeof customerSchema>;
@@ -96,7 +96,7 @@ export const receiptFieldsSchema = z.object({
   currency: currencyField,
   paymentMethod: optionalText(),
   customerId: z.nullable(id),
-  customerSnapshot: partySchema,
+  customerSnapshot: customerDetailsSchema,
   templateId: id,
   discountType: z.enum(DISCOUNT_TYPES),
   discountValue: money,
@@ -120,7 +120,7 @@ export const receiptSchema = z.extend(receiptFieldsSchema, {
   taxAmt: money,
   total: money,
   businessSnapshot: z.nullable(businessSchema),
-  templateSnapshot: z.nullable(lookSchema),
+  templateSnapshot: z.nullable(templateStyleSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -159,7 +159,9 @@ export const settingsSchema = z.object({
   defaultTaxBp: rate,
   paymentMethods: z
     .array(requiredText())
-    .check(z.maxLength(LIMITS.paymentMethods, problem('tooManyMethods', LIMITS.paymentMethods))),
+    .check(
+      z.maxLength(LIMITS.paymentMethods, encodeIssue('tooManyMethods', LIMITS.paymentMethods)),
+    ),
   theme: z.enum(THEMES),
   paper: z.enum(PAPERS),
   isPro: z.boolean(),

@@ -1,9 +1,9 @@
 export const STATUSES = ['draft', 'issued', 'paid', 'refunded', 'voided'] as const;
 export type Status = (typeof STATUSES)[number];
-/** A status that a receipt can move to. */
-export type Move = Exclude<Status, 'draft'>;
+/** A change of status, named by the status that it leads to. */
+export type StatusTransition = Exclude<Status, 'draft'>;
 
-const MOVES: Record<Status, readonly Move[]> = {
+const TRANSITIONS: Record<Status, readonly StatusTransition[]> = {
   draft: ['issued', 'paid', 'voided'],
   issued: ['paid', 'voided'],
   paid: ['refunded'],
@@ -11,6 +11,7 @@ const MOVES: Record<Status, readonly Move[]> = {
   voided: [],
 };
 
-export const movesFrom = (status: Status): readonly Move[] => MOVES[status];
-export const canMove = (from: Status, to: Status): boolean => MOVES[from].includes(to as Move);
+export const getTransitions = (status: Status): readonly StatusTransition[] => TRANSITIONS[status];
+export const canTransition = (from: Status, to: Status): boolean =>
+  TRANSITIONS[from].includes(to as StatusTransition);
 export const needsLines = (status: Status): boolean => status !== 'draft' && status !== 'voided';

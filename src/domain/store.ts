@@ -1,9 +1,9 @@
 import type { Hundredths } from './money';
 import type { Numbering } from './numbering';
 import type { ReceiptWithLines } from './receipt';
-import type { AllRecords, Customer, Party, Receipt, ReceiptContent } from './records';
+import type { AllRecords, Customer, CustomerDetails, Receipt, ReceiptContent } from './records';
 import type { ReceiptFilter, SavedView, Settings, StatusEvent, Template } from './records';
-import type { Move } from './status';
+import type { StatusTransition } from './status';
 
 export type ReceiptSummary = Pick<
   Receipt,
@@ -22,8 +22,11 @@ export interface ItemSuggestion {
 
 export interface CustomerSuggestion {
   customerId: string | null;
-  party: Party;
+  details: CustomerDetails;
 }
+
+/** The Draft that was in the editor when the app was killed. */
+export type UnsavedWork = Pick<Receipt, 'id' | 'number'>;
 
 export interface RecordCounts {
   receipts: number;
@@ -36,7 +39,7 @@ export type SettingsChange = Partial<Omit<Settings, 'isPro' | 'schemaVersion'>>;
 /** Hears how far a long job has come, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 
-/** Every method is one transaction, and rejects with a `Refusal`. */
+/** Every method is one transaction, and rejects with an `AppError`. */
 export interface Store {
   getSettings(): Promise<Settings>;
   updateSettings(change: SettingsChange): Promise<void>;
@@ -47,22 +50,26 @@ export interface Store {
   /** Makes a Draft that stays provisional until it is first saved. */
   createDraft(): Promise<string>;
   duplicate(id: string): Promise<string>;
-  /** Saves the Draft, then makes each move in turn. */
-  saveDraft(id: string, content: ReceiptContent, moves?: readonly Move[]): Promise<void>;
+  /** Saves the Draft, then makes each change of status in turn. */
+  saveDraft(
+    id: string,
+    content: ReceiptContent,
+    transitions?: readonly StatusTransition[],
+  ): Promise<void>;
   /** Changes a Draft's template, and nothing else. */
   chooseTemplate(id: string, templateId: string): Promise<void>;
-  changeStatus(id: string, to: Move): Promise<void>;
+  changeStatus(id: string, to: StatusTransition): Promise<void>;
   deleteDraft(id: string): Promise<void>;
   /** Keeps a Draft's number from being generated again, even if the Draft is renamed or deleted. */
   retireNumber(number: string): Promise<void>;
 
   /** Keeps what is typed in the editor, or forgets it if `form` is null. */
-  keepRecovery(id: string, form: string | null): Promise<void>;
+  saveRecovery(id: string, form: string | null): Promise<void>;
   getRecovery(id: string): Promise<string | null>;
   /** Forgets unsaved work. A provisional Draft goes too, and gives its number back. */
   abandonEdit(id: string): Promise<void>;
   /** For launch: removes provisional Drafts in which nothing was typed, and finds one that has work. */
-  findUnsavedWork(): Promise<Pick<Receipt, 'id' | 'number'> | null>;
+  findUnsavedWork(): Promise<UnsavedWork | null>;
 
   getReceipt(id: string): Promise<ReceiptWithHistory | null>;
   listReceipts(
@@ -74,22 +81,22 @@ export interface Store {
   readReceipts(filter: ReceiptFilter): Promise<ReceiptWithLines[]>;
   countReceipts(filter: ReceiptFilter): Promise<number>;
   /** The free plan's places in use. Null with Pro, and before the first receipt. */
-  allowanceUsed(): Promise<number | null>;
+  countAllowanceUsed(): Promise<number | null>;
   isNumberTaken(number: string, exceptId: string): Promise<boolean>;
 
   suggestItems(text: string, currency: string): Promise<ItemSuggestion[]>;
   suggestCustomers(text: string): Promise<CustomerSuggestion[]>;
-  recentCurrencies(): Promise<string[]>;
-  usedPaymentMethods(): Promise<string[]>;
+  listRecentCurrencies(): Promise<string[]>;
+  listUsedPaymentMethods(): Promise<string[]>;
 
   listCustomers(query: string): Promise<Customer[]>;
-  saveCustomer(id: string, party: Party): Promise<void>;
+  saveCustomer(id: string, details: CustomerDetails): Promise<void>;
   deleteCustomer(id: string): Promise<void>;
 
   listTemplates(): Promise<Template[]>;
   saveTemplate(template: Omit<Template, 'builtIn'>): Promise<void>;
   deleteTemplate(id: string): Promise<void>;
-  logosInUse(): Promise<string[]>;
+  listLogosInUse(): Promise<string[]>;
 
   listViews(): Promise<SavedView[]>;
   /** Replaces any view of the same name. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { optionalText } from './fields';
-import { cleanText, fold } from './text';
+import { cleanText, toSearchKey } from './text';
 
 test('line breaks become one kind, and what SQLite would cut is removed', () => {
   expect(cleanText('a\r\nb\rc\u2028d\0e\tf 🍵\ud83c')).toBe('a\nb\nc\nde\tf 🍵\ufffd');
@@ -32,5 +32,5 @@ test.each([
   ['ΟΔΌΣ', 'οδος'],
   ['Lena’s  shop', "lena's shop"],
 ])('%s is found by %s', (stored, typed) => {
-  expect(fold(stored)).toBe(fold(typed));
+  expect(toSearchKey(stored)).toBe(toSearchKey(typed));
 });

@@ -1,21 +1,5 @@
 import deburr from 'lodash/deburr';
 
-export const LIMITS = {
-  lines: 500,
-  description: 1000,
-  notes: 4000,
-  address: 500,
-  footer: 500,
-  text: 200,
-  number: 40,
-  prefix: 24,
-  padding: 12,
-  nextNumber: 999_999_999,
-  paymentMethods: 20,
-  backupBytes: 200_000_000,
-  logoPixels: 512,
-} as const;
-
 /* eslint-disable no-control-regex -- these find control characters in order to remove them */
 const UNUSUAL = /[\0-\x08\v-\x1f\x7f-\x9f\u2028\u2029\ud800-\udfff]/;
 const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
@@ -40,7 +24,7 @@ export const fitsLength = (text: string, max: number): boolean =>
 const OPTIONAL_VOWELS = /[\u0591-\u05bd\u05bf-\u05c7\u064b-\u0652]/g;
 
 /** The form in which text is searched: blind to case, accents, curly quotes and spacing. */
-export function fold(text: string): string {
+export function toSearchKey(text: string): string {
   const plain = /^[ -~]*$/.test(text)
     ? text
     : deburr(text.normalize('NFKD').toLowerCase())

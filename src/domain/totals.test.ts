@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import cases from '../../test/cases/totals.json';
-import { MAX_QUANTITY_MILLI, MAX_SUBTOTAL, MAX_UNIT_PRICE, plainAmount } from './money';
+import { formatPlainAmount, MAX_QUANTITY_MILLI, MAX_SUBTOTAL, MAX_UNIT_PRICE } from './money';
+import { parseNumber } from './parseNumber';
 import { computeTotals } from './totals';
-import { readNumber } from './typedNumber';
 
-const read = (text, kind) => readNumber(text, kind, '.').value;
+const read = (text, kind) => parseNumber(text, kind, '.').value;
 
 test.each(cases)('$what', ({ lines, discount, taxRate, expected }) => {
   const { totals } = computeTotals(
@@ -20,10 +20,10 @@ test.each(cases)('$what', ({ lines, discount, taxRate, expected }) => {
     },
   );
   expect({
-    subtotal: plainAmount(totals.subtotal),
-    discount: plainAmount(totals.discountAmt),
-    tax: plainAmount(totals.taxAmt),
-    total: plainAmount(totals.total),
+    subtotal: formatPlainAmount(totals.subtotal),
+    discount: formatPlainAmount(totals.discountAmt),
+    tax: formatPlainAmount(totals.taxAmt),
+    total: formatPlainAmount(totals.total),
   }).toEqual(expected);
 });
 
@@ -92,5 +92,5 @@ test('the largest subtotal with 100% tax is exact, and a hundredth more is not c
     taxRateBp: 10_000,
   });
   expect(pricing.lineTotals[2]).toBeNull();
-  expect(plainAmount(pricing.totals.total)).toBe('19999999999999.98');
+  expect(formatPlainAmount(pricing.totals.total)).toBe('19999999999999.98');
 });

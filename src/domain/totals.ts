@@ -8,7 +8,7 @@ export interface PricedLine {
   unitPrice: Hundredths;
 }
 
-export interface Terms {
+export interface PricingTerms {
   discountType: DiscountType;
   /** Hundredths of money, or of a percent. */
   discountValue: number;
@@ -31,13 +31,13 @@ export interface Pricing {
 const SUBTOTAL_LIMIT = BigInt(MAX_SUBTOTAL);
 
 /** The discount as it is stored and printed. */
-export function storedDiscountValue({ discountType, discountValue }: Terms): number {
+export function capDiscountValue({ discountType, discountValue }: PricingTerms): number {
   if (discountType === 'none') return 0;
   return discountType === 'percent' ? Math.min(discountValue, FULL_RATE) : discountValue;
 }
 
 /** The only place where a receipt's figures are worked out. */
-export function computeTotals(lines: readonly PricedLine[], terms: Terms): Pricing {
+export function computeTotals(lines: readonly PricedLine[], terms: PricingTerms): Pricing {
   let subtotal = 0n;
   const lineTotals = lines.map((line) => {
     const lineTotal = scaleHalfUp(line.quantityMilli, line.unitPrice, 1000);
@@ -46,7 +46,7 @@ export function computeTotals(lines: readonly PricedLine[], terms: Terms): Prici
     return Number(lineTotal);
   });
 
-  const value = storedDiscountValue(terms);
+  const value = capDiscountValue(terms);
   const asked =
     terms.discountType === 'percent' ? scaleHalfUp(subtotal, value, FULL_RATE) : BigInt(value);
   const discount = asked < subtotal ? asked : subtotal;

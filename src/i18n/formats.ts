@@ -1,7 +1,12 @@
-import { dayOf, dayParts, MONTHS, twoDigits, type Day } from '../domain/day';
-import { plainQuantity, plainRate, splitDecimal, type Hundredths } from '../domain/money';
+import { MONTHS, padTwoDigits, splitDay, toDay, type Day } from '../domain/day';
+import {
+  formatPlainPercent,
+  formatPlainQuantity,
+  splitDecimal,
+  type Hundredths,
+} from '../domain/money';
+import type { DecimalMark } from '../domain/parseNumber';
 import type { Paper } from '../domain/records';
-import type { DecimalMark } from '../domain/typedNumber';
 
 /** What the device says of its region. */
 export interface Region {
@@ -19,31 +24,31 @@ export interface Formats {
   quantity(milli: number): string;
   rate(hundredthsOfPercent: number): string;
   day(day: Day): string;
-  moment(timestamp: string): string;
+  dateTime(timestamp: string): string;
 }
 
-const among = (codes: string, { regionCode }: Region) =>
+const isInRegions = (codes: string, { regionCode }: Region) =>
   codes.split(' ').includes(regionCode ?? '');
 
-export const paperOf = (region: Region): Paper =>
-  among('US CA MX PH CL CO CR GT NI PA PR SV VE BZ', region) ? 'letter' : 'a4';
+export const getDefaultPaper = (region: Region): Paper =>
+  isInRegions('US CA MX PH CL CO CR GT NI PA PR SV VE BZ', region) ? 'letter' : 'a4';
 
 // Intl is not used: it takes floats, and Hermes lacks the parts of it that would avoid them.
-export function formatsOf(region: Region): Formats {
+export function createFormats(region: Region): Formats {
   // Digits are always Latin, so the Arabic separators give way to the Latin ones.
   const mark = region.decimalSeparator === ',' ? ',' : '.';
   const given = region.digitGroupingSeparator ?? '';
   const usual = mark === ',' ? '.' : ',';
   const separator = /^\s$/.test(given) ? '\u00a0' : /^['’]$/.test(given) ? given : usual;
-  const groups = among('IN', region) ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
-  const monthFirst = among('US CA PH PR', region);
+  const groups = isInRegions('IN', region) ? /\B(?=(\d{2})*\d{3}$)/g : /\B(?=(\d{3})+$)/g;
+  const monthFirst = isInRegions('US CA PH PR', region);
 
   const amount = (value: Hundredths) => {
     const [whole, fraction] = splitDecimal(value, 2);
     return whole.replace(groups, separator) + mark + fraction;
   };
   const day = (value: Day) => {
-    const [year, monthIndex, date] = dayParts(value);
+    const [year, monthIndex, date] = splitDay(value);
     const month = MONTHS[monthIndex]?.slice(0, 3);
     return monthFirst ? `${month} ${date}, ${year}` : `${date} ${month} ${year}`;
   };
@@ -53,11 +58,11 @@ export function formatsOf(region: Region): Formats {
     amount,
     day,
     money: (value, currency) => `${currency} ${amount(value)}`,
-    quantity: (milli) => plainQuantity(milli, mark),
-    rate: (rate) => `${plainRate(rate, mark)}%`,
-    moment(timestamp) {
+    quantity: (milli) => formatPlainQuantity(milli, mark),
+    rate: (rate) => `${formatPlainPercent(rate, mark)}%`,
+    dateTime(timestamp) {
       const at = new Date(timestamp);
-      return `${day(dayOf(at))}, ${twoDigits(at.getHours())}:${twoDigits(at.getMinutes())}`;
+      return `${day(toDay(at))}, ${padTwoDigits(at.getHours())}:${padTwoDigits(at.getMinutes())}`;
     },
   };
 }

@@ -1,11 +1,8 @@
 import i18next from 'i18next';
-import { unpackProblem } from '../domain/problems';
-import { messageOf, Refusal } from '../domain/refusal';
-import { problem, refusal } from './en/messages';
-import { receiptStrings } from './en/receipts';
-import { settingsStrings } from './en/settings';
-
-const translation = { ...receiptStrings, ...settingsStrings, problem, refusal };
+import { FREE_ACTIVE_LIMIT } from '../domain/allowance';
+import { AppError, getErrorMessage } from '../domain/errors';
+import { decodeIssue } from '../domain/validation';
+import { translation } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,17 +20,19 @@ void i18next.init({
 
 export const t = i18next.t;
 
-/** The words for a field's problem. */
-export function problemText(message: string): string {
-  const { code, details } = unpackProblem(message);
+/** The message for a field's validation issue. */
+export function translateIssue(message: string): string {
+  const { code, details } = decodeIssue(message);
   const [first = '', second = ''] = details;
-  return t(`problem.${code}`, { first, second });
+  return t(`validation.${code}`, { first, second });
 }
 
-/** The words for anything that an action can throw. */
-export function failureText(error: unknown): string {
-  if (!(error instanceof Refusal)) return t('common.unexpected', { detail: messageOf(error) });
-  return t(`refusal.${error.code}`, {
-    detail: error.reason ? failureText(error.reason) : error.detail,
+/** The message for anything that an action can throw. */
+export function translateError(error: unknown): string {
+  if (!(error instanceof AppError))
+    return t('common.unexpected', { detail: getErrorMessage(error) });
+  return t(`errors.${error.code}`, {
+    detail: error.cause instanceof AppError ? translateError(error.cause) : error.detail,
+    freeLimit: FREE_ACTIVE_LIMIT,
   });
 }

@@ -1,20 +1,21 @@
 import { randomUUID } from 'expo-crypto';
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AppState } from 'react-native';
-import { deviceBilling } from './billing';
-import { hasher } from './hasher';
-import { logoFiles } from './logoFiles';
-import { outbox } from './outbox';
-import { pickFile, pickLogo } from './pickers';
-import type { Device } from './ports';
-import { preferences } from './preferences';
-import { deviceRegion } from './region';
-import { openDatabase } from './sqlite';
+import { createBilling } from './billing/createBilling';
+import { openDatabase } from './database/openDatabase';
+import { fileSharer } from './files/fileSharer';
+import { hasher } from './files/hasher';
+import { pickFile } from './files/pickFile';
+import { logoFiles } from './images/logoFiles';
+import { pickLogo } from './images/pickLogo';
+import { preferences } from './system/preferences';
+import { getRegion } from './system/region';
+import type { Device } from './types';
 
-export const thisDevice = (): Device => ({
-  region: deviceRegion(),
-  billing: deviceBilling(),
-  outbox,
+export const createDevice = (): Device => ({
+  region: getRegion(),
+  billing: createBilling(),
+  sharer: fileSharer,
   logos: logoFiles,
   hasher,
   preferences,
@@ -23,5 +24,5 @@ export const thisDevice = (): Device => ({
   pickLogo,
   newId: randomUUID,
   isForeground: () => AppState.currentState === 'active',
-  acknowledge: () => void notificationAsync(NotificationFeedbackType.Success).catch(() => null),
+  vibrateSuccess: () => void notificationAsync(NotificationFeedbackType.Success).catch(() => null),
 });

@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
-import type { StoreModule } from './storeBilling';
+import type { StoreModule } from './billing/storeBilling';
 
 interface PlatformModule extends StoreModule {
   /** iOS only. */

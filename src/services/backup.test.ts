@@ -1,25 +1,25 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { createTestDeps, hasher, noop, toPickedFile, uuid } from '../../test/support/dependencies';
 import { BLUE_PNG, RED_PNG } from '../../test/support/images';
-import { fileOf, hasher, quietly, testKit, uuid } from '../../test/support/kit';
 import { line, SALE } from '../../test/support/receipts';
-import { BRAND, LENA, stockedKit } from '../../test/support/shop';
-import { canonicalJson } from '../documents/backup/format';
-import { NO_FILTER } from '../domain/defaults';
-import { Refusal } from '../domain/refusal';
-import { failureText } from '../i18n';
-import { checkBackup, makeBackup, restoreBackup } from './backup';
+import { BRAND, createStockedDeps, LENA } from '../../test/support/shop';
+import { toCanonicalJson } from '../documents/backup/format';
+import { EMPTY_FILTER } from '../domain/defaults';
+import { AppError } from '../domain/errors';
+import { translateError } from '../i18n';
+import { checkBackup, createBackup, restoreBackup } from './backup';
 import { deleteTemplate, saveTemplate } from './logos';
 
-const backUp = async (kit) => (await makeBackup(kit, quietly)).text;
-const restore = async (kit, text) =>
-  restoreBackup(kit, await checkBackup(kit, fileOf(text), quietly), quietly);
-const everything = async (kit) => [await kit.store.readAll(), Object.fromEntries(kit.logoFiles)];
+const backUp = async (deps) => (await createBackup(deps, noop)).text;
+const restore = async (deps, text) =>
+  restoreBackup(deps, await checkBackup(deps, toPickedFile(text), noop), noop);
+const everything = async (deps) => [await deps.store.readAll(), Object.fromEntries(deps.logoFiles)];
 
-async function expectRoundTrip(kit, rewrite = (text) => text) {
-  const fresh = await testKit({ isPro: true });
-  await restore(fresh, rewrite(await backUp(kit)));
-  expect(await everything(fresh)).toEqual(await everything(kit));
+async function expectRoundTrip(deps, rewrite = (text) => text) {
+  const fresh = await createTestDeps({ isPro: true });
+  await restore(fresh, rewrite(await backUp(deps)));
+  expect(await everything(fresh)).toEqual(await everything(deps));
 }
 
 const reversedKeys = (_, value) =>
@@ -28,7 +28,7 @@ const reversedKeys = (_, value) =>
 let shop;
 let good;
 beforeAll(async () => {
-  shop = await stockedKit();
+  shop = await createStockedDeps();
   good = await backUp(shop);
 });
 
@@ -38,19 +38,19 @@ async function altered(change) {
   change(file.data, file);
   return JSON.stringify({
     ...file,
-    checksum: await hasher.ofText(canonicalJson(file.data ?? null)),
+    checksum: await hasher.hashText(toCanonicalJson(file.data ?? null)),
   });
 }
 
 test('the file has the documented form', async () => {
-  const { name, text } = await makeBackup(shop, quietly);
+  const { name, text } = await createBackup(shop, noop);
   const file = JSON.parse(text);
   expect(name).toMatch(/^Receipt-backup-2027-01-06-\d{4}\.json$/);
   expect(file).toMatchObject({
     format: 'receipt-backup',
     version: 1,
     counts: { receipts: 4, customers: 1, templates: 4 },
-    logos: { [await hasher.ofBase64(RED_PNG)]: RED_PNG },
+    logos: { [await hasher.hashBase64(RED_PNG)]: RED_PNG },
   });
   const sorted = (_, value) =>
     value?.constructor === Object
@@ -60,7 +60,7 @@ test('the file has the documented form', async () => {
             .map((key) => [key, value[key]]),
         )
       : value;
-  expect(file.checksum).toBe(await hasher.ofText(JSON.stringify(file.data, sorted)));
+  expect(file.checksum).toBe(await hasher.hashText(JSON.stringify(file.data, sorted)));
 });
 
 test.each([
@@ -76,30 +76,30 @@ test.each([
 ])('a backup restores %s', (_, rewrite) => expectRoundTrip(shop, rewrite));
 
 test('a backup restores after a customer that a receipt and a view use was deleted', async () => {
-  const kit = await stockedKit();
-  await kit.store.deleteCustomer(LENA);
-  await expectRoundTrip(kit);
+  const deps = await createStockedDeps();
+  await deps.store.deleteCustomer(LENA);
+  await expectRoundTrip(deps);
 });
 
 test('a lost logo file does not cost the user the backup', async () => {
-  const kit = await stockedKit();
-  kit.logoFiles.clear();
-  expect(JSON.parse(await backUp(kit))).toMatchObject({ logos: {}, counts: { receipts: 4 } });
+  const deps = await createStockedDeps();
+  deps.logoFiles.clear();
+  expect(JSON.parse(await backUp(deps))).toMatchObject({ logos: {}, counts: { receipts: 4 } });
 });
 
 test('no file is handed out that a restore would refuse', async () => {
-  const kit = await stockedKit();
-  kit.database.exec("UPDATE receipts SET total = 1 WHERE number = 'R-0001'");
-  const error = await backUp(kit).catch((thrown) => thrown);
-  expect(failureText(error)).toMatch(/No backup was made.*totals of receipt R-0001/);
+  const deps = await createStockedDeps();
+  deps.database.exec("UPDATE receipts SET total = 1 WHERE number = 'R-0001'");
+  const error = await backUp(deps).catch((thrown) => thrown);
+  expect(translateError(error)).toMatch(/No backup was made.*totals of receipt R-0001/);
 });
 
 test('five active receipts and isPro restore on the free plan, which stays free and full', async () => {
-  const pro = await testKit({ isPro: true });
+  const pro = await createTestDeps({ isPro: true });
   for (let made = 0; made < 5; made++) await pro.sell(SALE);
-  const free = await testKit({ firstId: 1000 });
+  const free = await createTestDeps({ firstId: 1000 });
   await restore(free, await backUp(pro));
-  const listed = await free.store.listReceipts(NO_FILTER, 10);
+  const listed = await free.store.listReceipts(EMPTY_FILTER, 10);
   expect(listed).toHaveLength(5);
   for (const { id } of listed) await free.edit(id, { notes: 'Still editable' });
   expect((await free.store.getSettings()).isPro).toBe(false);
@@ -131,7 +131,7 @@ describe('a bad file', () => {
     for (const [code, make] of Object.entries(BAD)) {
       const error = await restore(shop, await make()).catch((thrown) => thrown);
       expect(error.code).toBe(code);
-      messages.add(failureText(error));
+      messages.add(translateError(error));
     }
     expect(messages.size).toBe(Object.keys(BAD).length);
     expect([...messages].join()).toContain('lineItems[1].unitPrice');
@@ -140,7 +140,7 @@ describe('a bad file', () => {
 
   test('over the size limit is not read', async () => {
     const file = { size: 200_000_001, text: vi.fn() };
-    expect(failureText(await checkBackup(shop, file, quietly).catch((it) => it))).toContain(
+    expect(translateError(await checkBackup(shop, file, noop).catch((it) => it))).toContain(
       '200 MB',
     );
     expect(file.text).not.toHaveBeenCalled();
@@ -148,11 +148,11 @@ describe('a bad file', () => {
 
   /** Either a clear refusal, or records that the Store takes and can back up again. */
   async function expectClearOutcome(text) {
-    const kit = await testKit({ isPro: true });
-    const backup = await checkBackup(kit, fileOf(text), quietly).catch((error) => error);
+    const deps = await createTestDeps({ isPro: true });
+    const backup = await checkBackup(deps, toPickedFile(text), noop).catch((error) => error);
     if (backup instanceof Error) return void expect(backup.code).toMatch(/^backup/);
-    await restoreBackup(kit, backup, quietly);
-    await expectRoundTrip(kit);
+    await restoreBackup(deps, backup, noop);
+    await expectRoundTrip(deps);
   }
 
   test('with damaged text is clearly refused', () =>
@@ -165,10 +165,10 @@ describe('a bad file', () => {
     ));
 
   test('with any value changed under a right checksum is refused or sound', () => {
-    const slotsOf = (node) =>
+    const listSlots = (node) =>
       Object.entries(node).flatMap(([key, value]) => [
         [node, key],
-        ...(value && typeof value === 'object' ? slotsOf(value) : []),
+        ...(value && typeof value === 'object' ? listSlots(value) : []),
       ]);
     const odd = fc.constantFrom(
       undefined,
@@ -188,7 +188,7 @@ describe('a bad file', () => {
       fc.asyncProperty(fc.noBias(fc.nat()), odd, async (at, value) =>
         expectClearOutcome(
           await altered((_, file) => {
-            const slots = slotsOf(file);
+            const slots = listSlots(file);
             const [node, key] = slots[at % slots.length];
             node[key] = value;
           }),
@@ -209,37 +209,38 @@ test('whatever a run of user actions leaves backs up and restores to identical r
   });
   const person = (name) => ({ name, email: name, phone: '', address: name });
   const ACTIONS = [
-    (kit) => kit.store.createDraft(),
-    (kit, { words, n }) => kit.sell({ ...SALE, lines: [line(`x${words}`, n, n + 1)] }, ['issued']),
-    (kit, { id, words, n }) =>
+    (deps) => deps.store.createDraft(),
+    (deps, { words, n }) =>
+      deps.sell({ ...SALE, lines: [line(`x${words}`, n, n + 1)] }, ['issued']),
+    (deps, { id, words, n }) =>
       id &&
-      kit.edit(id, {
+      deps.edit(id, {
         notes: words,
         discountType: 'fixed',
         discountValue: n,
         number: `${words}${n % 3}`,
       }),
-    (kit, { id, words }) =>
+    (deps, { id, words }) =>
       id &&
-      kit.edit(id, {
+      deps.edit(id, {
         ...SALE,
         saveCustomer: true,
         customerSnapshot: person(words),
       }),
-    (kit, { id }) => id && kit.edit(id, { templateId: BRAND.id }),
-    (kit, { id, n }) =>
-      kit.store.changeStatus(id ?? '', ['issued', 'paid', 'refunded', 'voided'][n % 4]),
-    (kit, { id }) => kit.store.duplicate(id ?? ''),
-    (kit, { id }) => kit.store.deleteDraft(id ?? ''),
-    (kit, { id }) => kit.store.abandonEdit(id ?? ''),
-    async (kit) => kit.store.deleteCustomer((await kit.store.listCustomers(''))[0]?.id ?? ''),
-    (kit, { words, n }) =>
-      saveTemplate(kit, { ...BRAND, footer: words }, [RED_PNG, BLUE_PNG, null][n % 3]),
-    (kit) => deleteTemplate(kit, BRAND.id),
-    (kit, { words }) =>
-      kit.store.saveView(words, { ...NO_FILTER, query: words, customerId: uuid(800) }),
-    (kit, { words, n }) =>
-      kit.store.updateSettings({
+    (deps, { id }) => id && deps.edit(id, { templateId: BRAND.id }),
+    (deps, { id, n }) =>
+      deps.store.changeStatus(id ?? '', ['issued', 'paid', 'refunded', 'voided'][n % 4]),
+    (deps, { id }) => deps.store.duplicate(id ?? ''),
+    (deps, { id }) => deps.store.deleteDraft(id ?? ''),
+    (deps, { id }) => deps.store.abandonEdit(id ?? ''),
+    async (deps) => deps.store.deleteCustomer((await deps.store.listCustomers(''))[0]?.id ?? ''),
+    (deps, { words, n }) =>
+      saveTemplate(deps, { ...BRAND, footer: words }, [RED_PNG, BLUE_PNG, null][n % 3]),
+    (deps) => deleteTemplate(deps, BRAND.id),
+    (deps, { words }) =>
+      deps.store.saveView(words, { ...EMPTY_FILTER, query: words, customerId: uuid(800) }),
+    (deps, { words, n }) =>
+      deps.store.updateSettings({
         prefix: words,
         nextNumber: n % 5,
         business: { name: words, address: words, taxId: '', contact: '' },
@@ -251,17 +252,17 @@ test('whatever a run of user actions leaves backs up and restores to identical r
     fc.asyncProperty(
       fc.array(step, { minLength: 10, maxLength: 60, size: 'max' }),
       async (steps) => {
-        const kit = await testKit({ isPro: true });
+        const deps = await createTestDeps({ isPro: true });
         for (const { act, words, n } of steps) {
-          const { receipts } = await kit.store.readAll();
+          const { receipts } = await deps.store.readAll();
           const id = receipts[n % receipts.length]?.id;
-          await Promise.resolve(act(kit, { id, words, n })).catch((error) => {
+          await Promise.resolve(act(deps, { id, words, n })).catch((error) => {
             // A rule may refuse the action, but the database itself must never have to.
-            expect(error).toBeInstanceOf(Refusal);
+            expect(error).toBeInstanceOf(AppError);
             expect(error.code).not.toBe('writeFailed');
           });
         }
-        await expectRoundTrip(kit);
+        await expectRoundTrip(deps);
       },
     ),
     { numRuns: 60 },

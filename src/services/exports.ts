@@ -1,34 +1,37 @@
-import { receiptsCsv } from '../documents/csv';
-import { fileNameOf } from '../documents/fileName';
-import { dayOf } from '../domain/day';
+import { formatCsv } from '../documents/csv';
+import { createFileName } from '../documents/fileName';
+import { toDay } from '../domain/day';
+import { AppError } from '../domain/errors';
 import type { ReceiptWithLines } from '../domain/receipt';
 import type { ReceiptFilter } from '../domain/records';
-import { Refusal } from '../domain/refusal';
 import { t } from '../i18n';
-import type { TextFile } from '../native/ports';
-import { pause, type Kit } from './kit';
-import { sendPdf, storedReceipt } from './pdf';
+import type { TextFile } from '../native/files/types';
+import { sleep, type Dependencies } from './dependencies';
+import { loadReceipt, sendPdf } from './pdf';
 
 // A share sheet covers the screen, so this is the user's chance to tap Stop.
 const BETWEEN_FILES_MS = 800;
 
-export async function receiptCsv(kit: Kit, id: string): Promise<TextFile> {
-  const receipt = await storedReceipt(kit, id);
-  const name = fileNameOf(t('page.receipt'), receipt.number, 'csv');
-  return { name, kind: 'csv', text: receiptsCsv([receipt]) };
+export async function createReceiptCsv(deps: Dependencies, id: string): Promise<TextFile> {
+  const receipt = await loadReceipt(deps, id);
+  const name = createFileName(t('page.receipt'), receipt.number, 'csv');
+  return { name, kind: 'csv', text: formatCsv([receipt]) };
 }
 
-async function batchOf({ store }: Kit, filter: ReceiptFilter): Promise<ReceiptWithLines[]> {
-  if (!(await store.getSettings()).isPro) throw new Refusal('proOnly');
+async function readBatch(
+  { store }: Dependencies,
+  filter: ReceiptFilter,
+): Promise<ReceiptWithLines[]> {
+  if (!(await store.getSettings()).isPro) throw new AppError('proOnly');
   const receipts = await store.readReceipts(filter);
-  if (receipts.length === 0) throw new Refusal('nothingToExport');
+  if (receipts.length === 0) throw new AppError('nothingToExport');
   return receipts;
 }
 
-export async function batchCsv(kit: Kit, filter: ReceiptFilter): Promise<TextFile> {
-  const label = filter.from && filter.to ? `${filter.from} ${filter.to}` : dayOf(kit.now());
-  const name = fileNameOf(t('exports.fileName'), label, 'csv');
-  return { name, kind: 'csv', text: receiptsCsv(await batchOf(kit, filter)) };
+export async function createBatchCsv(deps: Dependencies, filter: ReceiptFilter): Promise<TextFile> {
+  const label = filter.from && filter.to ? `${filter.from} ${filter.to}` : toDay(deps.now());
+  const name = createFileName(t('exports.fileName'), label, 'csv');
+  return { name, kind: 'csv', text: formatCsv(await readBatch(deps, filter)) };
 }
 
 export interface BatchProgress {
@@ -38,18 +41,18 @@ export interface BatchProgress {
 
 /** Shares each PDF in turn, and says how far it got. */
 export async function sharePdfs(
-  kit: Kit,
+  deps: Dependencies,
   filter: ReceiptFilter,
   onProgress: (progress: BatchProgress) => void,
   stop: AbortSignal,
 ): Promise<BatchProgress> {
-  const receipts = await batchOf(kit, filter);
+  const receipts = await readBatch(deps, filter);
   const total = receipts.length;
   for (const [done, receipt] of receipts.entries()) {
     onProgress({ current: done + 1, total });
-    if (done > 0) await pause(BETWEEN_FILES_MS);
+    if (done > 0) await sleep(BETWEEN_FILES_MS);
     if (stop.aborted) return { current: done, total };
-    await sendPdf(kit, receipt, 'share');
+    await sendPdf(deps, receipt, 'share');
   }
   return { current: total, total };
 }

@@ -1,52 +1,52 @@
 import { expect, test } from 'vitest';
+import { createTestDeps, noop, toPickedFile } from '../../test/support/dependencies';
 import { BLUE_PNG } from '../../test/support/images';
-import { fileOf, quietly, testKit } from '../../test/support/kit';
-import { content, party, SALE } from '../../test/support/receipts';
-import { BRAND, stockedKit } from '../../test/support/shop';
-import { failureText } from '../i18n';
-import { checkBackup, makeBackup, restoreBackup } from './backup';
-import { eraseEverything } from './erase';
+import { content, customer, SALE } from '../../test/support/receipts';
+import { BRAND, createStockedDeps } from '../../test/support/shop';
+import { translateError } from '../i18n';
+import { checkBackup, createBackup, restoreBackup } from './backup';
+import { deleteAllData } from './deleteAllData';
 import { saveTemplate } from './logos';
 
-const other = await testKit({ isPro: true, firstId: 5000 });
+const other = await createTestDeps({ isPro: true, firstId: 5000 });
 await saveTemplate(other, BRAND, BLUE_PNG);
 await other.sell({ ...SALE, templateId: BRAND.id }, ['issued']);
-const backup = await checkBackup(other, fileOf((await makeBackup(other, quietly)).text), quietly);
+const backup = await checkBackup(other, toPickedFile((await createBackup(other, noop)).text), noop);
 
 const sale = content({
   ...SALE,
   number: 'New',
   saveCustomer: true,
-  customerSnapshot: party('Ortiz'),
+  customerSnapshot: customer('Ortiz'),
 });
 
 const JOBS = {
-  New: (kit) => kit.store.createDraft(),
-  save: (kit) => kit.store.saveDraft(kit.draft, sale),
-  'paid and share': (kit) => kit.store.saveDraft(kit.draft, sale, ['issued', 'paid']),
-  'a change of status': (kit) => kit.store.changeStatus(kit.paid, 'refunded'),
-  'a new logo': (kit) => saveTemplate(kit, BRAND, BLUE_PNG),
-  restore: (kit) => restoreBackup(kit, backup, quietly),
-  'delete-all': eraseEverything,
+  New: (deps) => deps.store.createDraft(),
+  save: (deps) => deps.store.saveDraft(deps.draft, sale),
+  'paid and share': (deps) => deps.store.saveDraft(deps.draft, sale, ['issued', 'paid']),
+  'a change of status': (deps) => deps.store.changeStatus(deps.paid, 'refunded'),
+  'a new logo': (deps) => saveTemplate(deps, BRAND, BLUE_PNG),
+  restore: (deps) => restoreBackup(deps, backup, noop),
+  'delete-all': deleteAllData,
 };
 
 /** The records, and the content of each logo that they refer to. */
-async function stateOf({ store, logoFiles, draft }) {
-  const logos = (await store.logosInUse()).map((name) => logoFiles.get(name));
+async function readState({ store, logoFiles, draft }) {
+  const logos = (await store.listLogosInUse()).map((name) => logoFiles.get(name));
   return { records: await store.readAll(), logos, recovery: await store.getRecovery(draft) };
 }
 
 async function runFailing(job, fails) {
-  const kit = await stockedKit();
-  await kit.store.keepRecovery(kit.draft, 'typed');
-  const before = await stateOf(kit);
+  const deps = await createStockedDeps();
+  await deps.store.saveRecovery(deps.draft, 'typed');
+  const before = await readState(deps);
   let steps = 0;
-  kit.hooks.beforeStep = (step) => {
+  deps.hooks.beforeStep = (step) => {
     if (step !== 'ROLLBACK' && fails(steps++)) throw new Error('disk I/O error');
   };
-  const error = await job(kit).then(quietly, (thrown) => thrown);
-  kit.hooks.beforeStep = quietly;
-  return { before, after: await stateOf(kit), error, steps };
+  const error = await job(deps).then(noop, (thrown) => thrown);
+  deps.hooks.beforeStep = noop;
+  return { before, after: await readState(deps), error, steps };
 }
 
 test.each(Object.entries(JOBS))('%s is all or nothing, whichever step fails', async (_, job) => {
@@ -62,10 +62,10 @@ test.each(Object.entries(JOBS))('%s is all or nothing, whichever step fails', as
       const isDone = !error || error.code === 'leftovers';
       expect(after).toEqual(isDone ? whole.after : before);
       if (error) {
-        expect(failureText(error)).toMatch(
+        expect(translateError(error)).toMatch(
           isDone ? /records are deleted/ : /records are as they were/,
         );
-        expect(failureText(error)).toContain('disk I/O error');
+        expect(translateError(error)).toContain('disk I/O error');
       }
     }
   }

@@ -1,9 +1,9 @@
 import type { Template } from '../domain/records';
-import type { Kit } from './kit';
+import type { Dependencies } from './dependencies';
 
 /** Removes the logos that no template and no receipt refers to. */
-export async function sweepLogos({ store, device }: Kit): Promise<void> {
-  await device.logos.keepOnly(await store.logosInUse());
+export async function sweepLogos({ store, device }: Dependencies): Promise<void> {
+  await device.logos.keepOnly(await store.listLogosInUse());
 }
 
 /**
@@ -11,29 +11,29 @@ export async function sweepLogos({ store, device }: Kit): Promise<void> {
  * any point leaves no record without its logo.
  */
 export async function withLogos(
-  kit: Kit,
+  deps: Dependencies,
   logos: Record<string, string>,
   change: () => Promise<void>,
 ): Promise<void> {
   try {
-    for (const [name, png] of Object.entries(logos)) await kit.device.logos.write(name, png);
+    for (const [name, png] of Object.entries(logos)) await deps.device.logos.write(name, png);
     await change();
   } finally {
     // A file that is left over does no harm, and the next launch removes it.
-    await sweepLogos(kit).catch(() => undefined);
+    await sweepLogos(deps).catch(() => undefined);
   }
 }
 
 export async function saveTemplate(
-  kit: Kit,
+  deps: Dependencies,
   template: Omit<Template, 'builtIn' | 'logoPath'>,
   png: string | null,
 ): Promise<void> {
-  const logoPath = png && (await kit.device.hasher.ofBase64(png));
-  await withLogos(kit, png && logoPath ? { [logoPath]: png } : {}, () =>
-    kit.store.saveTemplate({ ...template, logoPath }),
+  const logoPath = png && (await deps.device.hasher.hashBase64(png));
+  await withLogos(deps, png && logoPath ? { [logoPath]: png } : {}, () =>
+    deps.store.saveTemplate({ ...template, logoPath }),
   );
 }
 
-export const deleteTemplate = (kit: Kit, id: string): Promise<void> =>
-  withLogos(kit, {}, () => kit.store.deleteTemplate(id));
+export const deleteTemplate = (deps: Dependencies, id: string): Promise<void> =>
+  withLogos(deps, {}, () => deps.store.deleteTemplate(id));

@@ -1,33 +1,36 @@
-import { receiptPages, type ReceiptPages } from '../documents/pdf/receiptPages';
-import { presentationOf, type ReceiptWithLines } from '../domain/receipt';
-import { found } from '../domain/refusal';
+import { renderReceipt, type ReceiptPages } from '../documents/pdf/renderReceipt';
+import { requireRecord } from '../domain/errors';
+import { resolvePresentation, type ReceiptWithLines } from '../domain/receipt';
 import { pageLabels } from '../i18n/pageLabels';
-import type { Delivery, Destination } from '../native/ports';
-import type { Kit } from './kit';
+import type { ShareResult, ShareTarget } from '../native/files/types';
+import type { Dependencies } from './dependencies';
 
-export async function pagesOf(kit: Kit, receipt: ReceiptWithLines): Promise<ReceiptPages> {
-  const { store, device, formats } = kit;
+export async function loadPages(
+  deps: Dependencies,
+  receipt: ReceiptWithLines,
+): Promise<ReceiptPages> {
+  const { store, device, formats } = deps;
   const settings = await store.getSettings();
-  const { business, look } = presentationOf(receipt, settings, await store.listTemplates());
-  const logo = look.logoPath && (await device.logos.read(look.logoPath));
-  return receiptPages(
-    { receipt, business, look, logo, paper: settings.paper },
+  const { business, style } = resolvePresentation(receipt, settings, await store.listTemplates());
+  const logo = style.logoPath && (await device.logos.read(style.logoPath));
+  return renderReceipt(
+    { receipt, business, style, logo, paper: settings.paper },
     pageLabels,
     formats,
   );
 }
 
-export async function storedReceipt({ store }: Kit, id: string): Promise<ReceiptWithLines> {
-  return found(await store.getReceipt(id));
+export async function loadReceipt({ store }: Dependencies, id: string): Promise<ReceiptWithLines> {
+  return requireRecord(await store.getReceipt(id));
 }
 
 /** Takes a stored receipt only, so that what leaves the phone is on record. */
 export async function sendPdf(
-  kit: Kit,
+  deps: Dependencies,
   receipt: ReceiptWithLines,
-  to: Destination | 'print',
-): Promise<{ delivery: Delivery; name: string }> {
-  const pages = await pagesOf(kit, receipt);
-  if (receipt.status === 'draft') await kit.store.retireNumber(receipt.number);
-  return { delivery: await kit.device.outbox.sendPages(pages, to), name: pages.fileName };
+  to: ShareTarget | 'print',
+): Promise<{ delivery: ShareResult; name: string }> {
+  const pages = await loadPages(deps, receipt);
+  if (receipt.status === 'draft') await deps.store.retireNumber(receipt.number);
+  return { delivery: await deps.device.sharer.sendPages(pages, to), name: pages.fileName };
 }

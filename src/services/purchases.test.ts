@@ -1,16 +1,16 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { quietly, testKit } from '../../test/support/kit';
-import { storeDouble } from '../../test/support/storeDouble';
-import { storeBilling } from '../native/storeBilling';
-import { purchasesOf } from './purchases';
+import { createTestDeps, noop } from '../../test/support/dependencies';
+import { createStoreDouble } from '../../test/support/storeDouble';
+import { createStoreBilling } from '../native/billing/storeBilling';
+import { createPurchases } from './purchases';
 
 afterEach(() => vi.useRealTimers());
 
-async function shopper({ isPro = false, module = storeDouble() } = {}) {
-  const kit = await testKit({ isPro });
-  kit.device.billing = storeBilling(module);
-  const hasPro = async () => (await kit.store.getSettings()).isPro;
-  return { kit, module, hasPro, purchases: purchasesOf(kit) };
+async function shopper({ isPro = false, module = createStoreDouble() } = {}) {
+  const deps = await createTestDeps({ isPro });
+  deps.device.billing = createStoreBilling(module);
+  const hasPro = async () => (await deps.store.getSettings()).isPro;
+  return { deps, module, hasPro, purchases: createPurchases(deps) };
 }
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
 ])('a purchase that answers %s and lists %s is %s', async (reply, state, outcome) => {
   const { module, purchases, hasPro } = await shopper();
   module.nextPurchase = { reply, state };
-  expect(await purchases.buy(quietly)).toBe(outcome);
+  expect(await purchases.buy(noop)).toBe(outcome);
   expect(await hasPro()).toBe(outcome === 'unlocked');
   expect(module.owned.some((it) => it.isSettled)).toBe(outcome === 'unlocked');
 });
@@ -36,7 +36,7 @@ test.each([
 test('a pending payment unlocks when it goes through, and a refund locks again', async () => {
   const { module, purchases, hasPro } = await shopper();
   module.nextPurchase = { reply: 'ok', state: 'pending' };
-  await purchases.buy(quietly);
+  await purchases.buy(noop);
   module.owned[0].state = 'purchased';
   await purchases.refresh();
   expect([await hasPro(), module.owned[0].isSettled]).toEqual([true, true]);
@@ -48,13 +48,13 @@ test('a pending payment unlocks when it goes through, and a refund locks again',
 test('another product unlocks nothing', async () => {
   const { module, purchases } = await shopper();
   module.owned = [{ productId: 'other', state: 'purchased', token: 't', isSettled: true }];
-  expect(await purchases.restore(quietly)).toBe('notOwned');
+  expect(await purchases.restore(noop)).toBe('notOwned');
 });
 
 test('a failed acknowledgement still unlocks, and is tried again', async () => {
   const { module, purchases } = await shopper();
   vi.spyOn(module, 'settle').mockRejectedValueOnce(new Error('offline'));
-  expect(await purchases.buy(quietly)).toBe('unlocked');
+  expect(await purchases.buy(noop)).toBe('unlocked');
   expect(module.owned[0].isSettled).toBe(false);
   await purchases.refresh();
   expect(module.owned[0].isSettled).toBe(true);
@@ -63,7 +63,7 @@ test('a failed acknowledgement still unlocks, and is tried again', async () => {
 test('only Restore asks the App Store to sync, and a cancel there changes nothing', async () => {
   const { module, purchases, hasPro } = await shopper({ isPro: true });
   module.sync = vi.fn(async () => 'cancelled');
-  expect(await purchases.restore(quietly)).toBe('cancelled');
+  expect(await purchases.restore(noop)).toBe('cancelled');
   expect(await hasPro()).toBe(true);
   await purchases.refresh();
   expect(module.sync).toHaveBeenCalledTimes(1);
@@ -71,17 +71,20 @@ test('only Restore asks the App Store to sync, and a cancel there changes nothin
 
 describe('the cached isPro stands', () => {
   test.each([
-    ['when the store is unreachable', () => Object.assign(storeDouble(), { isReachable: false })],
+    [
+      'when the store is unreachable',
+      () => Object.assign(createStoreDouble(), { isReachable: false }),
+    ],
     [
       'when an offline store lists nothing',
-      () => ({ ...storeDouble(), price: () => Promise.reject(new Error()) }),
+      () => ({ ...createStoreDouble(), price: () => Promise.reject(new Error()) }),
     ],
-    ['when the product is unknown', () => ({ ...storeDouble(), price: async () => null })],
+    ['when the product is unknown', () => ({ ...createStoreDouble(), price: async () => null })],
     ['in a build without the module', () => null],
   ])('%s', async (_, make) => {
     const { purchases, hasPro } = await shopper({ isPro: true, module: make() });
     await purchases.refresh();
-    expect(await purchases.restore(quietly)).toBe('unavailable');
+    expect(await purchases.restore(noop)).toBe('unavailable');
     expect(await purchases.price()).toBeNull();
     expect(await hasPro()).toBe(true);
   });
@@ -91,7 +94,7 @@ describe('the cached isPro stands', () => {
     const stale = Promise.withResolvers();
     vi.spyOn(module, 'purchases').mockReturnValueOnce(stale.promise);
     const refreshing = purchases.refresh();
-    await purchases.buy(quietly);
+    await purchases.buy(noop);
     stale.resolve([]);
     await refreshing;
     expect(await hasPro()).toBe(true);
@@ -122,8 +125,8 @@ describe('a slow store', () => {
   });
 
   test('does not time out while the user is in the payment sheet', async () => {
-    const { kit, answered, finish } = await slowPurchase();
-    kit.device.isForeground = () => false;
+    const { deps, answered, finish } = await slowPurchase();
+    deps.device.isForeground = () => false;
     await vi.advanceTimersByTimeAsync(120_000);
     finish();
     await vi.waitFor(() => expect(answered).toHaveBeenCalledWith('unlocked'));
@@ -133,9 +136,9 @@ describe('a slow store', () => {
 test.each(['unavailable', 'cancelled', 'refused', 'pending'])(
   'the stand-in can be set to answer %s',
   async (fault) => {
-    const kit = await testKit();
-    kit.sandbox.set('sandbox-store-fault', fault);
-    expect(await purchasesOf(kit).buy(quietly)).toBe(fault);
-    expect((await kit.store.getSettings()).isPro).toBe(false);
+    const deps = await createTestDeps();
+    deps.sandbox.set('sandbox-store-fault', fault);
+    expect(await createPurchases(deps).buy(noop)).toBe(fault);
+    expect((await deps.store.getSettings()).isPro).toBe(false);
   },
 );

@@ -1,5 +1,5 @@
-import type { BillingAnswer, BillingError } from '../domain/billing';
-import type { Kit } from './kit';
+import type { BillingError, BillingResult } from '../domain/billing';
+import type { Dependencies } from './dependencies';
 
 const STORE_TIMEOUT_MS = 15_000;
 
@@ -15,11 +15,15 @@ export interface Purchases {
   refresh(): Promise<void>;
 }
 
-export function purchasesOf({ store, device }: Kit): Purchases {
+export function createPurchases({ store, device }: Dependencies): Purchases {
   const { billing } = device;
   let grants = 0;
 
-  function inTime<T>(answer: Promise<T>, otherwise: T, onLate?: (late: T) => void): Promise<T> {
+  function withTimeout<T>(
+    answer: Promise<T>,
+    otherwise: T,
+    onLate?: (late: T) => void,
+  ): Promise<T> {
     return new Promise((resolve, reject) => {
       let hasTimedOut = false;
       const timer = setInterval(() => {
@@ -35,7 +39,7 @@ export function purchasesOf({ store, device }: Kit): Purchases {
     });
   }
 
-  async function apply(ask: () => Promise<BillingAnswer>): Promise<PurchaseOutcome> {
+  async function apply(ask: () => Promise<BillingResult>): Promise<PurchaseOutcome> {
     const grantsBefore = grants;
     const answer = await ask();
     if ('error' in answer) return answer.error;
@@ -57,11 +61,11 @@ export function purchasesOf({ store, device }: Kit): Purchases {
 
   return {
     async price() {
-      const answer = await inTime(billing.getPrice(), { error: 'unavailable' });
+      const answer = await withTimeout(billing.getPrice(), { error: 'unavailable' });
       return ('ok' in answer && answer.price) || null;
     },
-    buy: (onLate) => inTime(apply(billing.buy), 'unavailable', onLate),
-    restore: (onLate) => inTime(apply(billing.restore), 'unavailable', onLate),
+    buy: (onLate) => withTimeout(apply(billing.buy), 'unavailable', onLate),
+    restore: (onLate) => withTimeout(apply(billing.restore), 'unavailable', onLate),
     // If the answer can't be stored now, it is asked for again when the app next comes to the front.
     refresh: () => apply(billing.isProActive).then(() => undefined, console.warn),
   };

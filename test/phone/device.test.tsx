@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceEventEmitter, Linking, ScrollView, TextInput, View } from 'react-native';
-import { logoFiles } from '../../src/native/logoFiles';
+import { logoFiles } from '../../src/native/images/logoFiles';
 import { buyPro, deleteAll, startDraft } from '../acceptance';
 import { RED_PNG } from '../support/images';
 import { app, isIos, launchApp, until } from './app';
@@ -121,9 +121,9 @@ test('a release build without the module says "unavailable", and never uses the 
     let billing;
     jest.isolateModules(() => {
       jest.doMock('../../src/native/platformModule', () => ({ platformModule: null }));
-      const { deviceBilling } = require('../../src/native/billing');
+      const { createBilling } = require('../../src/native/billing/createBilling');
       globalThis.__DEV__ = isDevelopment;
-      billing = deviceBilling();
+      billing = createBilling();
       globalThis.__DEV__ = true;
     });
     return billing;

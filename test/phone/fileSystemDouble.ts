@@ -3,7 +3,7 @@ import { coded, phone } from './phone';
 // Follows expo-file-system: parts are joined as a path, and most calls throw on the unexpected.
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
-const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
+const getParent = (uri) => uri.slice(0, uri.lastIndexOf('/'));
 
 function must(condition, message) {
   if (!condition) throw new Error(message);
@@ -26,7 +26,7 @@ export class File extends Entry {
     return phone.files.get(this.uri)?.length ?? 0;
   }
   create({ overwrite = false } = {}) {
-    must(phone.folders.has(parentOf(this.uri)), 'The parent folder does not exist');
+    must(phone.folders.has(getParent(this.uri)), 'The parent folder does not exist');
     must(overwrite || !this.exists, 'The file already exists');
     phone.files.set(this.uri, Buffer.alloc(0));
   }
@@ -64,8 +64,8 @@ export class Directory extends Entry {
   }
   create({ idempotent = false, intermediates = false } = {}) {
     must(idempotent || !this.exists, 'The folder already exists');
-    if (intermediates) phone.folders.add(parentOf(this.uri));
-    must(phone.folders.has(parentOf(this.uri)), 'The parent folder does not exist');
+    if (intermediates) phone.folders.add(getParent(this.uri));
+    must(phone.folders.has(getParent(this.uri)), 'The parent folder does not exist');
     phone.folders.add(this.uri);
   }
   createFile(name, mimeType) {
@@ -76,7 +76,7 @@ export class Directory extends Entry {
   }
   list() {
     must(this.exists, 'The folder does not exist');
-    const inside = (uris) => [...uris].filter((uri) => parentOf(uri) === this.uri);
+    const inside = (uris) => [...uris].filter((uri) => getParent(uri) === this.uri);
     return [
       ...inside(phone.folders).map((uri) => new Directory(uri)),
       ...inside(phone.files.keys()).map((uri) => new File(uri)),
@@ -96,7 +96,7 @@ export const Paths = {
 /** Leaves a file in the cache under a random name, as Expo's modules do. */
 export function cached(folder, content) {
   const uri = `file:///cache/${folder}/${crypto.randomUUID()}`;
-  phone.folders.add(parentOf(uri));
+  phone.folders.add(getParent(uri));
   phone.files.set(uri, Buffer.from(content));
   return uri;
 }

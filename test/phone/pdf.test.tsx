@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { outbox } from '../../src/native/outbox';
+import { fileSharer } from '../../src/native/files/fileSharer';
 import { fillSale, saveDraft } from '../acceptance';
-import { pagesFor, receipt } from '../support/receipts';
+import { receipt, renderPages } from '../support/receipts';
 import { app, isIos, launchApp, until } from './app';
 import { coded, phone } from './phone';
 
@@ -108,7 +108,9 @@ test('a double tap prints once, with progress, and a failure can be tried again'
 test('a print that hangs is given up after 30 seconds', async () => {
   jest.useFakeTimers();
   printToFileAsync.mockReturnValueOnce(new Promise(() => undefined));
-  const sending = outbox.sendPages(pagesFor(receipt()), 'share').catch((error) => error.code);
+  const sending = fileSharer
+    .sendPages(renderPages(receipt()), 'share')
+    .catch((error) => error.code);
   await jest.advanceTimersByTimeAsync(30_000);
   jest.useRealTimers();
   expect(await sending).toBe('printTimeout');

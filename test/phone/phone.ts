@@ -1,6 +1,6 @@
 import { DatabaseSync } from 'node:sqlite';
 import { US } from '../support/receipts';
-import { storeDouble } from '../support/storeDouble';
+import { createStoreDouble } from '../support/storeDouble';
 
 /** The state of the phone that the doubles of Expo's modules share, and what they were asked. */
 export const phone = {};
@@ -12,7 +12,7 @@ export function resetPhone() {
     files: new Map(),
     folders: new Set(['file:///cache', 'file:///documents']),
     region: US,
-    store: storeDouble(),
+    store: createStoreDouble(),
     shared: [],
     excluded: [],
     pickedText: null,

@@ -2,12 +2,12 @@ import { act, render, screen } from '@testing-library/react-native';
 import { hide } from 'expo-splash-screen';
 import App from '../../App';
 import { addDrafts, buyPro, startDraft } from '../acceptance';
-import { app, isIos, launchApp, until } from './app';
+import { app, isIos, launchApp } from './app';
 import { phone } from './phone';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
-test('the screens are drawn while the database opens, and shown only with the real settings', async () => {
+test('the splash stays up, and nothing is drawn, until the settings are read', async () => {
   await launchApp();
   await addDrafts(app, 'Lena');
   await app.tap('export');
@@ -17,14 +17,13 @@ test('the screens are drawn while the database opens, and shown only with the re
   phone.opening = promise;
   hide.mockClear();
   await app.restart();
-  const drawn = await until(() => screen.getByTestId('search', { includeHiddenElements: true }));
-  expect(drawn).not.toBeVisible();
+  await act(() => new Promise((done) => setTimeout(done, 50)));
+  expect(screen.queryByTestId('search', { includeHiddenElements: true })).toBeNull();
   expect(hide).not.toHaveBeenCalled();
 
   await act(async () => resolve());
   await app.sees('receipt-row', /Lena/);
-  expect(screen.getByTestId('search')).toBe(drawn);
-  expect(drawn).toBeVisible();
+  expect(screen.getByTestId('search')).toBeVisible();
   expect(screen.getByTestId('export')).toHaveAccessibleName('Export');
   expect(hide).toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
-import { receiptPages } from '../../src/documents/pdf/receiptPages';
-import { firstSettings, STARTER_TEMPLATES } from '../../src/domain/defaults';
-import { blankContent, newDraft, withContent } from '../../src/domain/receipt';
-import { formatsOf } from '../../src/i18n/formats';
+import { renderReceipt } from '../../src/documents/pdf/renderReceipt';
+import { createDefaultSettings, STARTER_TEMPLATES } from '../../src/domain/defaults';
+import { applyContent, createBlankContent, createDraftBase } from '../../src/domain/receipt';
+import { createFormats } from '../../src/i18n/formats';
 import { pageLabels } from '../../src/i18n/pageLabels';
 
 export const US = {
@@ -32,23 +32,23 @@ export const SALE = {
   taxRateBp: 825,
 };
 
-export const party = (name, more = {}) => ({ name, email: '', phone: '', address: '', ...more });
+export const customer = (name, more = {}) => ({ name, email: '', phone: '', address: '', ...more });
 
 export const content = (change = {}) => ({
-  ...blankContent(firstSettings({ currency: 'USD', paper: 'a4' })),
+  ...createBlankContent(createDefaultSettings({ currency: 'USD', paper: 'a4' })),
   number: 'R-0001',
   issueDate: '2027-01-06',
   ...change,
 });
 
 export const receipt = ({ status = 'issued', ...change } = {}) =>
-  withContent({ ...newDraft('id', '2027-01-06T12:00:00.000Z'), status }, content(change));
+  applyContent({ ...createDraftBase('id', '2027-01-06T12:00:00.000Z'), status }, content(change));
 
-export function pagesFor(
+export function renderPages(
   shown,
-  { layout = 'classic', paper = 'a4', business = BUSINESS, logo = null, ...look } = {},
+  { layout = 'classic', paper = 'a4', business = BUSINESS, logo = null, ...style } = {},
 ) {
   const starter = STARTER_TEMPLATES.find((template) => template.layout === layout);
-  const source = { receipt: shown, business, look: { ...starter, ...look }, logo, paper };
-  return receiptPages(source, pageLabels, formatsOf(US));
+  const source = { receipt: shown, business, style: { ...starter, ...style }, logo, paper };
+  return renderReceipt(source, pageLabels, createFormats(US));
 }

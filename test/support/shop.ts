@@ -1,8 +1,8 @@
-import { NO_FILTER, STARTER_TEMPLATES } from '../../src/domain/defaults';
+import { EMPTY_FILTER, STARTER_TEMPLATES } from '../../src/domain/defaults';
 import { saveTemplate } from '../../src/services/logos';
+import { createTestDeps, uuid } from './dependencies';
 import { RED_PNG } from './images';
-import { testKit, uuid } from './kit';
-import { BUSINESS, line, party, SALE } from './receipts';
+import { BUSINESS, customer, line, SALE } from './receipts';
 
 export const BRAND = {
   id: uuid(9001),
@@ -14,14 +14,14 @@ export const BRAND = {
 export const LENA = uuid(9002);
 
 /** A Pro shop with some of every kind of record. */
-export async function stockedKit(options = {}) {
-  const kit = await testKit({ isPro: true, ...options });
-  const { store, sell } = kit;
+export async function createStockedDeps(options = {}) {
+  const deps = await createTestDeps({ isPro: true, ...options });
+  const { store, sell } = deps;
   await store.updateSettings({ business: BUSINESS, defaultTaxBp: 825, paper: 'roll' });
-  await saveTemplate(kit, BRAND, RED_PNG);
-  const lena = party('Lena Café', { address: '48 Market Lane' });
+  await saveTemplate(deps, BRAND, RED_PNG);
+  const lena = customer('Lena Café', { address: '48 Market Lane' });
   await store.saveCustomer(LENA, lena);
-  await store.saveView('Lena', { ...NO_FILTER, customerId: LENA, statuses: ['paid'] });
+  await store.saveView('Lena', { ...EMPTY_FILTER, customerId: LENA, statuses: ['paid'] });
 
   const paid = await sell(
     { ...SALE, customerId: LENA, customerSnapshot: lena, templateId: BRAND.id },
@@ -35,5 +35,5 @@ export async function stockedKit(options = {}) {
     discountValue: 3000,
     currency: 'EUR',
   });
-  return { ...kit, paid, draft };
+  return { ...deps, paid, draft };
 }

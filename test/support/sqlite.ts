@@ -1,5 +1,5 @@
 /** `beforeEach` sees each statement, and can throw in its place. */
-export const sqlOn = (database, beforeEach = () => undefined) => ({
+export const createSql = (database, beforeEach = () => undefined) => ({
   async exec(script) {
     for (const statement of script.startsWith('DELETE') ? script.split(';') : [script]) {
       beforeEach(statement);

@@ -1,5 +1,5 @@
 /** Stands in for the Swift and Kotlin module. A test sets what the next purchase does. */
-export function storeDouble() {
+export function createStoreDouble() {
   const listeners = new Set();
   return {
     isReachable: true,

@@ -1,15 +1,15 @@
 import groupBy from 'lodash/groupBy';
 import { STARTER_TEMPLATES } from '../../domain/defaults';
-import { numberKey } from '../../domain/numbering';
+import { AppError } from '../../domain/errors';
+import { toNumberKey } from '../../domain/numbering';
 import type { AllRecords, LineItem, Receipt, StatusEvent } from '../../domain/records';
-import { Refusal } from '../../domain/refusal';
-import { canMove, needsLines, type Status } from '../../domain/status';
-import { computeTotals, storedDiscountValue } from '../../domain/totals';
+import { canTransition, needsLines, type Status } from '../../domain/status';
+import { capDiscountValue, computeTotals } from '../../domain/totals';
 
 function checkUnique(keys: string[]): void {
   const seen = new Set<string>();
   for (const key of keys) {
-    if (seen.has(key)) throw new Refusal('backupDuplicate', key);
+    if (seen.has(key)) throw new AppError('backupDuplicate', key);
     seen.add(key);
   }
 }
@@ -18,7 +18,7 @@ function figuresAgree(receipt: Receipt, lines: LineItem[]): boolean {
   const { totals, lineTotals } = computeTotals(lines, receipt);
   return (
     lines.every((line, index) => line.lineTotal === lineTotals[index]) &&
-    receipt.discountValue === storedDiscountValue(receipt) &&
+    receipt.discountValue === capDiscountValue(receipt) &&
     receipt.subtotal === totals.subtotal &&
     receipt.discountAmt === totals.discountAmt &&
     receipt.taxAmt === totals.taxAmt &&
@@ -30,7 +30,7 @@ function figuresAgree(receipt: Receipt, lines: LineItem[]): boolean {
 function historyAgrees(receipt: Receipt, events: StatusEvent[]): boolean {
   let status: Status = 'draft';
   for (const { from, to } of events) {
-    if (from !== status || !canMove(from, to)) return false;
+    if (from !== status || !canTransition(from, to)) return false;
     status = to;
   }
   const hasRightCopies =
@@ -46,23 +46,23 @@ export function checkConsistency(data: AllRecords): void {
   for (const rows of [customers, templates, receipts, lineItems, statusEvents, savedViews]) {
     checkUnique(rows.map((row) => row.id));
   }
-  checkUnique(receipts.map((receipt) => numberKey(receipt.number)));
+  checkUnique(receipts.map((receipt) => toNumberKey(receipt.number)));
 
   const builtIn = templates.filter((template) => template.builtIn).map(({ id }) => id);
   if (builtIn.sort().join() !== STARTER_TEMPLATES.map(({ id }) => id).join()) {
-    throw new Refusal('backupRecord', 'templates.builtIn');
+    throw new AppError('backupRecord', 'templates.builtIn');
   }
 
-  const linesOf = groupBy(lineItems, (line) => line.receiptId);
-  const eventsOf = groupBy(statusEvents, (event) => event.receiptId);
+  const linesByReceipt = groupBy(lineItems, (line) => line.receiptId);
+  const eventsByReceipt = groupBy(statusEvents, (event) => event.receiptId);
   for (const receipt of receipts) {
-    const lines = linesOf[receipt.id] ?? [];
+    const lines = linesByReceipt[receipt.id] ?? [];
     if (new Set(lines.map((line) => line.position)).size < lines.length) {
-      throw new Refusal('backupDuplicate', `${receipt.number}, position`);
+      throw new AppError('backupDuplicate', `${receipt.number}, position`);
     }
-    if (!figuresAgree(receipt, lines)) throw new Refusal('backupTotals', receipt.number);
-    if (!historyAgrees(receipt, eventsOf[receipt.id] ?? [])) {
-      throw new Refusal('backupHistory', receipt.number);
+    if (!figuresAgree(receipt, lines)) throw new AppError('backupTotals', receipt.number);
+    if (!historyAgrees(receipt, eventsByReceipt[receipt.id] ?? [])) {
+      throw new AppError('backupHistory', receipt.number);
     }
   }
 }

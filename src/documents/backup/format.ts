@@ -13,8 +13,8 @@ export interface Backup {
 
 /** SHA-256 in lower-case hex. */
 export interface Hasher {
-  ofText(text: string): Promise<string>;
-  ofBase64(base64: string): Promise<string>;
+  hashText(text: string): Promise<string>;
+  hashBase64(base64: string): Promise<string>;
 }
 
 function withSortedKeys(_key: string, value: unknown): unknown {
@@ -25,31 +25,31 @@ function withSortedKeys(_key: string, value: unknown): unknown {
 }
 
 /** Sorted keys and no spaces, so that the checksum survives an editor's reformatting. */
-export const canonicalJson = (value: unknown): string => JSON.stringify(value, withSortedKeys);
+export const toCanonicalJson = (value: unknown): string => JSON.stringify(value, withSortedKeys);
 
-export const countsOf = ({ receipts, customers, templates }: AllRecords): RecordCounts => ({
+export const countRecords = ({ receipts, customers, templates }: AllRecords): RecordCounts => ({
   receipts: receipts.length,
   customers: customers.length,
   templates: templates.length,
 });
 
-export const looksIn = ({ templates, receipts }: AllRecords) => [
+export const listTemplateStyles = ({ templates, receipts }: AllRecords) => [
   ...templates,
   ...receipts.flatMap(({ templateSnapshot }) => templateSnapshot ?? []),
 ];
 
-export const logosOf = (data: AllRecords): string[] => [
-  ...new Set(looksIn(data).flatMap(({ logoPath }) => logoPath ?? [])),
+export const listLogoNames = (data: AllRecords): string[] => [
+  ...new Set(listTemplateStyles(data).flatMap(({ logoPath }) => logoPath ?? [])),
 ];
 
 export async function writeBackup({ createdAt, data, logos }: Backup, hasher: Hasher) {
-  const body = canonicalJson(data);
+  const body = toCanonicalJson(data);
   const head = JSON.stringify({
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
     createdAt,
-    counts: countsOf(data),
-    checksum: await hasher.ofText(body),
+    counts: countRecords(data),
+    checksum: await hasher.hashText(body),
   });
   // The data is spliced in as it was hashed, which spares serialising it twice.
   return `${head.slice(0, -1)},"data":${body},"logos":${JSON.stringify(logos)}}`;

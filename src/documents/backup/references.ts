@@ -1,10 +1,10 @@
-import { Refusal } from '../../domain/refusal';
+import { AppError } from '../../domain/errors';
 
 // These run before the records' shapes are checked, so they assume nothing about them.
 
-type Loose = Partial<Record<string, unknown>>;
+type UnknownRecord = Partial<Record<string, unknown>>;
 
-export const loose = (value: unknown): Loose =>
+export const asRecord = (value: unknown): UnknownRecord =>
   typeof value === 'object' && value !== null ? value : {};
 
 // A saved view may outlive its customer, so that link is not listed.
@@ -15,15 +15,15 @@ const LINKS = [
   ['receipts', 'templateId', 'templates'],
 ] as const;
 
-export function checkReferences(data: Loose): void {
-  const rowsOf = (table: string) => {
+export function checkReferences(data: UnknownRecord): void {
+  const getRows = (table: string) => {
     const rows = data[table];
-    if (!Array.isArray(rows)) throw new Refusal('backupRecord', table);
-    return rows.map(loose);
+    if (!Array.isArray(rows)) throw new AppError('backupRecord', table);
+    return rows.map(asRecord);
   };
   for (const [table, field, target] of LINKS) {
-    const ids = new Set(rowsOf(target).map((row) => row.id));
-    const broken = rowsOf(table).findIndex((row) => row[field] != null && !ids.has(row[field]));
-    if (broken >= 0) throw new Refusal('backupReference', `${table}[${broken}].${field}`);
+    const ids = new Set(getRows(target).map((row) => row.id));
+    const broken = getRows(table).findIndex((row) => row[field] != null && !ids.has(row[field]));
+    if (broken >= 0) throw new AppError('backupReference', `${table}[${broken}].${field}`);
   }
 }

@@ -21,9 +21,9 @@ export type MaybePart = Part | false | null | undefined | '';
 export const EM = 10;
 export const em = (points: number): string => `${Number((points / EM).toFixed(3))}em`;
 
-export const INK = '#1A1D1B';
-export const SOFT_INK = '#4D534F';
-export const HAIRLINE = '#C4C9C5';
+export const TEXT_COLOR = '#1A1D1B';
+export const MUTED_COLOR = '#4D534F';
+export const RULE_COLOR = '#C4C9C5';
 
 export interface TextStyle extends Font {
   color?: string;
@@ -94,7 +94,7 @@ const thickness = (rule?: Rule) => (rule ? Math.max(rule[0], 1) : 0);
 const border = (side: string, rule?: Rule) =>
   rule ? `border${side}:${em(rule[0])} solid ${rule[1]};` : '';
 
-function edgesOf({ pad = [0, 0, 0], above, below, around, fill, radius, css = '' }: Frame) {
+function measureEdges({ pad = [0, 0, 0], above, below, around, fill, radius, css = '' }: Frame) {
   const [top, sides, bottom] = pad;
   return {
     across: 2 * (sides + thickness(around)),
@@ -112,7 +112,7 @@ function edgesOf({ pad = [0, 0, 0], above, below, around, fill, radius, css = ''
 
 function stacked(boxes: Box[], frame: Frame): Box {
   const { gap = 0 } = frame;
-  const edges = edgesOf(frame);
+  const edges = measureEdges(frame);
   return {
     height: edges.down + sum(boxes.map((box) => box.height)) + gap * Math.max(boxes.length - 1, 0),
     html: `<div style="display:flex;flex-direction:column;gap:${em(gap)};${edges.css}">${boxes.map((box) => box.html).join('')}</div>`,
@@ -133,14 +133,14 @@ function stacked(boxes: Box[], frame: Frame): Box {
   };
 }
 
-export const boxesOf = (parts: MaybePart[], width: number): Box[] =>
+export const layOutParts = (parts: MaybePart[], width: number): Box[] =>
   parts.flatMap((part) => (part ? [part(width)] : []));
 
 /** Parts one above another. */
 export const stack =
   (parts: MaybePart[], frame: Frame = {}): Part =>
   (width) =>
-    stacked(boxesOf(parts, width - edgesOf(frame).across), frame);
+    stacked(layOutParts(parts, width - measureEdges(frame).across), frame);
 
 function sideBySide(cells: Box[], widths: string[], down: number, css: string): Box {
   // Every box's HTML starts with a styled element, which takes the width.
@@ -172,7 +172,7 @@ export const row =
   (given: Cell[], frame: Frame = {}): Part =>
   (width) => {
     const { gap = 0 } = frame;
-    const edges = edgesOf(frame);
+    const edges = measureEdges(frame);
     const cells = given.flatMap(([part, fixed]) => (part ? [{ part, fixed }] : []));
     const taken = sum(cells.map(({ fixed = 0 }) => fixed)) + gap * (cells.length - 1);
     const inner = width - edges.across;

@@ -1,10 +1,10 @@
-import { blank, HAIRLINE, placed, row, stack, text, type Part } from './boxes';
+import { blank, placed, row, RULE_COLOR, stack, text, type Part } from './boxes';
 import { customer, details, factList, itemTable, logo, placedStamp } from './parts';
-import { sumLine, totalFact, type Brief, type Design } from './parts';
+import { sumLine, totalFact, type LayoutInput, type LayoutParts } from './parts';
 
 // A letterhead over a ruled table, with the totals in a column under the amounts.
 
-function sheetOpening(brief: Brief, size: number): Part[] {
+function sheetOpening(brief: LayoutInput, size: number): Part[] {
   const { words, accent } = brief;
   const business = stack(
     [
@@ -31,7 +31,7 @@ function sheetOpening(brief: Brief, size: number): Part[] {
   ];
 }
 
-function rollOpening(brief: Brief, size: number): Part[] {
+function rollOpening(brief: LayoutInput, size: number): Part[] {
   const { words, accent } = brief;
   const picture = logo(brief, 52);
   const centred = { bold: true, align: 'center' } as const;
@@ -50,7 +50,7 @@ function rollOpening(brief: Brief, size: number): Part[] {
   ];
 }
 
-export function classic(brief: Brief): Design {
+export function classic(brief: LayoutInput): LayoutParts {
   const { words, accent, isRoll } = brief;
   const size = isRoll ? 9 : 10;
   const [down, side] = isRoll ? [4, 4] : [6.5, 9];
@@ -72,7 +72,7 @@ export function classic(brief: Brief): Design {
       size,
       headColor: accent.onSolid,
       headFrame: { pad: [down, side, down], fill: accent.solid },
-      rowFrame: () => ({ pad: [down, side, down], below: [0.5, HAIRLINE] }),
+      rowFrame: () => ({ pad: [down, side, down], below: [0.5, RULE_COLOR] }),
     }),
     totals: isRoll ? totals : placed(totals, 230, 'right'),
   };

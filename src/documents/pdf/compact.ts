@@ -1,24 +1,24 @@
 import {
   blank,
   figure,
-  INK,
   row,
   stack,
   text,
+  TEXT_COLOR,
   type Cell,
   type Frame,
   type MaybePart,
   type Part,
 } from './boxes';
 import { caption, customer, details, factBlock, itemTable, logo, stamp, titleRow } from './parts';
-import { sumLine, totalFact, type Brief, type Design } from './parts';
+import { sumLine, totalFact, type LayoutInput, type LayoutParts } from './parts';
 
 // Small type and striped rows, quantity first, with the totals in one strip.
 
 const SIZE = 8.5;
 const SIDE = 6;
 
-function opening(brief: Brief): MaybePart[] {
+function opening(brief: LayoutInput): MaybePart[] {
   const { words, accent, isRoll } = brief;
   const business = stack([
     words.businessName && text(words.businessName, { size: 12, bold: true, color: accent.ink }),
@@ -48,7 +48,7 @@ function opening(brief: Brief): MaybePart[] {
   ];
 }
 
-function totals({ words, accent, isRoll }: Brief): Part {
+function totals({ words, accent, isRoll }: LayoutInput): Part {
   const total = totalFact(words);
   const frame: Frame = { pad: [6, SIDE, 6], above: [1.5, accent.ink] };
   if (isRoll) {
@@ -67,14 +67,14 @@ function totals({ words, accent, isRoll }: Brief): Part {
   );
 }
 
-export const compact = (brief: Brief): Design => ({
+export const compact = (brief: LayoutInput): LayoutParts => ({
   size: SIZE,
   opening: opening(brief),
   ...itemTable(brief, {
     size: SIZE,
     quantityFirst: true,
-    headColor: INK,
-    headFrame: { pad: [3, SIDE, 3], above: [0.75, INK], below: [0.75, INK] },
+    headColor: TEXT_COLOR,
+    headFrame: { pad: [3, SIDE, 3], above: [0.75, TEXT_COLOR], below: [0.75, TEXT_COLOR] },
     rowFrame: (index) => ({ pad: [3, SIDE, 3], fill: index % 2 ? brief.accent.tint : undefined }),
   }),
   totals: totals(brief),

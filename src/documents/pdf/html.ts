@@ -1,5 +1,5 @@
 import escape from 'lodash/escape';
-import { EM, em, INK, type Box } from './boxes';
+import { EM, em, TEXT_COLOR, type Box } from './boxes';
 
 export interface PageSize {
   width: number;
@@ -14,7 +14,7 @@ const PIXELS_PER_POINT = 4 / 3;
 const GUTTER = 12;
 
 /** The colour behind the sheets on a screen. */
-export const DESK = '#D9DDD9';
+export const PREVIEW_BACKGROUND = '#D9DDD9';
 
 const pixels = (points: number) => Math.ceil(points * PIXELS_PER_POINT);
 
@@ -32,12 +32,12 @@ function stylesheet({ width, height, margin }: PageSize): string {
   return `@page{size:${width}pt ${height}pt;margin:0}
 *{box-sizing:border-box;margin:0;flex:none}
 html{-webkit-text-size-adjust:none;text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
-body{font-family:Helvetica,Roboto,Arial,sans-serif;font-variant-numeric:tabular-nums;font-kerning:none;color:${INK}}
+body{font-family:Helvetica,Roboto,Arial,sans-serif;font-variant-numeric:tabular-nums;font-kerning:none;color:${TEXT_COLOR}}
 p{white-space:break-spaces;overflow-wrap:anywhere;tab-size:4;unicode-bidi:plaintext}
 section{container-type:inline-size;background:#fff}
 section+section{break-before:page}
 section>div{font-size:${EM * 1.25}px;font-size:${((100 * EM) / width).toFixed(4)}cqw;display:flex;flex-direction:column;min-height:${em(height * SURE_SHARE - margin)};padding:${em(margin)} ${em(margin)} 0}
-@media screen{body{padding:${GUTTER}px;background:${DESK}}
+@media screen{body{padding:${GUTTER}px;background:${PREVIEW_BACKGROUND}}
 section{width:${pixels(width)}px;min-height:${pixels(height)}px;margin:0 auto;box-shadow:0 1px 5px #0004}
 section+section{margin-top:${GUTTER}px}}`;
 }
@@ -53,7 +53,7 @@ function withClasses(markup: string): { body: string; rules: string } {
   return { body, rules: [...classes].map(([css, name]) => `.${name}{${css}}`).join('') };
 }
 
-export function htmlOf(title: string, pages: Box[][], size: PageSize): string {
+export function renderHtml(title: string, pages: Box[][], size: PageSize): string {
   const { body, rules } = withClasses(
     pages
       .map((page) => `<section><div>${page.map((box) => box.html).join('')}</div></section>`)

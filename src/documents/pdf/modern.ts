@@ -1,11 +1,11 @@
-import { blank, HAIRLINE, placed, row, stack, text } from './boxes';
+import { blank, placed, row, RULE_COLOR, stack, text } from './boxes';
 import type { Cell, Frame, MaybePart, Part } from './boxes';
-import { customer, factBlock, factList, itemTable, logo, party, stamp } from './parts';
-import { sumLine, titleRow, totalFact, type Brief, type Design } from './parts';
+import { addressBlock, customer, factBlock, factList, itemTable, logo, stamp } from './parts';
+import { sumLine, titleRow, totalFact, type LayoutInput, type LayoutParts } from './parts';
 
 // A band of colour with the name and number, open rows, and the totals on a tinted card.
 
-function band(brief: Brief): Part {
+function band(brief: LayoutInput): Part {
   const { words, accent, isRoll } = brief;
   const color = accent.onSolid;
   const side = isRoll ? 32 : 48;
@@ -28,9 +28,9 @@ function band(brief: Brief): Part {
   });
 }
 
-function opening(brief: Brief, size: number): MaybePart[] {
+function opening(brief: LayoutInput, size: number): MaybePart[] {
   const { words, isRoll } = brief;
-  const seller = party(words.labels.seller, '', words.businessDetails, size - 0.5);
+  const seller = addressBlock(words.labels.seller, '', words.businessDetails, size - 0.5);
   const buyer = customer(words, size - 0.5);
   if (isRoll) {
     return [
@@ -47,7 +47,7 @@ function opening(brief: Brief, size: number): MaybePart[] {
   return [band(brief), row([...cells, stamp(words, 13)], { gap: 18, pad: [24, 0, 24] })];
 }
 
-export function modern(brief: Brief): Design {
+export function modern(brief: LayoutInput): LayoutParts {
   const { words, accent, isRoll } = brief;
   const size = isRoll ? 9 : 10;
   const [down, side] = isRoll ? [5, 8] : [9, 14];
@@ -66,7 +66,7 @@ export function modern(brief: Brief): Design {
       size,
       headColor: accent.ink,
       headFrame: { pad: [down - 1, side, down - 1], fill: accent.tint, radius: down - 1 },
-      rowFrame: () => ({ pad, below: [0.5, HAIRLINE] }),
+      rowFrame: () => ({ pad, below: [0.5, RULE_COLOR] }),
     }),
     totals: stack([isRoll ? card : placed(card, 250, 'right')], { pad: [side, 0, 0] }),
   };

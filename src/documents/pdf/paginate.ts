@@ -12,7 +12,7 @@ export interface Flow {
   runningHead: Box;
 }
 
-export const heightOf = (boxes: Box[]): number => sumBy(boxes, (box) => box.height);
+export const sumHeights = (boxes: Box[]): number => sumBy(boxes, (box) => box.height);
 
 /**
  * Deals the boxes onto pages of `capacity` points. WebKit can't do this for us: it neither repeats
@@ -38,7 +38,7 @@ export function paginate(flow: Flow, capacity: number): Box[][] {
   function place(whole: Box, heads: Box | null, reserve: number): void {
     for (let box: Box | undefined = whole; box;) {
       const lead = heads && !page.includes(heads) ? [heads] : [];
-      const left = room - heightOf(lead);
+      const left = room - sumHeights(lead);
       const need: number = box.height + reserve;
       const fitsFreshPage = need <= capacity - runningHead.height - (heads?.height ?? 0);
       const isFresh = page.every((placed) => placed === runningHead);
@@ -57,7 +57,8 @@ export function paginate(flow: Flow, capacity: number): Box[][] {
   }
 
   // Short notes and the footer stay with the totals, so that they don't make a page of their own.
-  const ending = heightOf(closing) < capacity / 4 ? heightOf([totals, ...closing]) : totals.height;
+  const ending =
+    sumHeights(closing) < capacity / 4 ? sumHeights([totals, ...closing]) : totals.height;
 
   for (const box of flow.opening) place(box, null, 0);
   rows.forEach((box, index) => place(box, columnHeads, index === rows.length - 1 ? ending : 0));

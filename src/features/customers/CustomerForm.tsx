@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import * as z from 'zod/mini';
-import { BoundText, useCheckedForm } from '../../components/form';
-import { FormPage } from '../../components/FormPage';
+import { FormPage } from '../../components/forms/FormPage';
+import { FormTextField, useZodForm } from '../../components/forms/hookForm';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
-import { NO_PARTY, partyOf } from '../../domain/receipt';
-import { customerSchema, partySchema } from '../../domain/records';
+import { EMPTY_CUSTOMER, toCustomerDetails } from '../../domain/receipt';
+import { customerDetailsSchema, customerSchema } from '../../domain/records';
 import { t } from '../../i18n';
 
-const schema = z.extend(partySchema, { name: customerSchema.shape.name });
+const schema = z.extend(customerDetailsSchema, { name: customerSchema.shape.name });
 
 export function CustomerForm({ route }: ScreenProps<'Customer'>) {
   const { customer } = route.params;
   const { store, device } = useServices();
   const [id] = useState(() => customer?.id ?? device.newId());
-  const form = useCheckedForm(schema, customer ? partyOf(customer) : NO_PARTY);
-  const field = (name: keyof typeof NO_PARTY) => ({
+  const form = useZodForm(schema, customer ? toCustomerDetails(customer) : EMPTY_CUSTOMER);
+  const field = (name: keyof typeof EMPTY_CUSTOMER) => ({
     control: form.control,
     name,
     label: t(`field.${name}`),
@@ -25,7 +25,7 @@ export function CustomerForm({ route }: ScreenProps<'Customer'>) {
   return (
     <FormPage
       form={form}
-      onSave={(party) => store.saveCustomer(id, party)}
+      onSave={(details) => store.saveCustomer(id, details)}
       deletion={
         customer && {
           name: customer.name,
@@ -34,10 +34,10 @@ export function CustomerForm({ route }: ScreenProps<'Customer'>) {
         }
       }
     >
-      <BoundText {...field('name')} keypad="name" autoFocus={!customer} />
-      <BoundText {...field('email')} keypad="email" />
-      <BoundText {...field('phone')} keypad="phone" />
-      <BoundText {...field('address')} multiline />
+      <FormTextField {...field('name')} keypad="name" autoFocus={!customer} />
+      <FormTextField {...field('email')} keypad="email" />
+      <FormTextField {...field('phone')} keypad="phone" />
+      <FormTextField {...field('address')} multiline />
     </FormPage>
   );
 }

@@ -1,20 +1,20 @@
 import { Button } from '../../components/Button';
-import { EmptyState, Unread } from '../../components/EmptyState';
+import { EmptyState, QueryFallback } from '../../components/EmptyState';
+import { SearchBox, useSearch } from '../../components/forms/SearchBox';
 import { ListRow } from '../../components/ListRow';
 import { RecordList } from '../../components/RecordList';
-import { SearchBox, useSearch } from '../../components/SearchBox';
 import { useCustomers } from '../../context/queries';
-import { useStack } from '../../context/routes';
+import { useStackNavigation } from '../../context/routes';
 import { t } from '../../i18n';
 
 export function CustomerList() {
-  const stack = useStack();
+  const stack = useStackNavigation();
   const search = useSearch();
   const customers = useCustomers(search.query);
   const add = () => stack.navigate('Customer', {});
 
   const empty = !customers.data ? (
-    <Unread queries={[customers]} />
+    <QueryFallback queries={[customers]} />
   ) : search.query ? (
     <EmptyState
       icon="search"

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Choices } from '../../components/Chips';
+import { AppText } from '../../components/AppText';
+import { ChipGroup } from '../../components/Chips';
 import { Card, Column, Row } from '../../components/Layout';
-import { Txt } from '../../components/Txt';
 import { DISCOUNT_TYPES } from '../../domain/totals';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
@@ -49,16 +49,16 @@ export function Adjustments() {
           />
         </Row>
         {isCapped && (
-          <Txt kind="caption" color="onPeach" testID="discount-hint">
+          <AppText kind="caption" color="onWarningContainer" testID="discount-hint">
             {t(type === 'fixed' ? 'editor.cappedFixed' : 'editor.cappedPercent')}
-          </Txt>
+          </AppText>
         )}
       </Column>
-      <Choices
+      <ChipGroup
         label={t('editor.discountType')}
-        choices={TYPES}
+        options={TYPES}
         value={type}
-        onChoose={(chosen) => {
+        onSelect={(chosen) => {
           if (chosen === 'none') session.set('discountValue', '');
           session.set('discountType', chosen);
         }}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chips';
 import { Column } from '../../components/Layout';
-import { useStored } from '../../context/queries';
+import { useStoreQuery } from '../../context/queries';
 import type { CustomerSuggestion } from '../../domain/store';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
@@ -13,15 +13,15 @@ function CustomerSuggestions() {
   const { session } = useEditor();
   const typed = useEditorValue(({ form }) => form.customer.name);
   const [taken, setTaken] = useState<string | null>(null);
-  const { data = [] } = useStored(['customerSuggestions', typed], (store) =>
+  const { data = [] } = useStoreQuery(['customerSuggestions', typed], (store) =>
     store.suggestCustomers(typed),
   );
 
-  function take({ customerId, party }: CustomerSuggestion) {
-    session.set('customer', party);
+  function take({ customerId, details: details }: CustomerSuggestion) {
+    session.set('customer', details);
     session.set('customerId', customerId);
     session.set('saveCustomer', false);
-    setTaken(party.name);
+    setTaken(details.name);
   }
 
   if (data.length === 0 || typed === taken) return null;
@@ -29,11 +29,11 @@ function CustomerSuggestions() {
     <ChipRow scrolls>
       {data.map((suggestion) => (
         <Chip
-          key={suggestion.customerId ?? suggestion.party.name}
+          key={suggestion.customerId ?? suggestion.details.name}
           testID="customer-suggestion"
           icon={suggestion.customerId ? 'customer' : undefined}
-          label={t('editor.useItem', { item: suggestion.party.name })}
-          text={suggestion.party.name}
+          label={t('editor.useItem', { item: suggestion.details.name })}
+          text={suggestion.details.name}
           onPress={() => take(suggestion)}
         />
       ))}
@@ -52,7 +52,7 @@ function SaveCustomer() {
       label={t('editor.saveCustomer')}
       testID="save-customer"
       icon={isOn ? 'check' : 'add'}
-      chosen={isOn}
+      selected={isOn}
       onPress={() => session.set('saveCustomer', !isOn)}
     />
   );

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chips';
+import { FieldMessage, TextField, type TextFieldProps } from '../../components/forms/TextField';
 import { Column } from '../../components/Layout';
-import { FieldMessage, TextField, type TextFieldProps } from '../../components/TextField';
-import { unpackProblem } from '../../domain/problems';
-import { problemText } from '../../i18n';
-import { LiveInput } from '../../native/live';
+import { decodeIssue } from '../../domain/validation';
+import { translateIssue } from '../../i18n';
+import { LiveInput } from '../../native/views/live';
 import { useEditor, useEditorValue } from './editorContext';
 import type { FieldName } from './form';
 
@@ -45,10 +45,10 @@ export function EditorMessage({ name, testID }: { name: FieldName; testID: strin
   const fault = useEditorValue(({ shown }) => shown.get(name));
   if (!fault) return null;
 
-  const { code, details } = unpackProblem(fault.message);
+  const { code, details } = decodeIssue(fault.message);
   return (
     <>
-      <FieldMessage testID={testID} text={problemText(fault.message)} gentle={fault.isGentle} />
+      <FieldMessage testID={testID} text={translateIssue(fault.message)} gentle={fault.isGentle} />
       {code === 'ambiguous' && (
         <ChipRow>
           {details.map((reading) => (

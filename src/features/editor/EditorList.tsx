@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Allowance } from '../../components/Allowance';
+import { AllowanceBanner } from '../../components/AllowanceBanner';
 import { Button } from '../../components/Button';
-import { useFocusInView } from '../../components/keyboard';
+import { useFocusInView } from '../../components/forms/keyboard';
 import { Card, Column } from '../../components/Layout';
 import { pageStyles } from '../../components/Page';
 import { space } from '../../design/tokens';
@@ -12,7 +12,7 @@ import { t } from '../../i18n';
 import { Adjustments } from './Adjustments';
 import { CustomerFields } from './CustomerFields';
 import { useEditor, useEditorValue } from './editorContext';
-import { lineOf } from './form';
+import { parseLineField } from './form';
 import { LineCard } from './LineCard';
 import { PaymentChoices, ReceiptFields } from './ReceiptFields';
 import { useRoom } from './room';
@@ -23,7 +23,7 @@ import type { EditorActions } from './useEditorActions';
 
 const Header = () => (
   <View style={[pageStyles.column, styles.header]}>
-    <Allowance />
+    <AllowanceBanner />
   </View>
 );
 
@@ -75,7 +75,7 @@ const STAY_PUT = { disabled: true };
 export function EditorList(props: EditorListProps) {
   const { session, fields } = useEditor();
   const order = useEditorValue((state) => state.order);
-  const activeLine = useEditorValue(({ active }) => lineOf(active)?.id);
+  const activeLine = useEditorValue(({ active }) => parseLineField(active)?.id);
   const list = useRef<FlashListRef<string>>(null);
 
   // The line being typed in is of a type of its own, so that its cell is never given to another
@@ -95,7 +95,7 @@ export function EditorList(props: EditorListProps) {
 
   useEffect(() => {
     fields.onScrollRequest((name) => {
-      const index = session.getState().order.indexOf(lineOf(name)?.id ?? '');
+      const index = session.getState().order.indexOf(parseLineField(name)?.id ?? '');
       if (index >= 0)
         return list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
       // The other fields are always drawn, and the focus scrolls to them. The date takes no focus.

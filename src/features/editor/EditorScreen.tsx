@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Unread } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -97,7 +97,8 @@ export function EditorScreen(props: ScreenProps<'Editor'>) {
   const receipt = useReceipt(id);
   // Only the editor's start needs it, so it is not read again after each write.
   const recovery = useQuery({ queryKey: ['recovery', id], queryFn: () => store.getRecovery(id) });
-  if (!receipt.data || recovery.data === undefined) return <Unread queries={[receipt, recovery]} />;
+  if (!receipt.data || recovery.data === undefined)
+    return <QueryFallback queries={[receipt, recovery]} />;
   return <Editor {...props} receipt={receipt.data} recovery={recovery.data} />;
 }
 

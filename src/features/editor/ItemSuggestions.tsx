@@ -1,7 +1,7 @@
 import { Chip, ChipRow } from '../../components/Chips';
-import { useStored } from '../../context/queries';
+import { useStoreQuery } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { plainAmount } from '../../domain/money';
+import { formatPlainAmount } from '../../domain/money';
 import type { ItemSuggestion } from '../../domain/store';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
@@ -13,7 +13,7 @@ function Offered({ id }: { id: string }) {
   const typed = useEditorValue(() => session.textOf(lineField(id, 'description')));
   const hasPrice = useEditorValue(() => session.textOf(lineField(id, 'price')) !== '');
   const currency = useEditorValue(({ form }) => typedCurrency(form));
-  const { data = [] } = useStored(['items', typed, currency], (store) =>
+  const { data = [] } = useStoreQuery(['items', typed, currency], (store) =>
     store.suggestItems(typed, currency),
   );
 
@@ -21,7 +21,7 @@ function Offered({ id }: { id: string }) {
     const price = lineField(id, 'price');
     session.set(lineField(id, 'description'), description);
     if (unitPrice === null) fields.focus(price);
-    else session.set(price, plainAmount(unitPrice, formats.mark));
+    else session.set(price, formatPlainAmount(unitPrice, formats.mark));
   }
 
   const useful = data.filter(

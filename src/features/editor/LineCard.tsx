@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { AccessibilityInfo, PixelRatio, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/Button';
 import { FieldLabel } from '../../components/Chips';
 import { Card, Row } from '../../components/Layout';
-import { Txt } from '../../components/Txt';
 import { space } from '../../design/tokens';
 import { t } from '../../i18n';
 import { useEditor } from './editorContext';
@@ -63,9 +63,9 @@ export const LineCard = memo(function LineCard({ id, index, count }: LineCardPro
     <Card style={styles.card}>
       <Row>
         <FieldLabel>{t('editor.item', { position })}</FieldLabel>
-        <Txt kind="amount" align="right" fill testID={`line-${position}-total`}>
+        <AppText kind="amount" align="right" fill testID={`line-${position}-total`}>
           <LiveAmount of={({ lineTotals }) => lineTotals.get(id)} />
-        </Txt>
+        </AppText>
       </Row>
       <Row gap="xxs" style={styles.top}>
         <EditorField

@@ -1,10 +1,10 @@
 import { useServices } from '../../context/services';
 import type { Hundredths } from '../../domain/money';
-import { LiveText } from '../../native/live';
+import { LiveText } from '../../native/views/live';
 import { useEditor } from './editorContext';
-import type { Reading } from './reading';
+import type { ParsedForm } from './reading';
 
-export function LiveAmount({ of }: { of(reading: Reading): Hundredths | undefined }) {
+export function LiveAmount({ of }: { of(reading: ParsedForm): Hundredths | undefined }) {
   const { formats } = useServices();
   const { session } = useEditor();
   function read() {

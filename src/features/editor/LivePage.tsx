@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
 import { Column } from '../../components/Layout';
 import { t } from '../../i18n';
-import { PagesView } from '../../native/PagesView';
+import { PagesView } from '../../native/views/PagesView';
 import { usePages } from '../preview';
 import { useEditor, useEditorValue } from './editorContext';
 

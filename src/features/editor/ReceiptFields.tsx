@@ -1,12 +1,12 @@
 import union from 'lodash/union';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow, Choices } from '../../components/Chips';
-import { DayField } from '../../components/DayField';
+import { Chip, ChipGroup, ChipRow } from '../../components/Chips';
+import { DayField } from '../../components/forms/DayField';
 import { Card, Column, Row } from '../../components/Layout';
-import { useSettings, useStored } from '../../context/queries';
+import { useSettings, useStoreQuery } from '../../context/queries';
 import type { Receipt } from '../../domain/records';
-import { problemText, t } from '../../i18n';
+import { t, translateIssue } from '../../i18n';
 import { TemplateChoices } from '../preview';
 import { useEditor, useEditorValue } from './editorContext';
 import { EditorField, EditorMessage, FieldWithMessage } from './EditorField';
@@ -20,11 +20,11 @@ export function PaymentChoices({ receipt }: { receipt: Receipt }) {
   const methods = union(paymentMethods, [receipt.paymentMethod, method]).filter(Boolean);
   if (methods.length === 0) return null;
   return (
-    <Choices
+    <ChipGroup
       label={t('field.paymentMethod')}
-      choices={methods.map((value) => ({ value, label: value }))}
+      options={methods.map((value) => ({ value, label: value }))}
       value={method}
-      onChoose={(chosen) => session.set('paymentMethod', chosen)}
+      onSelect={(chosen) => session.set('paymentMethod', chosen)}
     />
   );
 }
@@ -32,7 +32,7 @@ export function PaymentChoices({ receipt }: { receipt: Receipt }) {
 function NumberField({ id }: { id: string }) {
   const { session } = useEditor();
   const number = useEditorValue(({ form }) => form.number);
-  const { data: taken = null } = useStored(['numberTaken', id, number], async (store) =>
+  const { data: taken = null } = useStoreQuery(['numberTaken', id, number], async (store) =>
     (await store.isNumberTaken(number, id)) ? number : null,
   );
   useEffect(() => session.setTakenNumber(taken), [session, taken]);
@@ -56,7 +56,7 @@ function IssueDate() {
       label={FIELD_LABELS.issueDate}
       testID="issue-date"
       value={day}
-      error={fault && problemText(fault.message)}
+      error={fault && translateIssue(fault.message)}
       onChange={(chosen) => session.set('issueDate', chosen)}
     />
   );
@@ -68,7 +68,7 @@ function CurrencyField() {
   const { session } = useEditor();
   const { defaultCurrency } = useSettings();
   const typed = useEditorValue(({ form }) => form.currency.toUpperCase());
-  const { data: recent } = useStored(['currencies'], (store) => store.recentCurrencies());
+  const { data: recent } = useStoreQuery(['currencies'], (store) => store.listRecentCurrencies());
   return (
     <Column gap="xxs">
       <Row style={styles.currencyRow}>

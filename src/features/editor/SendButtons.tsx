@@ -21,7 +21,7 @@ export function SendButtons({ actions }: { actions: EditorActions }) {
       <Button
         kind="tonal"
         grow
-        label={t('move.issued.action')}
+        label={t('transition.issued.action')}
         testID="issue"
         disabled={!canIssue}
         onPress={actions.issue}

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Button, Tap } from '../../components/Button';
-import { useKeyboardOpen } from '../../components/keyboard';
+import { AppText, type AppTextProps } from '../../components/AppText';
+import { Button, Touchable } from '../../components/Button';
+import { useKeyboardOpen } from '../../components/forms/keyboard';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { BottomBar } from '../../components/Page';
-import { Txt, type TxtProps } from '../../components/Txt';
 import type { Totals } from '../../domain/totals';
 import { t } from '../../i18n';
 import { useEditor, useEditorValue } from './editorContext';
@@ -16,40 +16,45 @@ import { SendButtons } from './SendButtons';
 import type { EditorActions } from './useEditorActions';
 
 export const Disclaimer = () => (
-  <Txt kind="fine" color="soft">
+  <AppText kind="fine" color="textMuted">
     {t('disclaimer.text')}
-  </Txt>
+  </AppText>
 );
 
-const Figure = ({ of, ...text }: { of: keyof Totals } & TxtProps) => (
-  <Txt {...text}>
+const Figure = ({ of, ...text }: { of: keyof Totals } & AppTextProps) => (
+  <AppText {...text}>
     <LiveAmount of={({ totals }) => totals[of]} />
-  </Txt>
+  </AppText>
 );
 
 const Part = ({ label, of, testID }: { label: string; of: keyof Totals; testID: string }) => (
   <View accessible>
-    <Txt kind="caption" color="soft">
+    <AppText kind="caption" color="textMuted">
       {label}
-    </Txt>
+    </AppText>
     <Figure of={of} kind="amount" testID={testID} style={styles.part} />
   </View>
 );
 
-function Total({ kind }: Pick<TxtProps, 'kind'>) {
+function Total({ kind }: Pick<AppTextProps, 'kind'>) {
   const currency = useEditorValue(({ form, shown }) =>
     shown.has('currency') ? '' : typedCurrency(form),
   );
   const isPartial = useEditorValue(({ shown }) => [...shown.values()].some((it) => it.isLeftOut));
   return (
     <View accessible style={styles.total}>
-      <Txt kind="caption" color={isPartial ? 'onPeach' : 'soft'} align="right" testID="total-label">
+      <AppText
+        kind="caption"
+        color={isPartial ? 'onWarningContainer' : 'textMuted'}
+        align="right"
+        testID="total-label"
+      >
         {isPartial ? t('totals.partial') : `${t('totals.total')} ${currency}`}
-      </Txt>
+      </AppText>
       <Figure
         of="total"
         kind={kind}
-        color={isPartial ? 'soft' : 'primary'}
+        color={isPartial ? 'textMuted' : 'primary'}
         align="right"
         testID="total"
       />
@@ -83,9 +88,9 @@ function Status({ isBrief }: { isBrief: boolean }) {
         </Notice>
       )}
       {summary ? (
-        <Tap label={summary} testID="editor-fault" style={styles.fault} onPress={goToFault}>
+        <Touchable label={summary} testID="editor-fault" style={styles.fault} onPress={goToFault}>
           <Notice tone={isGentle ? 'quiet' : 'error'} icon="alert" text={summary} />
-        </Tap>
+        </Touchable>
       ) : (
         hasNoItems && !isBrief && <Notice tone="quiet" icon="info" text={t('editor.needsItem')} />
       )}

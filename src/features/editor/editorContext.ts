@@ -1,5 +1,5 @@
 import { createContext, useSyncExternalStore } from 'react';
-import { useProvided } from '../../context/services';
+import { useRequiredContext } from '../../context/services';
 import type { FocusKeeper } from './focusKeeper';
 import type { EditorState, Session } from './session';
 
@@ -9,7 +9,7 @@ export interface OpenEditor {
 }
 
 export const EditorContext = createContext<OpenEditor | null>(null);
-export const useEditor = (): OpenEditor => useProvided(EditorContext);
+export const useEditor = (): OpenEditor => useRequiredContext(EditorContext);
 
 /** Redraws only when the picked value changes, so `pick` must not build a new object. */
 export function useEditorValue<T>(pick: (state: EditorState) => T): T {

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { plainAmount, plainQuantity, plainRate } from '../../domain/money';
+import { formatPlainAmount, formatPlainPercent, formatPlainQuantity } from '../../domain/money';
+import type { DecimalMark } from '../../domain/parseNumber';
 import type { ReceiptWithLines } from '../../domain/receipt';
 import { DISCOUNT_TYPES } from '../../domain/totals';
-import type { DecimalMark } from '../../domain/typedNumber';
 
 const text = z.string();
 const lineSchema = z.object({ description: text, quantity: text, price: text });
@@ -41,7 +41,9 @@ export type FieldName =
 
 export const lineField = (id: string, part: keyof LineText): FieldName => `lines.${id}.${part}`;
 
-export function lineOf(name: FieldName | null): { id: string; part: keyof LineText } | null {
+export function parseLineField(
+  name: FieldName | null,
+): { id: string; part: keyof LineText } | null {
   const [scope, id = '', part] = name?.split('.') ?? [];
   return scope === 'lines' ? { id, part: part as keyof LineText } : null;
 }
@@ -52,16 +54,16 @@ export const isBlank = (line: LineText): boolean => !line.description.trim() && 
 
 export const typedCurrency = (form: EditorForm): string => form.currency.trim().toUpperCase();
 
-export function formOf(receipt: ReceiptWithLines, mark: DecimalMark): EditorForm {
+export function toForm(receipt: ReceiptWithLines, mark: DecimalMark): EditorForm {
   const typed = receipt.lines.map((line) => ({
     description: line.description,
-    quantity: plainQuantity(line.quantityMilli, mark),
-    price: plainAmount(line.unitPrice, mark),
+    quantity: formatPlainQuantity(line.quantityMilli, mark),
+    price: formatPlainAmount(line.unitPrice, mark),
   }));
   const lines = Object.fromEntries(
     (typed.length ? typed : [BLANK_LINE]).map((line, index) => [`line${index}`, line]),
   );
-  const discount = receipt.discountType === 'fixed' ? plainAmount : plainRate;
+  const discount = receipt.discountType === 'fixed' ? formatPlainAmount : formatPlainPercent;
   return {
     number: receipt.number,
     issueDate: receipt.issueDate,
@@ -73,7 +75,7 @@ export function formOf(receipt: ReceiptWithLines, mark: DecimalMark): EditorForm
     saveCustomer: false,
     discountType: receipt.discountType,
     discountValue: receipt.discountValue ? discount(receipt.discountValue, mark) : '',
-    taxRate: receipt.taxRateBp ? plainRate(receipt.taxRateBp, mark) : '',
+    taxRate: receipt.taxRateBp ? formatPlainPercent(receipt.taxRateBp, mark) : '',
     notes: receipt.notes,
     lines,
     order: Object.keys(lines),

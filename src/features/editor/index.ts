@@ -1,1 +1,2 @@
 export { EditorScreen } from './EditorScreen';
+export { RecoveryPrompt } from './RecoveryPrompt';

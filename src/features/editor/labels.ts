@@ -1,5 +1,5 @@
-import { problemText, t } from '../../i18n';
-import { lineOf, type FieldName, type LineText } from './form';
+import { t, translateIssue } from '../../i18n';
+import { parseLineField, type FieldName, type LineText } from './form';
 import type { EditorState } from './session';
 
 export const LINE_LABELS: Record<keyof LineText, string> = {
@@ -42,7 +42,7 @@ export function faultSummary(state: EditorState, isBrief = false): string {
 
   const fields = named
     .map(({ name }) => {
-      const line = lineOf(name);
+      const line = parseLineField(name);
       if (line) return lineFieldLabel(order.indexOf(line.id) + 1, line.part);
       return FIELD_LABELS[name as keyof typeof FIELD_LABELS];
     })
@@ -50,7 +50,7 @@ export function faultSummary(state: EditorState, isBrief = false): string {
   const more = shown.size - named.length;
   return [
     t(first.isLeftOut ? 'editor.leftOut' : 'editor.toFix', { fields }),
-    shown.size === 1 && !isBrief && problemText(first.message),
+    shown.size === 1 && !isBrief && translateIssue(first.message),
     more > 0 && t('editor.more', { more }),
   ]
     .filter(Boolean)

@@ -1,14 +1,18 @@
 import type * as z from 'zod/mini';
 import { numberField } from '../../domain/fields';
-import { FULL_RATE, MAX_SUBTOTAL, plainAmount, type Hundredths } from '../../domain/money';
-import { problem } from '../../domain/problems';
-import { lineContentSchema, partySchema, receiptFieldsSchema } from '../../domain/records';
+import { formatPlainAmount, FULL_RATE, MAX_SUBTOTAL, type Hundredths } from '../../domain/money';
+import type { DecimalMark } from '../../domain/parseNumber';
+import {
+  customerDetailsSchema,
+  lineContentSchema,
+  receiptFieldsSchema,
+} from '../../domain/records';
 import type { LineContent, ReceiptContent } from '../../domain/records';
 import { computeTotals, type Totals } from '../../domain/totals';
-import type { DecimalMark } from '../../domain/typedNumber';
+import { encodeIssue } from '../../domain/validation';
 import { lineField, type EditorForm, type FieldName, type LineText } from './form';
 
-export interface Fault {
+export interface FieldError {
   name: FieldName;
   message: string;
   /** The totals lack something because of it. */
@@ -16,13 +20,13 @@ export interface Fault {
 }
 
 /** What the typed text comes to. */
-export interface Reading {
+export interface ParsedForm {
   /** Null while any field is at fault. */
   content: ReceiptContent | null;
   totals: Totals;
   lineTotals: Map<string, Hundredths>;
   /** In the order of the screen. */
-  faults: Fault[];
+  faults: FieldError[];
   isDiscountCapped: boolean;
 }
 
@@ -30,7 +34,7 @@ interface LineReading {
   text: LineText;
   /** Null for a line that is blank, or whose figures can't be read. */
   line: LineContent | null;
-  faults: Fault[];
+  faults: FieldError[];
 }
 
 /** Most fields are the same from one key to the next, so each schema's last result is kept. */
@@ -45,7 +49,7 @@ function parsed<T>(schema: z.ZodMiniType<T>, text: string) {
 
 /** A field's value, or undefined after noting its fault. */
 function check<T>(
-  faults: Fault[],
+  faults: FieldError[],
   name: FieldName,
   schema: z.ZodMiniType<T>,
   text: string,
@@ -60,7 +64,7 @@ const sameText = (a: LineText, b: LineText) =>
   a.description === b.description && a.quantity === b.quantity && a.price === b.price;
 
 /** Makes the function that reads a form. It reads again only the lines whose text has changed. */
-export function createReader(mark: DecimalMark) {
+export function createFormParser(mark: DecimalMark) {
   const figures = {
     quantity: numberField('quantity', mark),
     price: numberField('amount', mark),
@@ -72,12 +76,12 @@ export function createReader(mark: DecimalMark) {
   const known = new Map<string, LineReading>();
 
   function readLine(id: string, text: LineText): LineReading {
-    const faults: Fault[] = [];
+    const faults: FieldError[] = [];
     const described = lineContentSchema.shape.description.safeParse(text.description);
     const descriptionProblem = described.error?.issues[0]?.message;
-    const isUndescribed = descriptionProblem === problem('required');
+    const isUndescribed = descriptionProblem === encodeIssue('required');
     if (descriptionProblem) {
-      const message = isUndescribed ? problem('needsDescription') : descriptionProblem;
+      const message = isUndescribed ? encodeIssue('needsDescription') : descriptionProblem;
       faults.push({ name: lineField(id, 'description'), message, isLeftOut: false });
     }
 
@@ -87,15 +91,15 @@ export function createReader(mark: DecimalMark) {
       if (value === null) faults.push({ name, message: missing, isLeftOut: true });
       return value;
     };
-    const quantityMilli = figure('quantity', problem('needsQuantity'));
-    const unitPrice = figure('price', problem('needsPrice'));
+    const quantityMilli = figure('quantity', encodeIssue('needsQuantity'));
+    const unitPrice = figure('price', encodeIssue('needsPrice'));
 
     if (isUndescribed && unitPrice === null) return { text, line: null, faults: [] };
     if (quantityMilli == null || unitPrice == null) return { text, line: null, faults };
     return { text, faults, line: { description: described.data ?? '', quantityMilli, unitPrice } };
   }
 
-  function readLines({ order, lines }: EditorForm, faults: Fault[]) {
+  function readLines({ order, lines }: EditorForm, faults: FieldError[]) {
     const ids: string[] = [];
     const priced: LineContent[] = [];
     for (const id of order) {
@@ -111,17 +115,18 @@ export function createReader(mark: DecimalMark) {
     return { ids, lines: priced };
   }
 
-  return function read(form: EditorForm, isNumberTaken: boolean): Reading {
-    const faults: Fault[] = [];
+  return function read(form: EditorForm, isNumberTaken: boolean): ParsedForm {
+    const faults: FieldError[] = [];
     const { ids, lines } = readLines(form, faults);
 
-    const party = (part: keyof EditorForm['customer']) =>
-      check(faults, `customer.${part}`, partySchema.shape[part], form.customer[part]) ?? '';
+    const details = (part: keyof EditorForm['customer']) =>
+      check(faults, `customer.${part}`, customerDetailsSchema.shape[part], form.customer[part]) ??
+      '';
     const customerSnapshot = {
-      name: party('name'),
-      email: party('email'),
-      phone: party('phone'),
-      address: party('address'),
+      name: details('name'),
+      email: details('email'),
+      phone: details('phone'),
+      address: details('address'),
     };
     const { discountType } = form;
     const terms = {
@@ -133,7 +138,7 @@ export function createReader(mark: DecimalMark) {
     const field = (name: 'number' | 'issueDate' | 'currency' | 'notes') =>
       check(faults, name, receiptFieldsSchema.shape[name], form[name]) ?? '';
     if (isNumberTaken) {
-      faults.push({ name: 'number', message: problem('numberTaken'), isLeftOut: false });
+      faults.push({ name: 'number', message: encodeIssue('numberTaken'), isLeftOut: false });
     }
     const content: ReceiptContent = {
       ...terms,
@@ -155,7 +160,7 @@ export function createReader(mark: DecimalMark) {
       const total = pricing.lineTotals[index];
       if (total != null) lineTotals.set(id, total);
       else {
-        const message = problem('subtotalTooLarge', plainAmount(MAX_SUBTOTAL, mark));
+        const message = encodeIssue('subtotalTooLarge', formatPlainAmount(MAX_SUBTOTAL, mark));
         faults.push({ name: lineField(id, 'price'), message, isLeftOut: true });
       }
     });

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { line, receipt, SALE } from '../../../test/support/receipts';
-import { contentOf } from '../../domain/receipt';
+import { toContent } from '../../domain/receipt';
 import { recoveredForm } from './form';
 import { faultSummary } from './labels';
 import { createSession, PAUSE_MS } from './session';
@@ -79,7 +79,7 @@ test.each(['.', ','])('opening and saving changes nothing, with the mark %s', (m
     taxRateBp: 950,
     lines: [line('Flour', 123_450, 200), line('Nails', 1, 1_250_000)],
   };
-  expect(open(sale, mark).reading().content).toEqual(contentOf(receipt(sale)));
+  expect(open(sale, mark).reading().content).toEqual(toContent(receipt(sale)));
 });
 
 test('lines move, and removed ones come back in their places', () => {

@@ -1,16 +1,16 @@
 import isEqual from 'lodash/isEqual';
 import { createFormControl, get, type Path, type PathValue } from 'react-hook-form';
-import { unpackProblem, type ProblemCode } from '../../domain/problems';
-import { contentOf, withContent, type ReceiptWithLines } from '../../domain/receipt';
-import { LIMITS } from '../../domain/text';
-import type { DecimalMark } from '../../domain/typedNumber';
-import { BLANK_LINE, formOf, lineOf, type EditorForm, type FieldName } from './form';
-import { createReader, type Fault, type Reading } from './reading';
+import { LIMITS } from '../../domain/limits';
+import type { DecimalMark } from '../../domain/parseNumber';
+import { applyContent, toContent, type ReceiptWithLines } from '../../domain/receipt';
+import { decodeIssue, type ValidationCode } from '../../domain/validation';
+import { BLANK_LINE, parseLineField, toForm, type EditorForm, type FieldName } from './form';
+import { createFormParser, type FieldError, type ParsedForm } from './reading';
 
 /** How long typing must pause before half-typed text is pointed out. */
 export const PAUSE_MS = 700;
 
-export interface ShownFault extends Fault {
+export interface ShownFault extends FieldError {
   /** The user is still at this field or line, and may be about to put it right. */
   isGentle: boolean;
 }
@@ -19,7 +19,7 @@ export interface EditorState {
   form: EditorForm;
   /** The same array until lines are added, moved or removed. */
   order: string[];
-  reading: Reading;
+  reading: ParsedForm;
   shown: Map<FieldName, ShownFault>;
   /** The field that had the focus last. A tap on a chip or button doesn't change it. */
   active: FieldName | null;
@@ -28,7 +28,7 @@ export interface EditorState {
   isEdited: boolean;
 }
 
-const ON_THE_WAY: ProblemCode[] = [
+const ON_THE_WAY: ValidationCode[] = [
   'required',
   'zero',
   'badGrouping',
@@ -39,12 +39,12 @@ const ON_THE_WAY: ProblemCode[] = [
 ];
 
 /** Whether more typing could make this text right, as "0." becomes "0.5". */
-function isHalfTyped({ name, message }: Fault, form: EditorForm): boolean {
+function isHalfTyped({ name, message }: FieldError, form: EditorForm): boolean {
   if (name === 'currency') return /^[a-z]{0,2}$/i.test(form.currency);
-  return ON_THE_WAY.includes(unpackProblem(message).code);
+  return ON_THE_WAY.includes(decodeIssue(message).code);
 }
 
-const placeOf = (name: FieldName | null) => lineOf(name)?.id ?? name;
+const placeOf = (name: FieldName | null) => parseLineField(name)?.id ?? name;
 const visible = (form: EditorForm) => ({
   ...form,
   order: null,
@@ -63,10 +63,10 @@ export interface SessionStart {
  * only what it changes, however many lines there are.
  */
 export function createSession({ receipt: opened, recovered, mark, newId }: SessionStart) {
-  let saved = formOf(opened, mark);
+  let saved = toForm(opened, mark);
   const start = recovered ?? saved;
   const control = createFormControl<EditorForm>({ defaultValues: start });
-  const read = createReader(mark);
+  const read = createFormParser(mark);
   const listeners = new Set<() => void>();
   let takenNumber: string | null = null;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
@@ -189,7 +189,9 @@ export function createSession({ receipt: opened, recovered, mark, newId }: Sessi
       const { content } = state.reading;
       if (receipt === opened || !content) return;
       const { customerId } = receipt;
-      if (!isEqual(contentOf(withContent(receipt, { ...content, customerId })), contentOf(receipt)))
+      if (
+        !isEqual(toContent(applyContent(receipt, { ...content, customerId })), toContent(receipt))
+      )
         return;
       // The customer is saved now, so another name must not be saved over them.
       set('saveCustomer', false);

@@ -1,7 +1,7 @@
 import { useOverlays } from '../../context/overlays';
-import { Refusal } from '../../domain/refusal';
-import { LIMITS } from '../../domain/text';
-import { failureText } from '../../i18n';
+import { AppError } from '../../domain/errors';
+import { LIMITS } from '../../domain/limits';
+import { translateError } from '../../i18n';
 import { useEditor } from './editorContext';
 import { lineField } from './form';
 
@@ -11,6 +11,6 @@ export function useAddLine(): () => void {
   return () => {
     const id = session.addLine();
     if (id) fields.focus(lineField(id, 'description'));
-    else toast(failureText(new Refusal('tooManyLines', String(LIMITS.lines))));
+    else toast(translateError(new AppError('tooManyLines', String(LIMITS.lines))));
   };
 }

@@ -1,12 +1,12 @@
-import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
 import type { ReceiptContent } from '../../domain/records';
-import type { Move } from '../../domain/status';
+import type { StatusTransition } from '../../domain/status';
 import { t } from '../../i18n';
-import { storedReceipt } from '../../services/pdf';
-import { useConfirmMove } from '../receipts';
+import { loadReceipt } from '../../services/pdf';
+import { useConfirmTransition } from '../receipts';
 import { useEditor, useEditorValue } from './editorContext';
 
 export interface EditorActions {
@@ -19,16 +19,16 @@ export interface EditorActions {
 
 export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): EditorActions {
   const { id } = route.params;
-  const kit = useServices();
+  const deps = useServices();
   const { session } = useEditor();
-  const confirmMove = useConfirmMove();
+  const confirmTransition = useConfirmTransition();
   const task = useTask<'save' | 'move'>();
 
-  async function commit(moves: Move[] = []): Promise<boolean> {
+  async function commit(transitions: StatusTransition[] = []): Promise<boolean> {
     const { reading } = session.getState();
     if (!reading.content) return false;
-    await kit.store.saveDraft(id, reading.content, moves);
-    session.followStored(await storedReceipt(kit, id));
+    await deps.store.saveDraft(id, reading.content, transitions);
+    session.followStored(await loadReceipt(deps, id));
     return true;
   }
 
@@ -38,12 +38,12 @@ export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): 
     if (content && navigation.isFocused()) act(content);
   };
 
-  const moveTo = (to: Move, moves: Move[], action?: string) =>
+  const moveTo = (to: StatusTransition, transitions: StatusTransition[], action?: string) =>
     whenValid(({ number }) =>
       task.run('move', async () => {
-        if (!(await confirmMove(to, number, action)) || !(await commit(moves))) return;
+        if (!(await confirmTransition(to, number, action)) || !(await commit(transitions))) return;
         session.markSettled();
-        kit.device.acknowledge();
+        deps.device.vibrateSuccess();
         navigation.popTo('Detail', { id, shareNow: to === 'paid' });
       }),
     );

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
-import { failureText, t } from '../../i18n';
+import { t, translateError } from '../../i18n';
 import { useEditor } from './editorContext';
 
 const WITHIN_MS = 350;
@@ -22,9 +22,9 @@ export function useRecovery(id: string): string | null {
     let { form } = session.getState();
     const keep = debounce(
       () => {
-        store.keepRecovery(id, session.hasChanges() ? JSON.stringify(form) : null).then(
+        store.saveRecovery(id, session.hasChanges() ? JSON.stringify(form) : null).then(
           () => setFailure(null),
-          (error) => setFailure(t('editor.recoveryFailed', { reason: failureText(error) })),
+          (error) => setFailure(t('editor.recoveryFailed', { reason: translateError(error) })),
         );
       },
       WITHIN_MS,
@@ -44,7 +44,7 @@ export function useRecovery(id: string): string | null {
       // Changes are left only if a crash took the screen down, and then they must be kept.
       if (session.hasChanges()) return keep.flush();
       keep.cancel();
-      store.abandonEdit(id).catch((error) => toast(failureText(error)));
+      store.abandonEdit(id).catch((error) => toast(translateError(error)));
     };
   }, [id, session, store, toast]);
 

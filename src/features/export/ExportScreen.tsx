@@ -1,26 +1,26 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Choices } from '../../components/Chips';
-import { DayRange, useCheckedForm } from '../../components/form';
+import { ChipGroup } from '../../components/Chips';
+import { FormDayRange, useZodForm } from '../../components/forms/hookForm';
 import { Progress } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Txt } from '../../components/Txt';
-import { useSendFile } from '../../components/useSendFile';
+import { useSendFile } from '../../components/sheets/useSendFile';
 import { useOverlays } from '../../context/overlays';
-import { useStored } from '../../context/queries';
+import { useStoreQuery } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
-import { dayOf } from '../../domain/day';
-import { NO_FILTER } from '../../domain/defaults';
-import { dayRangeFields, inOrder } from '../../domain/fields';
+import { toDay } from '../../domain/day';
+import { EMPTY_FILTER } from '../../domain/defaults';
+import { checkRangeOrder, dayRangeFields } from '../../domain/fields';
 import type { ReceiptFilter } from '../../domain/records';
 import { t } from '../../i18n';
-import { batchCsv, sharePdfs, type BatchProgress } from '../../services/exports';
+import { createBatchCsv, sharePdfs, type BatchProgress } from '../../services/exports';
 
-const rangeSchema = z.object(dayRangeFields).check(inOrder('from', 'to'));
+const rangeSchema = z.object(dayRangeFields).check(checkRangeOrder('from', 'to'));
 const SCOPES = (['list', 'range'] as const).map((value) => ({
   value,
   label: t(`exports.${value}`),
@@ -28,11 +28,11 @@ const SCOPES = (['list', 'range'] as const).map((value) => ({
 }));
 
 function Actions({ filter }: { filter: ReceiptFilter }) {
-  const kit = useServices();
+  const deps = useServices();
   const { toast } = useOverlays();
   const sendFile = useSendFile();
   const task = useTask<'csv' | 'pdfs'>();
-  const { data: total } = useStored(['count', filter], (store) => store.countReceipts(filter));
+  const { data: total } = useStoreQuery(['count', filter], (store) => store.countReceipts(filter));
   const [progress, setProgress] = useState<BatchProgress | null>(null);
   const batch = useRef<AbortController>(null);
   useEffect(() => () => batch.current?.abort(), []);
@@ -40,7 +40,7 @@ function Actions({ filter }: { filter: ReceiptFilter }) {
   const shareAll = () =>
     task.run('pdfs', async () => {
       batch.current = new AbortController();
-      const reached = await sharePdfs(kit, filter, setProgress, batch.current.signal).finally(() =>
+      const reached = await sharePdfs(deps, filter, setProgress, batch.current.signal).finally(() =>
         setProgress(null),
       );
       if (reached.current < reached.total) toast(t('exports.stopped', { ...reached }));
@@ -64,16 +64,16 @@ function Actions({ filter }: { filter: ReceiptFilter }) {
   }
   return (
     <>
-      <Txt kind="strong" testID="export-count">
+      <AppText kind="strong" testID="export-count">
         {t('exports.matching', { total: total ?? '' })}
-      </Txt>
+      </AppText>
       <Button
         icon="csv"
         label={t('detail.exportCsv')}
         testID="export-batch-csv"
         disabled={!total}
         busy={task.running === 'csv'}
-        onPress={() => task.run('csv', async () => sendFile(await batchCsv(kit, filter)))}
+        onPress={() => task.run('csv', async () => sendFile(await createBatchCsv(deps, filter)))}
       />
       <Button
         kind="tonal"
@@ -88,16 +88,16 @@ function Actions({ filter }: { filter: ReceiptFilter }) {
 }
 
 export function ExportScreen({ route }: ScreenProps<'Export'>) {
-  const today = dayOf(useServices().now());
+  const today = toDay(useServices().now());
   const [scope, setScope] = useState<'list' | 'range'>('list');
-  const { control } = useCheckedForm(rangeSchema, { from: `${today.slice(0, 8)}01`, to: today });
+  const { control } = useZodForm(rangeSchema, { from: `${today.slice(0, 8)}01`, to: today });
   const range = rangeSchema.safeParse(useWatch({ control })).data;
-  const filter = scope === 'list' ? route.params.filter : range && { ...NO_FILTER, ...range };
+  const filter = scope === 'list' ? route.params.filter : range && { ...EMPTY_FILTER, ...range };
 
   return (
     <Page>
-      <Choices label={t('exports.scope')} choices={SCOPES} value={scope} onChoose={setScope} />
-      {scope === 'range' && <DayRange control={control} testID="export" />}
+      <ChipGroup label={t('exports.scope')} options={SCOPES} value={scope} onSelect={setScope} />
+      {scope === 'range' && <FormDayRange control={control} testID="export" />}
       {filter && <Actions filter={filter} />}
     </Page>
   );

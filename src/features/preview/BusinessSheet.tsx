@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
-import { BusinessFields } from '../../components/BusinessFields';
 import { Button } from '../../components/Button';
-import { useCheckedForm } from '../../components/form';
-import { Sheet } from '../../components/Sheet';
-import { SheetSave } from '../../components/SheetSave';
+import { BusinessFields } from '../../components/forms/BusinessFields';
+import { useZodForm } from '../../components/forms/hookForm';
+import { Sheet } from '../../components/sheets/Sheet';
+import { SheetSaveButton } from '../../components/sheets/SheetSaveButton';
 import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
 import { requiredText } from '../../domain/fields';
@@ -15,7 +15,7 @@ const schema = z.object({ ...businessSchema.shape, name: requiredText() });
 /** Takes the business details on the spot. It closes with true if the user wants to go on. */
 export function BusinessSheet({ close }: { close(goOn?: true): void }) {
   const { store } = useServices();
-  const form = useCheckedForm(schema, useSettings().business);
+  const form = useZodForm(schema, useSettings().business);
   const save = form.handleSubmit(async (business) => {
     await store.updateSettings({ business });
     close(true);
@@ -24,7 +24,7 @@ export function BusinessSheet({ close }: { close(goOn?: true): void }) {
   return (
     <Sheet title={t('preview.addBusiness')} body={t('preview.addBusinessBody')}>
       <BusinessFields control={form.control} />
-      <SheetSave save={save} testID="business-save" messageTestID="business" />
+      <SheetSaveButton save={save} testID="business-save" messageTestID="business" />
       <Button
         kind="plain"
         label={t('preview.skipBusiness')}

@@ -1,9 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Button, IconButton, Tap } from '../../components/Button';
-import { Choices } from '../../components/Chips';
-import { Unread } from '../../components/EmptyState';
+import { Button, IconButton, Touchable } from '../../components/Button';
+import { ChipGroup } from '../../components/Chips';
+import { QueryFallback } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { BottomBar, pageStyles, Screen } from '../../components/Page';
@@ -15,7 +15,7 @@ import { space } from '../../design/tokens';
 import type { ReceiptWithLines } from '../../domain/receipt';
 import { PAPERS } from '../../domain/records';
 import { t } from '../../i18n';
-import { PagesView } from '../../native/PagesView';
+import { PagesView } from '../../native/views/PagesView';
 import { TemplateChoices } from './TemplateChoices';
 import { usePages } from './usePages';
 import { useSendPdf } from './useSendPdf';
@@ -84,13 +84,13 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
       <Column style={[pageStyles.column, styles.options]}>
         <Row>
           <Column fill>
-            <Choices
+            <ChipGroup
               label={t('preview.paper')}
               hideLabel
               scrolls
-              choices={PAPER_CHOICES}
+              options={PAPER_CHOICES}
               value={paper}
-              onChoose={(chosen) =>
+              onSelect={(chosen) =>
                 choosing.run('choose', () => store.updateSettings({ paper: chosen }))
               }
             />
@@ -106,20 +106,20 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
           />
         )}
         {lacksBusiness && (
-          <Tap
+          <Touchable
             label={t('preview.addBusiness')}
             testID="add-business"
             onPress={() => choosing.run('choose', offerBusiness)}
           >
             <Notice tone="warning" icon="add" text={t('preview.addBusiness')} />
-          </Tap>
+          </Touchable>
         )}
       </Column>
       <Column fill>
         {pages.data ? (
           <PagesView pages={pages.data} label={pages.data.title} testID="pdf-frame" zoom={zoom} />
         ) : (
-          <Unread queries={[pages]} />
+          <QueryFallback queries={[pages]} />
         )}
       </Column>
       <BottomBar>
@@ -138,7 +138,7 @@ export function PreviewScreen(props: ScreenProps<'Preview'>) {
   return receipt.data ? (
     <Preview {...props} receipt={receipt.data} />
   ) : (
-    <Unread queries={[receipt]} />
+    <QueryFallback queries={[receipt]} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { Choices } from '../../components/Chips';
+import { ChipGroup } from '../../components/Chips';
 import { useOverlays } from '../../context/overlays';
 import { useSettings, useTemplates } from '../../context/queries';
 import { t } from '../../i18n';
@@ -21,13 +21,13 @@ export function TemplateChoices({ value, stored, inStrip, onChoose }: TemplateCh
   }));
   const isLocked = (id: string) => choices.some((choice) => choice.value === id && choice.locked);
   return (
-    <Choices
+    <ChipGroup
       label={t('field.template')}
       hideLabel={inStrip}
       scrolls={inStrip}
-      choices={choices}
+      options={choices}
       value={value}
-      onChoose={(id) => (isLocked(id) ? void openUpgrade() : onChoose(id))}
+      onSelect={(id) => (isLocked(id) ? void openUpgrade() : onChoose(id))}
     />
   );
 }

@@ -1,14 +1,14 @@
-import { useStored } from '../../context/queries';
+import { useStoreQuery } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { withContent } from '../../domain/receipt';
+import { applyContent } from '../../domain/receipt';
 import type { ReceiptContent } from '../../domain/records';
-import { pagesOf, storedReceipt } from '../../services/pdf';
+import { loadPages, loadReceipt } from '../../services/pdf';
 
 /** A receipt's pages: as it is stored or, with `unsaved`, as it would be. */
 export function usePages(id: string, unsaved?: ReceiptContent) {
-  const kit = useServices();
-  return useStored(['pages', id, unsaved], async () => {
-    const stored = await storedReceipt(kit, id);
-    return pagesOf(kit, unsaved ? withContent(stored, unsaved) : stored);
+  const deps = useServices();
+  return useStoreQuery(['pages', id, unsaved], async () => {
+    const stored = await loadReceipt(deps, id);
+    return loadPages(deps, unsaved ? applyContent(stored, unsaved) : stored);
   });
 }

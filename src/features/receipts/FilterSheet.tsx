@@ -2,18 +2,19 @@ import xor from 'lodash/xor';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { Button } from '../../components/Button';
-import { Choices } from '../../components/Chips';
-import { BoundText, DayRange, useCheckedForm } from '../../components/form';
+import { ChipGroup } from '../../components/Chips';
+import { FormDayRange, FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Row } from '../../components/Layout';
-import { CancelButton, Sheet } from '../../components/Sheet';
-import { SheetSave } from '../../components/SheetSave';
+import { CancelButton, Sheet } from '../../components/sheets/Sheet';
+import { SheetSaveButton } from '../../components/sheets/SheetSaveButton';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
-import { useProGate, useTask } from '../../context/useTask';
+import { useProGate } from '../../context/useProGate';
+import { useTask } from '../../context/useTask';
 import { savedViewSchema, type ReceiptFilter } from '../../domain/records';
 import { STATUSES } from '../../domain/status';
 import { t } from '../../i18n';
-import { criteriaSchema, typedCriteria, type Criteria } from './filterForm';
+import { criteriaSchema, toCriteriaForm, type Criteria } from './filterForm';
 import { ProFilters } from './ProFilters';
 
 const STATUS_CHOICES = STATUSES.map((value) => ({
@@ -25,21 +26,21 @@ const nameSchema = z.pick(savedViewSchema, { name: true });
 
 function ViewNameSheet({ filter, close }: { filter: ReceiptFilter; close(saved?: true): void }) {
   const { store } = useServices();
-  const form = useCheckedForm(nameSchema, { name: '' });
+  const form = useZodForm(nameSchema, { name: '' });
   const save = form.handleSubmit(async ({ name }) => {
     await store.saveView(name, filter);
     close(true);
   });
   return (
     <Sheet title={t('filter.saveView')}>
-      <BoundText
+      <FormTextField
         control={form.control}
         name="name"
         label={t('filter.viewName')}
         testID="view-name"
         autoFocus
       />
-      <SheetSave save={save} testID="confirm" messageTestID="view" />
+      <SheetSaveButton save={save} testID="confirm" messageTestID="view" />
       <CancelButton onPress={close} />
     </Sheet>
   );
@@ -53,10 +54,10 @@ interface FilterSheetProps {
 
 export function FilterSheet({ filter, onApply, close }: FilterSheetProps) {
   const { mark } = useServices().formats;
-  const { ask } = useOverlays();
+  const { showSheet: ask } = useOverlays();
   const gate = useProGate();
   const task = useTask<'view'>();
-  const form = useCheckedForm(criteriaSchema(mark), typedCriteria(filter, mark));
+  const form = useZodForm(criteriaSchema(mark), toCriteriaForm(filter, mark));
   const statuses = useWatch({ control: form.control, name: 'statuses' });
 
   // The list changes at once, behind the sheet as it slides away.
@@ -72,13 +73,13 @@ export function FilterSheet({ filter, onApply, close }: FilterSheetProps) {
 
   return (
     <Sheet title={t('filter.title')} testID="filter-sheet">
-      <Choices
+      <ChipGroup
         label={t('filter.status')}
-        choices={STATUS_CHOICES}
+        options={STATUS_CHOICES}
         value={statuses}
-        onChoose={(status) => form.setValue('statuses', xor(statuses, [status]))}
+        onSelect={(status) => form.setValue('statuses', xor(statuses, [status]))}
       />
-      <DayRange control={form.control} testID="filter" />
+      <FormDayRange control={form.control} testID="filter" />
       <ProFilters form={form} />
       <Row wrap>
         <Button

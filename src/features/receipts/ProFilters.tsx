@@ -1,17 +1,17 @@
 import union from 'lodash/union';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow, Choices, FieldLabel } from '../../components/Chips';
-import { BoundText } from '../../components/form';
+import { Chip, ChipGroup, ChipRow, FieldLabel } from '../../components/Chips';
+import { FormTextField } from '../../components/forms/hookForm';
+import { SearchBox, useSearch } from '../../components/forms/SearchBox';
 import { Column, Row } from '../../components/Layout';
-import { SearchBox, useSearch } from '../../components/SearchBox';
 import { useOverlays } from '../../context/overlays';
-import { useCustomers, useSettings, useStored } from '../../context/queries';
+import { useCustomers, useSettings, useStoreQuery } from '../../context/queries';
 import { t } from '../../i18n';
-import type { Criteria, TypedCriteria } from './filterForm';
+import type { Criteria, CriteriaForm } from './filterForm';
 
 interface Props {
-  form: UseFormReturn<TypedCriteria, unknown, Criteria>;
+  form: UseFormReturn<CriteriaForm, unknown, Criteria>;
 }
 
 const ANY = { value: null, label: t('common.any') };
@@ -24,7 +24,7 @@ function CustomerFilter({ form }: Props) {
   const { data: found = [] } = useCustomers(search.query);
   if (!all) return null;
 
-  const nameOf = (id: string) =>
+  const findName = (id: string) =>
     all.find((customer) => customer.id === id)?.name ?? t('filter.deletedCustomer');
   const ids = union(
     found.slice(0, CUSTOMERS_SHOWN).map(({ id }) => id),
@@ -32,11 +32,11 @@ function CustomerFilter({ form }: Props) {
   );
   return (
     <Column>
-      <Choices<string | null>
+      <ChipGroup<string | null>
         label={t('editor.savedCustomer')}
-        choices={[ANY, ...ids.map((id) => ({ value: id, label: nameOf(id) }))]}
+        options={[ANY, ...ids.map((id) => ({ value: id, label: findName(id) }))]}
         value={chosenId}
-        onChoose={(id) => form.setValue('customerId', id)}
+        onSelect={(id) => form.setValue('customerId', id)}
       />
       {all.length > CUSTOMERS_SHOWN && (
         <SearchBox search={search} label={t('filter.findCustomer')} testID="filter-customer" />
@@ -48,24 +48,29 @@ function CustomerFilter({ form }: Props) {
 function Unlocked({ form }: Props) {
   const { paymentMethods } = useSettings();
   const method = useWatch({ control: form.control, name: 'paymentMethod' });
-  const { data: used } = useStored(['usedMethods'], (store) => store.usedPaymentMethods());
+  const { data: used } = useStoreQuery(['usedMethods'], (store) => store.listUsedPaymentMethods());
   const amount = { control: form.control, keypad: 'decimal', style: styles.half } as const;
   return (
     <>
       <Row gap="sm" style={styles.pair}>
-        <BoundText
+        <FormTextField
           {...amount}
           name="minTotal"
           affects="maxTotal"
           label={t('filter.minTotal')}
           testID="filter-min"
         />
-        <BoundText {...amount} name="maxTotal" label={t('filter.maxTotal')} testID="filter-max" />
+        <FormTextField
+          {...amount}
+          name="maxTotal"
+          label={t('filter.maxTotal')}
+          testID="filter-max"
+        />
       </Row>
       <CustomerFilter form={form} />
-      <Choices<string | null>
+      <ChipGroup<string | null>
         label={t('field.paymentMethod')}
-        choices={[
+        options={[
           ANY,
           ...union(paymentMethods, used, method ? [method] : []).map((value) => ({
             value,
@@ -73,7 +78,7 @@ function Unlocked({ form }: Props) {
           })),
         ]}
         value={method}
-        onChoose={(chosen) => form.setValue('paymentMethod', chosen)}
+        onSelect={(chosen) => form.setValue('paymentMethod', chosen)}
       />
     </>
   );

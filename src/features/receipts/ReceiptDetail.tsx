@@ -1,27 +1,27 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Unread } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
 import { Card, Column, Row, TwoColumns } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { BottomBar, Page } from '../../components/Page';
-import { useConfirmDelete } from '../../components/Sheet';
+import { useConfirmDelete } from '../../components/sheets/Sheet';
+import { useSendFile } from '../../components/sheets/useSendFile';
 import { StatusPill } from '../../components/StatusPill';
-import { Txt } from '../../components/Txt';
-import { useSendFile } from '../../components/useSendFile';
 import { useReceipt } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
-import { movesFrom, needsLines, type Move } from '../../domain/status';
+import { getTransitions, needsLines, type StatusTransition } from '../../domain/status';
 import type { ReceiptWithHistory } from '../../domain/store';
 import { t } from '../../i18n';
-import { receiptCsv } from '../../services/exports';
+import { createReceiptCsv } from '../../services/exports';
 import { useSendPdf } from '../preview';
 import { Details, History, Items } from './ReceiptFacts';
-import { isEnding, useConfirmMove } from './useConfirmMove';
+import { isTerminal, useConfirmTransition } from './useConfirmTransition';
 
-const MOVE_IDS: Record<Move, string> = {
+const TRANSITION_TEST_IDS: Record<StatusTransition, string> = {
   issued: 'status-issue',
   paid: 'status-paid',
   refunded: 'status-refund',
@@ -30,36 +30,36 @@ const MOVE_IDS: Record<Move, string> = {
 
 function Summary({ receipt }: { receipt: ReceiptWithHistory }) {
   const { store, formats } = useServices();
-  const confirmMove = useConfirmMove();
-  const task = useTask<Move>();
+  const confirmTransition = useConfirmTransition();
+  const task = useTask<StatusTransition>();
   const { id, number, status, lines } = receipt;
-  const move = (to: Move) =>
-    task.run(to, async () => (await confirmMove(to, number)) && store.changeStatus(id, to));
+  const move = (to: StatusTransition) =>
+    task.run(to, async () => (await confirmTransition(to, number)) && store.changeStatus(id, to));
 
   return (
     <Column gap="sm">
       <Column>
         <Row wrap style={{ justifyContent: 'space-between' }}>
-          <Txt kind="total" style={{ flexShrink: 1 }}>
+          <AppText kind="total" style={{ flexShrink: 1 }}>
             {formats.money(receipt.total, receipt.currency)}
-          </Txt>
+          </AppText>
           <StatusPill status={status} testID="status" />
         </Row>
-        <Txt color="soft">
+        <AppText color="textMuted">
           {[formats.day(receipt.issueDate), receipt.customerSnapshot.name]
             .filter(Boolean)
             .join(' · ')}
-        </Txt>
+        </AppText>
       </Column>
-      {movesFrom(status).length > 0 && (
+      {getTransitions(status).length > 0 && (
         <Row wrap>
-          {movesFrom(status).map((to) => (
+          {getTransitions(status).map((to) => (
             <Button
               key={to}
-              kind={isEnding(to) ? 'danger' : 'tonal'}
-              grow={!isEnding(to)}
-              label={t(`move.${to}.action`)}
-              testID={MOVE_IDS[to]}
+              kind={isTerminal(to) ? 'danger' : 'tonal'}
+              grow={!isTerminal(to)}
+              label={t(`transition.${to}.action`)}
+              testID={TRANSITION_TEST_IDS[to]}
               disabled={needsLines(to) && lines.length === 0}
               onPress={() => move(to)}
             />
@@ -76,7 +76,7 @@ function Detail({
   receipt,
 }: ScreenProps<'Detail'> & { receipt: ReceiptWithHistory }) {
   const { id, number } = receipt;
-  const kit = useServices();
+  const deps = useServices();
   const { offerBusiness, send } = useSendPdf(receipt);
   const sendFile = useSendFile();
   const confirmDelete = useConfirmDelete();
@@ -85,16 +85,16 @@ function Detail({
 
   const sendTo = (to: 'share' | 'save') =>
     task.run(to, async () => (await offerBusiness()) && send(to));
-  const exportCsv = () => task.run('csv', async () => sendFile(await receiptCsv(kit, id)));
+  const exportCsv = () => task.run('csv', async () => sendFile(await createReceiptCsv(deps, id)));
   const duplicate = () =>
     task.run('duplicate', async () => {
       if (navigation.isFocused())
-        navigation.navigate('Editor', { id: await kit.store.duplicate(id) });
+        navigation.navigate('Editor', { id: await deps.store.duplicate(id) });
     });
   const remove = () =>
     task.run('delete', async () => {
       if (!(await confirmDelete(number, t('detail.deleteBody')))) return;
-      await kit.store.deleteDraft(id);
+      await deps.store.deleteDraft(id);
       navigation.goBack();
     });
 
@@ -188,6 +188,6 @@ function Detail({
 export function ReceiptDetail(props: ScreenProps<'Detail'>) {
   const { id } = props.route.params;
   const receipt = useReceipt(id);
-  if (receipt.data?.id !== id) return <Unread queries={[receipt]} />;
+  if (receipt.data?.id !== id) return <QueryFallback queries={[receipt]} />;
   return <Detail key={id} {...props} receipt={receipt.data} />;
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText, type AppTextProps } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, Column, Group, Row } from '../../components/Layout';
-import { Txt, type TxtProps } from '../../components/Txt';
 import { useTemplates } from '../../context/queries';
 import { useServices } from '../../context/services';
 import type { ReceiptWithHistory } from '../../domain/store';
@@ -15,16 +15,16 @@ interface Props {
 
 const FIRST_LINES = 20;
 
-function Fact({ label, value, ...look }: { label: string; value?: string } & TxtProps) {
+function Fact({ label, value, ...look }: { label: string; value?: string } & AppTextProps) {
   if (!value) return null;
   return (
     <Row wrap accessible style={styles.fact}>
-      <Txt color="soft" style={styles.label}>
+      <AppText color="textMuted" style={styles.label}>
         {label}
-      </Txt>
-      <Txt align="right" selectable {...look} style={styles.value}>
+      </AppText>
+      <AppText align="right" selectable {...look} style={styles.value}>
         {value}
-      </Txt>
+      </AppText>
     </Row>
   );
 }
@@ -36,10 +36,10 @@ export function Items({ receipt }: Props) {
   return (
     <Group title={t('editor.items')}>
       <Card>
-        {lines.length === 0 && <Txt color="soft">{t('detail.noItems')}</Txt>}
+        {lines.length === 0 && <AppText color="textMuted">{t('detail.noItems')}</AppText>}
         {(showsAll ? lines : lines.slice(0, FIRST_LINES)).map((line, index) => (
           <Column key={index} accessible>
-            <Txt kind="strong">{line.description}</Txt>
+            <AppText kind="strong">{line.description}</AppText>
             <Fact
               label={`${quantity(line.quantityMilli)} × ${amount(line.unitPrice)}`}
               value={amount(line.lineTotal)}
@@ -95,8 +95,8 @@ export function Details({ receipt }: Props) {
         <Fact label={t('field.template')} value={template?.name} />
         {receipt.notes !== '' && (
           <Column>
-            <Txt color="soft">{t('field.notes')}</Txt>
-            <Txt selectable>{receipt.notes}</Txt>
+            <AppText color="textMuted">{t('field.notes')}</AppText>
+            <AppText selectable>{receipt.notes}</AppText>
           </Column>
         )}
       </Card>
@@ -105,7 +105,7 @@ export function Details({ receipt }: Props) {
 }
 
 export function History({ receipt }: Props) {
-  const { moment } = useServices().formats;
+  const { dateTime: moment } = useServices().formats;
   return (
     <Group title={t('detail.history')}>
       <Card testID="status-history">

@@ -1,24 +1,25 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { Allowance } from '../../components/Allowance';
+import { AllowanceBanner } from '../../components/AllowanceBanner';
 import { Button, IconButton } from '../../components/Button';
-import { EmptyState, Unread } from '../../components/EmptyState';
+import { EmptyState, QueryFallback } from '../../components/EmptyState';
+import { SearchBox, useSearch } from '../../components/forms/SearchBox';
 import { HeaderButton } from '../../components/HeaderButton';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { RecordList } from '../../components/RecordList';
-import { SearchBox, useSearch } from '../../components/SearchBox';
 import { useOverlays } from '../../context/overlays';
 import { LIST_KEY } from '../../context/queries';
-import { useStack } from '../../context/routes';
+import { useStackNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
-import { useProGate, useTask } from '../../context/useTask';
+import { useProGate } from '../../context/useProGate';
+import { useTask } from '../../context/useTask';
 import { usePalette } from '../../design/theme';
-import { NO_FILTER } from '../../domain/defaults';
+import { EMPTY_FILTER } from '../../domain/defaults';
 import type { ReceiptFilter } from '../../domain/records';
 import type { ReceiptSummary } from '../../domain/store';
 import { t } from '../../i18n';
-import { criteriaInWords, type Criteria } from './filterForm';
+import { describeCriteria, type Criteria } from './filterForm';
 import { FilterSheet } from './FilterSheet';
 import { ReceiptRow } from './ReceiptRow';
 import { SavedViews } from './SavedViews';
@@ -38,18 +39,18 @@ function useReceiptPages(filter: ReceiptFilter) {
 
 export function ReceiptList() {
   const { store } = useServices();
-  const { ask } = useOverlays();
-  const stack = useStack();
+  const { showSheet: ask } = useOverlays();
+  const stack = useStackNavigation();
   const palette = usePalette();
   const gate = useProGate();
   const task = useTask<'new' | 'filter'>();
   const search = useSearch();
-  const [criteria, setCriteria] = useState<Criteria>(NO_FILTER);
+  const [criteria, setCriteria] = useState<Criteria>(EMPTY_FILTER);
 
   const filter = useMemo(() => ({ ...criteria, query: search.query }), [criteria, search.query]);
   const pages = useReceiptPages(filter);
   const receipts = useMemo(() => pages.data?.pages.flat() ?? [], [pages.data]);
-  const filtered = criteriaInWords(criteria);
+  const filtered = describeCriteria(criteria);
 
   function show(chosen: ReceiptFilter) {
     setCriteria(chosen);
@@ -68,14 +69,14 @@ export function ReceiptList() {
     );
 
   const empty = !pages.data ? (
-    <Unread queries={[pages]} />
+    <QueryFallback queries={[pages]} />
   ) : filtered || search.query ? (
     <EmptyState icon="search" title={t('common.nothingMatches')} body={t('list.noMatchBody')}>
       <Button
         kind="tonal"
         label={t('list.showAll')}
         testID="show-all"
-        onPress={() => show(NO_FILTER)}
+        onPress={() => show(EMPTY_FILTER)}
       />
     </EmptyState>
   ) : (
@@ -95,10 +96,10 @@ export function ReceiptList() {
         <SearchBox search={search} label={t('list.search')} testID="search" />
         <IconButton
           icon="filter"
-          color={filtered ? 'onPrimary' : 'onMint'}
+          color={filtered ? 'onPrimary' : 'onPrimaryContainer'}
           label={t(filtered ? 'filter.titleOn' : 'filter.title')}
           testID="filter"
-          style={{ backgroundColor: filtered ? palette.primary : palette.mint }}
+          style={{ backgroundColor: filtered ? palette.primary : palette.primaryContainer }}
           onPress={openFilter}
         />
       </Row>
@@ -109,11 +110,11 @@ export function ReceiptList() {
             kind="plain"
             label={t('filter.clear')}
             testID="filter-clear"
-            onPress={() => setCriteria(NO_FILTER)}
+            onPress={() => setCriteria(EMPTY_FILTER)}
           />
         </Notice>
       )}
-      <Allowance offersPro />
+      <AllowanceBanner offersPro />
     </>
   );
 

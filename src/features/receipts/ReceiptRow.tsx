@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
-import { Txt } from '../../components/Txt';
-import { useStack } from '../../context/routes';
+import { useStackNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import type { ReceiptSummary } from '../../domain/store';
 import { t } from '../../i18n';
@@ -14,7 +14,7 @@ export const ReceiptRow = memo(function ReceiptRow(props: {
 }) {
   const { id, number, customerName, issueDate, status, total, currency } = props.receipt;
   const { formats } = useServices();
-  const stack = useStack();
+  const stack = useStackNavigation();
   const money = formats.money(total, currency);
   return (
     <ListRow
@@ -27,9 +27,9 @@ export const ReceiptRow = memo(function ReceiptRow(props: {
         label: `${money}, ${t(`status.${status}`)}`,
         node: (
           <View style={styles.figures}>
-            <Txt kind="amount" align="right">
+            <AppText kind="amount" align="right">
               {money}
-            </Txt>
+            </AppText>
             <StatusPill status={status} />
           </View>
         ),

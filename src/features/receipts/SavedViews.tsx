@@ -2,11 +2,12 @@ import isEqual from 'lodash/isEqual';
 import { IconButton } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chips';
 import { Row } from '../../components/Layout';
-import { useConfirmDelete } from '../../components/Sheet';
-import { useStored } from '../../context/queries';
+import { useConfirmDelete } from '../../components/sheets/Sheet';
+import { useStoreQuery } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { useProGate, useTask } from '../../context/useTask';
-import { NO_FILTER } from '../../domain/defaults';
+import { useProGate } from '../../context/useProGate';
+import { useTask } from '../../context/useTask';
+import { EMPTY_FILTER } from '../../domain/defaults';
 import type { ReceiptFilter, SavedView } from '../../domain/records';
 import { t } from '../../i18n';
 
@@ -17,7 +18,7 @@ interface SavedViewsProps {
 
 export function SavedViews({ filter, onChoose }: SavedViewsProps) {
   const { store } = useServices();
-  const { data: views = [] } = useStored(['views'], () => store.listViews());
+  const { data: views = [] } = useStoreQuery(['views'], () => store.listViews());
   const gate = useProGate();
   const confirmDelete = useConfirmDelete();
   const task = useTask<'remove'>();
@@ -38,8 +39,8 @@ export function SavedViews({ filter, onChoose }: SavedViewsProps) {
               role="checkbox"
               label={view.name}
               testID="saved-view"
-              chosen={isOn}
-              {...gate(() => onChoose(isOn ? NO_FILTER : view.filter))}
+              selected={isOn}
+              {...gate(() => onChoose(isOn ? EMPTY_FILTER : view.filter))}
             />
             <IconButton
               icon="close"

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { dayRangeFields, inOrder, numberField } from '../../domain/fields';
-import { plainAmount } from '../../domain/money';
+import { checkRangeOrder, dayRangeFields, numberField } from '../../domain/fields';
+import { formatPlainAmount } from '../../domain/money';
+import type { DecimalMark } from '../../domain/parseNumber';
 import { filterSchema, type ReceiptFilter } from '../../domain/records';
-import type { DecimalMark } from '../../domain/typedNumber';
 import { t } from '../../i18n';
 
 export type Criteria = Omit<ReceiptFilter, 'query'>;
@@ -17,12 +17,12 @@ export const criteriaSchema = (mark: DecimalMark) =>
       customerId: filterSchema.shape.customerId,
       paymentMethod: filterSchema.shape.paymentMethod,
     })
-    .check(inOrder('from', 'to'), inOrder('minTotal', 'maxTotal'));
+    .check(checkRangeOrder('from', 'to'), checkRangeOrder('minTotal', 'maxTotal'));
 
-export type TypedCriteria = z.input<ReturnType<typeof criteriaSchema>>;
+export type CriteriaForm = z.input<ReturnType<typeof criteriaSchema>>;
 
-export function typedCriteria(criteria: Criteria, mark: DecimalMark): TypedCriteria {
-  const amount = (value: number | null) => (value === null ? '' : plainAmount(value, mark));
+export function toCriteriaForm(criteria: Criteria, mark: DecimalMark): CriteriaForm {
+  const amount = (value: number | null) => (value === null ? '' : formatPlainAmount(value, mark));
   return {
     ...criteria,
     from: criteria.from ?? '',
@@ -33,7 +33,7 @@ export function typedCriteria(criteria: Criteria, mark: DecimalMark): TypedCrite
 }
 
 /** Names what is being filtered on. It is empty if nothing is. */
-export function criteriaInWords(criteria: Criteria): string {
+export function describeCriteria(criteria: Criteria): string {
   const { statuses, from, to, minTotal, maxTotal, customerId, paymentMethod } = criteria;
   return [
     ...statuses.map((status) => t(`status.${status}`)),

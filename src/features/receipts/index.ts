@@ -1,3 +1,3 @@
 export { ReceiptDetail } from './ReceiptDetail';
 export { ReceiptList } from './ReceiptList';
-export { useConfirmMove } from './useConfirmMove';
+export { useConfirmTransition } from './useConfirmTransition';

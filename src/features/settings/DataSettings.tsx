@@ -1,26 +1,26 @@
 import { useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { Card, Group } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice, Progress } from '../../components/Notice';
-import { useConfirm } from '../../components/Sheet';
-import { Txt } from '../../components/Txt';
-import { useSendFile } from '../../components/useSendFile';
+import { useConfirm } from '../../components/sheets/Sheet';
+import { useSendFile } from '../../components/sheets/useSendFile';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
-import { countsOf } from '../../documents/backup/format';
+import { countRecords } from '../../documents/backup/format';
 import type { OnProgress } from '../../domain/store';
 import { t } from '../../i18n';
-import { checkBackup, makeBackup, restoreBackup } from '../../services/backup';
-import { eraseEverything } from '../../services/erase';
+import { checkBackup, createBackup, restoreBackup } from '../../services/backup';
+import { deleteAllData } from '../../services/deleteAllData';
 import { EraseSheet } from './EraseSheet';
 import { RestoreSummary } from './RestoreSummary';
 
 type Job = 'backup' | 'restore' | 'erase';
 
 export function DataSettings() {
-  const kit = useServices();
-  const { ask, toast } = useOverlays();
+  const deps = useServices();
+  const { showSheet: ask, toast } = useOverlays();
   const confirm = useConfirm();
   const sendFile = useSendFile();
   const [progress, setProgress] = useState<{ label: string; fraction: number } | null>(null);
@@ -33,31 +33,31 @@ export function DataSettings() {
   }
 
   async function backUp() {
-    await sendFile(await showing(t('backup.making'), (report) => makeBackup(kit, report)));
+    await sendFile(await showing(t('backup.making'), (report) => createBackup(deps, report)));
   }
 
   async function restore() {
-    const file = await kit.device.pickFile();
+    const file = await deps.device.pickFile();
     if (!file) return;
-    const backup = await showing(t('backup.checking'), (report) => checkBackup(kit, file, report));
+    const backup = await showing(t('backup.checking'), (report) => checkBackup(deps, file, report));
     const isSure = await confirm({
       title: t('backup.confirmTitle'),
-      body: t('backup.confirmBody', { date: kit.formats.moment(backup.createdAt) }),
+      body: t('backup.confirmBody', { date: deps.formats.dateTime(backup.createdAt) }),
       details: (
-        <RestoreSummary backup={countsOf(backup.data)} here={await kit.store.countRecords()} />
+        <RestoreSummary backup={countRecords(backup.data)} here={await deps.store.countRecords()} />
       ),
       action: t('backup.confirm'),
       danger: true,
     });
     if (!isSure) return;
-    await showing(t('backup.restoring'), (report) => restoreBackup(kit, backup, report));
+    await showing(t('backup.restoring'), (report) => restoreBackup(deps, backup, report));
     toast(t('backup.restored'));
   }
 
   async function erase() {
     if (!(await ask<true>((close) => <EraseSheet close={close} />))) return;
-    await showing(t('erase.working'), () => eraseEverything(kit));
-    kit.relaunch();
+    await showing(t('erase.working'), () => deleteAllData(deps));
+    deps.relaunch();
   }
 
   const starts = (job: Job, work: () => Promise<void>) => () => {
@@ -67,9 +67,9 @@ export function DataSettings() {
 
   return (
     <Group title={t('settings.data')}>
-      <Txt kind="caption" color="soft">
+      <AppText kind="caption" color="textMuted">
         {t('settings.dataNote')}
-      </Txt>
+      </AppText>
       {progress && <Progress {...progress} />}
       {failure && (
         <Notice tone="error" icon="alert" testID={`${failure.job}-error`} text={failure.message} />

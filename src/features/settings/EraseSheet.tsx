@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { CancelButton, Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/forms/TextField';
+import { CancelButton, Sheet } from '../../components/sheets/Sheet';
 import { t } from '../../i18n';
 
 export function EraseSheet({ close }: { close(confirmed?: true): void }) {

@@ -1,5 +1,5 @@
+import { AppText } from '../../components/AppText';
 import { Card, Row } from '../../components/Layout';
-import { Txt } from '../../components/Txt';
 import type { RecordCounts } from '../../domain/store';
 import { t } from '../../i18n';
 
@@ -8,15 +8,15 @@ const KINDS = ['receipts', 'customers', 'templates'] as const;
 export function RestoreSummary({ backup, here }: { backup: RecordCounts; here: RecordCounts }) {
   const row = (label: string, first: string | number, second: string | number) => (
     <Row key={label} accessible>
-      <Txt kind="label" color="soft" fill>
+      <AppText kind="label" color="textMuted" fill>
         {label}
-      </Txt>
-      <Txt kind="label" align="right" fill>
+      </AppText>
+      <AppText kind="label" align="right" fill>
         {first}
-      </Txt>
-      <Txt kind="label" align="right" fill>
+      </AppText>
+      <AppText kind="label" align="right" fill>
         {second}
-      </Txt>
+      </AppText>
     </Row>
   );
   return (

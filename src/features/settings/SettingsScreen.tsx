@@ -1,14 +1,15 @@
-import { Choices } from '../../components/Chips';
+import { AppText } from '../../components/AppText';
+import { ChipGroup } from '../../components/Chips';
 import { Card, Group, TwoColumns } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Txt } from '../../components/Txt';
 import { useOverlays } from '../../context/overlays';
 import { useSettings, useTemplates } from '../../context/queries';
-import { useStack } from '../../context/routes';
+import { useStackNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
-import { useProGate, useTask } from '../../context/useTask';
+import { useProGate } from '../../context/useProGate';
+import { useTask } from '../../context/useTask';
 import { THEMES } from '../../domain/records';
 import { t } from '../../i18n';
 import { usePurchase } from '../upgrade';
@@ -51,7 +52,7 @@ function ProSettings() {
 function ReceiptSettings() {
   const settings = useSettings();
   const { formats } = useServices();
-  const stack = useStack();
+  const stack = useStackNavigation();
   const gate = useProGate();
   const nextNumber = useNextNumber(settings);
   const own = useTemplates().data?.filter(({ builtIn }) => !builtIn) ?? [];
@@ -102,12 +103,12 @@ function ThemeSetting() {
   const task = useTask<'theme'>();
   return (
     <Group title={t('settings.theme')}>
-      <Choices
+      <ChipGroup
         label={t('settings.theme')}
         hideLabel
-        choices={THEME_CHOICES}
+        options={THEME_CHOICES}
         value={useSettings().theme}
-        onChoose={(theme) => task.run('theme', () => store.updateSettings({ theme }))}
+        onSelect={(theme) => task.run('theme', () => store.updateSettings({ theme }))}
       />
     </Group>
   );
@@ -127,9 +128,9 @@ export const SettingsScreen = () => (
         <>
           <DataSettings />
           <Group title={t('disclaimer.heading')}>
-            <Txt kind="caption" color="soft">
+            <AppText kind="caption" color="textMuted">
               {t('disclaimer.text')}
-            </Txt>
+            </AppText>
           </Group>
         </>
       }

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { BusinessFields } from '../../components/BusinessFields';
-import { BoundText, useCheckedForm } from '../../components/form';
-import { FormPage } from '../../components/FormPage';
+import { BusinessFields } from '../../components/forms/BusinessFields';
+import { FormPage } from '../../components/forms/FormPage';
+import { FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Notice } from '../../components/Notice';
 import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { plainRate } from '../../domain/money';
+import { formatPlainPercent } from '../../domain/money';
 import { businessSchema } from '../../domain/records';
 import { t } from '../../i18n';
 import { defaultsSchema, numberingSchema } from './schemas';
@@ -13,7 +13,7 @@ import { useNextNumber } from './useNextNumber';
 
 export function BusinessForm() {
   const { store } = useServices();
-  const form = useCheckedForm(businessSchema, useSettings().business);
+  const form = useZodForm(businessSchema, useSettings().business);
   return (
     <FormPage form={form} onSave={(business) => store.updateSettings({ business })}>
       <BusinessFields control={form.control} />
@@ -24,7 +24,7 @@ export function BusinessForm() {
 export function NumberingForm() {
   const { store } = useServices();
   const { prefix, nextNumber, padding } = useSettings();
-  const form = useCheckedForm(numberingSchema, {
+  const form = useZodForm(numberingSchema, {
     prefix,
     nextNumber: String(nextNumber),
     padding: String(padding),
@@ -33,21 +33,21 @@ export function NumberingForm() {
   const number = useNextNumber(numberingSchema.safeParse(useWatch({ control })).data);
   return (
     <FormPage form={form} onSave={store.updateSettings}>
-      <BoundText
+      <FormTextField
         control={control}
         name="prefix"
         label={t('settings.prefix')}
         testID="prefix"
         keypad="code"
       />
-      <BoundText
+      <FormTextField
         control={control}
         name="nextNumber"
         label={t('settings.nextNumber')}
         testID="next-number"
         keypad="whole"
       />
-      <BoundText
+      <FormTextField
         control={control}
         name="padding"
         label={t('settings.padding')}
@@ -64,22 +64,22 @@ export function NumberingForm() {
 export function DefaultsForm() {
   const { store, formats } = useServices();
   const { defaultCurrency, defaultTaxBp, paymentMethods } = useSettings();
-  const form = useCheckedForm(defaultsSchema(formats.mark), {
+  const form = useZodForm(defaultsSchema(formats.mark), {
     defaultCurrency,
-    defaultTaxBp: plainRate(defaultTaxBp, formats.mark),
+    defaultTaxBp: formatPlainPercent(defaultTaxBp, formats.mark),
     paymentMethods: paymentMethods.join('\n'),
   });
   const { control } = form;
   return (
     <FormPage form={form} onSave={store.updateSettings}>
-      <BoundText
+      <FormTextField
         control={control}
         name="defaultCurrency"
         label={t('settings.defaultCurrency')}
         testID="default-currency"
         keypad="code"
       />
-      <BoundText
+      <FormTextField
         control={control}
         name="defaultTaxBp"
         label={t('settings.defaultTax')}
@@ -87,7 +87,7 @@ export function DefaultsForm() {
         keypad="decimal"
         suffix="%"
       />
-      <BoundText
+      <FormTextField
         control={control}
         name="paymentMethods"
         label={t('settings.paymentMethods')}

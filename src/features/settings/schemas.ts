@@ -1,9 +1,10 @@
 import uniqBy from 'lodash/uniqBy';
 import * as z from 'zod/mini';
 import { currencyField, numberField, prefixField, wholeNumberField } from '../../domain/fields';
+import { LIMITS } from '../../domain/limits';
+import type { DecimalMark } from '../../domain/parseNumber';
 import { settingsSchema } from '../../domain/records';
-import { cleanText, fold, LIMITS } from '../../domain/text';
-import type { DecimalMark } from '../../domain/typedNumber';
+import { cleanText, toSearchKey } from '../../domain/text';
 
 export const numberingSchema = z.object({
   prefix: prefixField,
@@ -18,7 +19,9 @@ const methodsField = z.pipe(
     const lines = cleanText(input)
       .split('\n')
       .filter((line) => line.trim());
-    const { data, error } = settingsSchema.shape.paymentMethods.safeParse(uniqBy(lines, fold));
+    const { data, error } = settingsSchema.shape.paymentMethods.safeParse(
+      uniqBy(lines, toSearchKey),
+    );
     if (error) context.issues.push({ code: 'custom', message: error.issues[0]?.message, input });
     return data ?? z.NEVER;
   }),

@@ -7,8 +7,8 @@ import { Notice } from '../../components/Notice';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
 import { radius } from '../../design/tokens';
-import { isRefusal } from '../../domain/refusal';
-import { failureText, t } from '../../i18n';
+import { isAppError } from '../../domain/errors';
+import { t, translateError } from '../../i18n';
 
 interface LogoFieldProps {
   png: string | null;
@@ -51,8 +51,8 @@ export function LogoField({ png, onChange }: LogoFieldProps) {
         )}
       </Row>
       {failure !== null && (
-        <Notice tone="error" testID="logo-error" text={failureText(failure)}>
-          {isRefusal(failure, 'photosDenied') && (
+        <Notice tone="error" testID="logo-error" text={translateError(failure)}>
+          {isAppError(failure, 'photosDenied') && (
             <Button
               kind="plain"
               label={t('templates.openSettings')}

@@ -3,23 +3,28 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Layout';
 import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { receiptPages } from '../../documents/pdf/receiptPages';
-import { dayOf } from '../../domain/day';
-import { receiptNumber } from '../../domain/numbering';
-import { blankContent, newDraft, NO_PARTY, withContent } from '../../domain/receipt';
-import type { Look, Settings } from '../../domain/records';
+import { renderReceipt } from '../../documents/pdf/renderReceipt';
+import { toDay } from '../../domain/day';
+import { formatReceiptNumber } from '../../domain/numbering';
+import {
+  applyContent,
+  createBlankContent,
+  createDraftBase,
+  EMPTY_CUSTOMER,
+} from '../../domain/receipt';
+import type { Settings, TemplateStyle } from '../../domain/records';
 import { t } from '../../i18n';
 import { pageLabels } from '../../i18n/pageLabels';
-import { PagesView } from '../../native/PagesView';
+import { PagesView } from '../../native/views/PagesView';
 
 const sampleReceipt = (settings: Settings, now: Date) =>
-  withContent(
-    { ...newDraft('', now.toISOString()), status: 'paid' },
+  applyContent(
+    { ...createDraftBase('', now.toISOString()), status: 'paid' },
     {
-      ...blankContent(settings),
-      number: receiptNumber(settings),
-      issueDate: dayOf(now),
-      customerSnapshot: { ...NO_PARTY, name: t('editor.customerName') },
+      ...createBlankContent(settings),
+      number: formatReceiptNumber(settings),
+      issueDate: toDay(now),
+      customerSnapshot: { ...EMPTY_CUSTOMER, name: t('editor.customerName') },
       lines: [
         { description: t('templates.sampleFirst'), quantityMilli: 2000, unitPrice: 1000 },
         { description: t('templates.sampleSecond'), quantityMilli: 1000, unitPrice: 550 },
@@ -27,7 +32,7 @@ const sampleReceipt = (settings: Settings, now: Date) =>
     },
   );
 
-type SamplePageProps = Omit<Look, 'logoPath'> & { logo: string | null };
+type SamplePageProps = Omit<TemplateStyle, 'logoPath'> & { logo: string | null };
 
 export function SamplePage(props: SamplePageProps) {
   const { layout, accentColor, logo } = props;
@@ -40,9 +45,9 @@ export function SamplePage(props: SamplePageProps) {
       ...settings.business,
       name: settings.business.name || t('settings.businessName'),
     };
-    const look = { layout, accentColor, footer, logoPath: null };
+    const style = { layout, accentColor, footer, logoPath: null };
     const receipt = sampleReceipt(settings, now());
-    return receiptPages({ receipt, business, look, logo, paper }, pageLabels, formats);
+    return renderReceipt({ receipt, business, style, logo, paper }, pageLabels, formats);
   }, [layout, accentColor, footer, logo, settings, formats, now]);
 
   return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { Choices } from '../../components/Chips';
-import { BoundText, useCheckedForm } from '../../components/form';
-import { FormPage } from '../../components/FormPage';
+import { ChipGroup } from '../../components/Chips';
+import { FormPage } from '../../components/forms/FormPage';
+import { FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Column, TwoColumns } from '../../components/Layout';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
@@ -35,14 +35,14 @@ interface TemplateFormProps {
 }
 
 export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
-  const kit = useServices();
+  const deps = useServices();
   const { toast } = useOverlays();
-  const [id] = useState(() => (isNew ? kit.device.newId() : start.id));
-  const form = useCheckedForm(schema, { ...start, logo });
+  const [id] = useState(() => (isNew ? deps.device.newId() : start.id));
+  const form = useZodForm(schema, { ...start, logo });
   const { control, setValue } = form;
   const typed = useWatch({ control });
   const color = accentColor.safeParse(typed.accentColor).data;
-  const look = {
+  const style = {
     layout: typed.layout ?? start.layout,
     accentColor: color ?? start.accentColor,
     footer: footer.safeParse(typed.footer).data ?? '',
@@ -51,31 +51,31 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
 
   const fields = (
     <>
-      <BoundText control={control} name="name" label={t('field.name')} testID="template-name" />
-      <LogoField png={look.logo} onChange={(png) => setValue('logo', png, CHANGED)} />
-      <Choices
+      <FormTextField control={control} name="name" label={t('field.name')} testID="template-name" />
+      <LogoField png={style.logo} onChange={(png) => setValue('logo', png, CHANGED)} />
+      <ChipGroup
         label={t('templates.layout')}
-        choices={LAYOUT_CHOICES}
-        value={look.layout}
-        onChoose={(chosen) => setValue('layout', chosen, CHANGED)}
+        options={LAYOUT_CHOICES}
+        value={style.layout}
+        onSelect={(chosen) => setValue('layout', chosen, CHANGED)}
       />
       <Column gap="xxs">
-        <BoundText
+        <FormTextField
           control={control}
           name="accentColor"
           label={t('templates.accent')}
           testID="template-accent"
           keypad="code"
         />
-        <Choices
+        <ChipGroup
           label={t('templates.commonColors')}
           hideLabel
-          choices={SWATCHES}
+          options={SWATCHES}
           value={color ?? ''}
-          onChoose={(chosen) => setValue('accentColor', chosen, CHANGED)}
+          onSelect={(chosen) => setValue('accentColor', chosen, CHANGED)}
         />
       </Column>
-      <BoundText
+      <FormTextField
         control={control}
         name="footer"
         label={t('templates.footer')}
@@ -90,7 +90,7 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
       wide
       form={form}
       onSave={async ({ logo: png, ...template }) => {
-        await saveTemplate(kit, { ...template, id }, png);
+        await saveTemplate(deps, { ...template, id }, png);
         if (isNew) toast(t('templates.created', { name: template.name }));
       }}
       deletion={
@@ -99,11 +99,11 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
           : {
               name: start.name,
               body: t('templates.deleteBody'),
-              run: () => deleteTemplate(kit, id),
+              run: () => deleteTemplate(deps, id),
             }
       }
     >
-      <TwoColumns first={fields} second={<SamplePage {...look} />} />
+      <TwoColumns first={fields} second={<SamplePage {...style} />} />
     </FormPage>
   );
 }

@@ -1,20 +1,20 @@
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Unread } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/EmptyState';
 import { Card, Group } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
-import { Txt } from '../../components/Txt';
 import { useTemplates } from '../../context/queries';
-import { useStack } from '../../context/routes';
-import { useProGate } from '../../context/useTask';
+import { useStackNavigation } from '../../context/routes';
+import { useProGate } from '../../context/useProGate';
 import type { Template } from '../../domain/records';
 import { t } from '../../i18n';
 
 export function TemplateList() {
-  const stack = useStack();
+  const stack = useStackNavigation();
   const gate = useProGate();
   const templates = useTemplates();
-  if (!templates.data) return <Unread queries={[templates]} />;
+  if (!templates.data) return <QueryFallback queries={[templates]} />;
 
   const rows = (shown: Template[]) => (
     <Card flush>
@@ -39,7 +39,7 @@ export function TemplateList() {
         {rows(templates.data.filter(({ builtIn }) => builtIn))}
       </Group>
       <Group title={t('templates.yours')}>
-        {own.length ? rows(own) : <Txt color="soft">{t('templates.yoursHint')}</Txt>}
+        {own.length ? rows(own) : <AppText color="textMuted">{t('templates.yoursHint')}</AppText>}
         <Button
           kind="tonal"
           icon="add"

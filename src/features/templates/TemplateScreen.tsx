@@ -1,13 +1,13 @@
 import { useLayoutEffect, useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Unread } from '../../components/EmptyState';
+import { QueryFallback } from '../../components/EmptyState';
 import { Row } from '../../components/Layout';
 import { BottomBar, Page } from '../../components/Page';
-import { Txt } from '../../components/Txt';
 import { useLogo } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
-import { useProGate } from '../../context/useTask';
-import { CLASSIC } from '../../domain/defaults';
+import { useProGate } from '../../context/useProGate';
+import { CLASSIC_TEMPLATE } from '../../domain/defaults';
 import { t } from '../../i18n';
 import { SamplePage } from './SamplePage';
 import { TemplateForm } from './TemplateForm';
@@ -21,10 +21,14 @@ export function TemplateScreen({ navigation, route }: ScreenProps<'Template'>) {
   const title = template && mode !== 'copy' ? template.name : t('templates.create');
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  if (logo.data === undefined) return <Unread queries={[logo]} />;
+  if (logo.data === undefined) return <QueryFallback queries={[logo]} />;
   if (!template) {
     return (
-      <TemplateForm isNew start={{ ...CLASSIC, name: t('templates.firstName') }} logo={null} />
+      <TemplateForm
+        isNew
+        start={{ ...CLASSIC_TEMPLATE, name: t('templates.firstName') }}
+        logo={null}
+      />
     );
   }
   if (mode !== 'view') {
@@ -57,7 +61,7 @@ export function TemplateScreen({ navigation, route }: ScreenProps<'Template'>) {
   );
   return (
     <Page footer={footer}>
-      {template.builtIn && <Txt color="soft">{t('refusal.starterTemplate')}</Txt>}
+      {template.builtIn && <AppText color="textMuted">{t('errors.starterTemplate')}</AppText>}
       <SamplePage {...template} logo={logo.data} />
     </Page>
   );

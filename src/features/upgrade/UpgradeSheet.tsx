@@ -1,14 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { Txt } from '../../components/Txt';
+import { Sheet } from '../../components/sheets/Sheet';
 import type { SheetContent } from '../../context/overlays';
 import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
+import { FREE_ACTIVE_LIMIT } from '../../domain/allowance';
 import { t } from '../../i18n';
 import { usePurchase } from './usePurchase';
 
@@ -30,14 +31,14 @@ function UpgradeSheet({ reason, close }: { reason?: 'limit'; close(): void }) {
   return (
     <Sheet
       title={t('pro.title')}
-      body={reason ? t('pro.limitReached') : t('pro.pitch')}
+      body={reason ? t('pro.limitReached', { freeLimit: FREE_ACTIVE_LIMIT }) : t('pro.pitch')}
       testID="upgrade-sheet"
     >
       <Column gap="xs">
         {BENEFITS.map((benefit) => (
           <Row key={benefit}>
             <Icon name="check" color="primary" />
-            <Txt fill>{t(`pro.benefits.${benefit}`)}</Txt>
+            <AppText fill>{t(`pro.benefits.${benefit}`)}</AppText>
           </Row>
         ))}
       </Column>
@@ -51,9 +52,9 @@ function UpgradeSheet({ reason, close }: { reason?: 'limit'; close(): void }) {
         onPress={() => start('buy')}
       />
       {device.billing.isSandbox && (
-        <Txt kind="caption" color="soft" align="center">
+        <AppText kind="caption" color="textMuted" align="center">
           {t('pro.sandbox')}
-        </Txt>
+        </AppText>
       )}
       <Row wrap>
         <Button
@@ -70,6 +71,6 @@ function UpgradeSheet({ reason, close }: { reason?: 'limit'; close(): void }) {
   );
 }
 
-export const upgradeSheet =
+export const renderUpgradeSheet =
   (reason?: 'limit'): SheetContent<never> =>
   (close) => <UpgradeSheet reason={reason} close={close} />;

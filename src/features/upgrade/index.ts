@@ -1,2 +1,2 @@
-export { upgradeSheet } from './UpgradeSheet';
+export { renderUpgradeSheet } from './UpgradeSheet';
 export { usePurchase } from './usePurchase';

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../design/theme';
+import { radius, space } from '../../design/tokens';
+import { t } from '../../i18n';
+import { FormScrollView } from '../forms/FormScrollView';
+
+const SLIDE_MS = 180;
+
+interface SheetModalProps {
+  isOpen: boolean;
+  onDismiss(): void;
+  onClosed(): void;
+  children: ReactNode;
+}
+
+/** The app's one modal. react-native-modal needs its patch, and is imported nowhere else. */
+export function SheetModal({ isOpen, onDismiss, onClosed, children }: SheetModalProps) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  // The second half of a double tap must neither confirm nor dismiss what the first half opened.
+  const [isSettled, setSettled] = useState(false);
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      aria-label={t('common.appName')}
+      style={styles.modal}
+      statusBarTranslucent
+      backdropOpacity={0.5}
+      animationInTiming={SLIDE_MS}
+      animationOutTiming={SLIDE_MS}
+      backdropTransitionInTiming={SLIDE_MS}
+      backdropTransitionOutTiming={1}
+      onModalShow={() => setSettled(true)}
+      onModalWillHide={() => setSettled(false)}
+      // On iOS the modal is still there when onModalHide fires, and would block a share sheet.
+      {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
+      // The library's own backdrop logs an error under React 19 on web.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={styles.backdrop}
+          onPress={() => isSettled && onDismiss()}
+        />
+      }
+      onBackButtonPress={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.avoider, { paddingTop: top + space.xl }]}
+      >
+        <View style={[styles.sheet, !isSettled && styles.inert]} onAccessibilityEscape={onDismiss}>
+          <FormScrollView
+            style={styles.scroller}
+            contentStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+          >
+            {children}
+          </FormScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: '#000000' },
+  avoider: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  scroller: { flexShrink: 1 },
+  inert: { pointerEvents: 'box-only' },
+  content: { padding: space.lg },
+}));

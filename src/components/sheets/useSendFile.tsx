@@ -1,0 +1,39 @@
+import { useOverlays } from '../../context/overlays';
+import { useServices } from '../../context/services';
+import { t } from '../../i18n';
+import type { ShareTarget, TextFile } from '../../native/files/types';
+import { Button } from '../Button';
+import { CancelButton, Sheet } from './Sheet';
+
+/** Hands a file over, asking where to if saving and sharing differ on this device. */
+export function useSendFile(): (file: TextFile) => Promise<void> {
+  const { sharer: outbox } = useServices().device;
+  const { showSheet: ask, toast } = useOverlays();
+
+  const askWhere = (name: string) =>
+    ask<ShareTarget>((close) => (
+      <Sheet title={name} body={t('preview.folderHint')}>
+        <Button
+          icon="save"
+          label={t('preview.save')}
+          testID="to-files"
+          onPress={() => close('save')}
+        />
+        <Button
+          kind="tonal"
+          icon="share"
+          label={t('preview.share')}
+          testID="to-share"
+          onPress={() => close('share')}
+        />
+        <CancelButton onPress={close} />
+      </Sheet>
+    ));
+
+  return async (file) => {
+    const to = outbox.savesSeparately ? await askWhere(file.name) : 'share';
+    if (to && (await outbox.sendText(file, to)) === 'saved') {
+      toast(t('preview.saved', { name: file.name }));
+    }
+  };
+}

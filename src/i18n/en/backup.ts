@@ -1,0 +1,26 @@
+export const backupStrings = {
+  backup: {
+    title: 'Back up',
+    hint: 'One file with all your records',
+    fileName: 'Receipt-backup',
+    making: 'Making the backup',
+    restore: 'Restore',
+    restoreHint: 'Replace everything with a backup',
+    checking: 'Checking the file',
+    restoring: 'Restoring',
+    confirmTitle: 'Replace everything?',
+    confirmBody: 'This backup was made on {{date}}. It replaces all records and settings here.',
+    inBackup: 'Backup',
+    here: 'Here now',
+    confirm: 'Replace and restore',
+    restored: 'The backup was restored.',
+  },
+  erase: {
+    title: 'Delete all data',
+    hint: 'Every record, logo and setting',
+    body: 'Every receipt, customer, template, logo and setting is deleted from this device. This can’t be undone.',
+    word: 'DELETE',
+    prompt: 'Type DELETE to confirm',
+    working: 'Deleting',
+  },
+} as const;

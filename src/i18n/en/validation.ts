@@ -1,0 +1,28 @@
+import type { ValidationCode } from '../../domain/validation';
+
+export const validation = {
+  required: 'This can’t be empty.',
+  tooLong: 'Too long: at most {{first}} characters.',
+  notNumber: 'This is not a number.',
+  badGrouping: 'This is not a number. Check its points, commas and spaces.',
+  negative: 'This can’t be negative.',
+  zero: 'The quantity must be above zero.',
+  tooLarge: 'Too large: the most is {{first}}.',
+  twoDecimals: 'Use at most two decimals.',
+  threeDecimals: 'Use at most three decimals.',
+  ambiguous: 'This is ambiguous. Do you mean {{first}} or {{second}}?',
+  percentInAmount: 'This is an amount, so it takes no % sign.',
+  amountInPercent: 'This is a percentage, so it takes no currency.',
+  wholeNumber: 'Enter a whole number from {{first}} to {{second}}.',
+  currency: 'Use three letters, such as USD or EUR.',
+  date: 'Enter a complete date.',
+  color: 'Enter a colour such as #006C4C.',
+  numberTaken: 'Another receipt has this number.',
+  needsDescription: 'Add a description.',
+  needsPrice: 'Add a price.',
+  needsQuantity: 'Add a quantity.',
+  needsName: 'Add a name.',
+  subtotalTooLarge: 'Too large: this takes the subtotal past {{first}}.',
+  backwardRange: 'The range ends before it starts.',
+  tooManyMethods: 'Keep to {{first}} payment methods or fewer.',
+} as const satisfies Record<ValidationCode, string>;

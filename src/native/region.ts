@@ -1,4 +1,0 @@
-import { getLocales } from 'expo-localization';
-import type { Region } from '../i18n/formats';
-
-export const deviceRegion = (): Region => getLocales()[0];

@@ -1,0 +1,25 @@
+import type { Hasher } from '../documents/backup/format';
+import type { Billing } from '../domain/billing';
+import type { Region } from '../i18n/formats';
+import type { Sql } from './database/types';
+import type { FileSharer, PickedFile } from './files/types';
+import type { LogoFiles, PickLogo } from './images/types';
+import type { PreferenceStore } from './system/types';
+
+// What the app needs from a device. Each part rejects with an `AppError`, and a cancel is no error.
+
+export interface Device {
+  region: Region;
+  sharer: FileSharer;
+  logos: LogoFiles;
+  hasher: Hasher;
+  billing: Billing;
+  preferences: PreferenceStore;
+  openDatabase(): Promise<Sql>;
+  pickFile(): Promise<PickedFile | null>;
+  pickLogo: PickLogo;
+  newId(): string;
+  isForeground(): boolean;
+  /** A small buzz for a sale that is done. */
+  vibrateSuccess(): void;
+}
