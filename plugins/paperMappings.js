@@ -6,4 +6,12 @@ const themes = ['MD3LightTheme', 'MD3DarkTheme'].map((name) => [
   { name, path: 'lib/module/styles/themes/index' },
 ]);
 
-module.exports = { ...paper, mappings: { ...paper.mappings, ...Object.fromEntries(themes) } };
+module.exports = {
+  ...paper,
+  mappings: {
+    ...paper.mappings,
+    ...Object.fromEntries(themes),
+    // The listed path would bring FAB.Group, and with it Card and more.
+    FAB: { name: 'default', path: 'lib/module/components/FAB/FAB' },
+  },
+};

@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import type { Palette } from '../design/palettes';
 import { usePalette } from '../design/theme';
 import { MIN_TOUCH_SIZE, radius, space } from '../design/tokens';
@@ -78,16 +79,28 @@ export function Button({ kind = 'filled', icon, busy, grow, style, ...rest }: Bu
   );
 }
 
-export function IconButton({
-  icon,
-  color = 'textMuted',
-  style,
-  ...rest
-}: TouchableProps & { icon: IconName; color?: ColorName }) {
+interface IconButtonProps extends Pick<TouchableProps, 'label' | 'onPress' | 'testID'> {
+  icon: IconName;
+  color?: ColorName;
+  background?: ColorName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton(props: IconButtonProps) {
+  const { icon, color = 'textMuted', background, label, style, onPress, ...rest } = props;
+  const palette = usePalette();
   return (
-    <Touchable {...rest} style={[styles.square, style]}>
-      <Icon name={icon} color={color} />
-    </Touchable>
+    <PaperIconButton
+      {...rest}
+      icon={() => <Icon name={icon} color={color} />}
+      accessibilityLabel={label}
+      containerColor={background && palette[background]}
+      // Paper's own slop would reach into the next button.
+      hitSlop={0}
+      style={[styles.square, rest.disabled && styles.off, style]}
+      onPress={() => onPress()}
+    />
   );
 }
 
@@ -106,5 +119,10 @@ const styles = StyleSheet.create({
   },
   grow: { flexGrow: 1, paddingHorizontal: space.xs },
   text: { flexShrink: 1 },
-  square: { alignItems: 'center', borderRadius: radius.control },
+  square: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    margin: 0,
+    borderRadius: radius.control,
+  },
 });

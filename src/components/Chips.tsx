@@ -15,6 +15,7 @@ interface ChipProps extends TouchableProps {
   icon?: IconName;
 }
 
+// Not Paper's Chip or SegmentedButtons: both cut their labels at large text, and are under 44 high.
 /** The touch target is taller than what is drawn, which also spaces wrapped rows. */
 export function Chip({ selected, text, note, icon, ...rest }: ChipProps) {
   const styles = useStyles();

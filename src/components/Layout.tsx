@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { createThemedStyles, useTwoColumns } from '../design/theme';
 import { radius, space } from '../design/tokens';
 import { AppText } from './AppText';
@@ -33,9 +34,13 @@ export function TwoColumns({ first, second }: { first: ReactNode; second: ReactN
 }
 
 /** A flush card has no padding, for rows that bring their own. */
-export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
-  const look = useCardStyles();
-  return <View {...rest} style={[look.card, flush ? styles.flush : styles.padded, style]} />;
+export function Card({ flush, style, children, ...rest }: ViewProps & { flush?: boolean }) {
+  const { card } = useCardStyles();
+  return (
+    <Surface {...rest} elevation={0} style={[card, flush ? styles.flush : styles.padded, style]}>
+      {children}
+    </Surface>
+  );
 }
 
 export const Heading = ({ children }: { children: string }) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { createThemedStyles, usePalette } from '../design/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { usePalette } from '../design/theme';
 import { space } from '../design/tokens';
 import { t } from '../i18n';
 import { AppText } from './AppText';
@@ -18,7 +19,7 @@ export function IconTile({ icon, tone = 'quiet', size = 38 }: IconTileProps) {
   const { background, foreground } = TONES[tone];
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <View style={[useStyles().tile, shape, { backgroundColor: usePalette()[background] }]}>
+    <View style={[styles.tile, shape, { backgroundColor: usePalette()[background] }]}>
       <Icon name={icon} color={tone === 'quiet' ? 'primary' : foreground} size={size / 2} />
     </View>
   );
@@ -40,9 +41,9 @@ interface ListRowProps {
   onPress(): void;
 }
 
+// Not Paper's List.Item, whose amount can't wrap under the title at large text sizes.
 export function ListRow(props: ListRowProps) {
   const { icon, tone, title, caption = [], trailing, first, busy, ...tap } = props;
-  const styles = useStyles();
   const palette = usePalette();
   const parts = caption.filter(Boolean);
   return (
@@ -52,7 +53,8 @@ export function ListRow(props: ListRowProps) {
       style={styles.row}
     >
       <IconTile icon={icon} tone={tone} />
-      <View style={[styles.body, !first && styles.divided]}>
+      <View style={styles.body}>
+        {!first && <Divider bold style={styles.divider} />}
         <View style={styles.words}>
           <AppText kind="strong" color={tone === 'error' ? 'error' : 'text'} numberOfLines={2}>
             {title}
@@ -75,7 +77,7 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.sm },
   body: {
@@ -90,6 +92,6 @@ const useStyles = createThemedStyles((palette) => ({
     paddingVertical: space.xs,
     paddingRight: space.sm,
   },
-  divided: { borderTopWidth: 1, borderColor: palette.border },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
-}));
+});

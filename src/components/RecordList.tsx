@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../design/theme';
+import { FAB } from 'react-native-paper';
+import { createThemedStyles, usePalette } from '../design/theme';
 import { radius, space } from '../design/tokens';
-import { AppText } from './AppText';
-import { Touchable, type TouchableProps } from './Button';
+import type { TouchableProps } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { pageStyles, Screen } from './Page';
@@ -24,7 +24,7 @@ interface RecordListProps<Item> {
 /** A tab's long list, drawn as one card, with the floating button that adds to it. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
   const { top, items, showing, renderRow, empty, onEndReached, create } = props;
-  const { text, ...tap } = create;
+  const palette = usePalette();
   const styles = useStyles();
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [showing]);
@@ -59,12 +59,16 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <Touchable {...tap} style={styles.create}>
-        <Icon name="add" color="onPrimary" size={24} />
-        <AppText kind="strong" color="onPrimary">
-          {text}
-        </AppText>
-      </Touchable>
+      <FAB
+        icon={() => <Icon name="add" color="onPrimary" size={24} />}
+        animated={false}
+        label={create.text}
+        accessibilityLabel={create.label}
+        testID={create.testID}
+        color={palette.onPrimary}
+        style={styles.create}
+        onPress={() => create.onPress()}
+      />
     </Screen>
   );
 }
@@ -88,14 +92,7 @@ const useStyles = createThemedStyles((palette) => ({
     position: 'absolute',
     right: space.md,
     bottom: space.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    minHeight: 60,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
     borderRadius: 20,
     backgroundColor: palette.primary,
-    boxShadow: '0 4px 10px rgba(0, 0, 0, 0.22)',
   },
 }));

@@ -30,6 +30,7 @@ function createTheme(base: MD3Theme): ReceiptTheme {
       surfaceVariant: palette.surfaceVariant,
       onSurfaceVariant: palette.textMuted,
       outline: palette.outline,
+      outlineVariant: palette.border,
       error: palette.error,
       inverseSurface: opposite.surfaceVariant,
       inverseOnSurface: opposite.text,

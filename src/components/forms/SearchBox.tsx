@@ -53,6 +53,7 @@ interface SearchBoxProps {
   testID: string;
 }
 
+// Not Paper's Searchbar, which has no place for an error and takes its icons from a font.
 export function SearchBox({ search, label, testID }: SearchBoxProps) {
   const field = useFieldStyles();
   const styles = useStyles();

@@ -63,6 +63,7 @@ export const FieldMessage = ({ testID, text, gentle }: FieldMessageProps) =>
     </AppText>
   ) : null;
 
+// Not Paper's TextInput, which takes about a quarter longer for each key.
 // No field has a maxLength: text past a limit gets a message, and is never cut.
 export function TextField(props: TextFieldProps) {
   const {

@@ -14,7 +14,6 @@ import { useStackNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useProGate } from '../../context/useProGate';
 import { useTask } from '../../context/useTask';
-import { usePalette } from '../../design/theme';
 import { EMPTY_FILTER } from '../../domain/defaults';
 import type { ReceiptFilter } from '../../domain/records';
 import type { ReceiptSummary } from '../../domain/store';
@@ -41,7 +40,6 @@ export function ReceiptList() {
   const { store } = useServices();
   const { showSheet: ask } = useOverlays();
   const stack = useStackNavigation();
-  const palette = usePalette();
   const gate = useProGate();
   const task = useTask<'new' | 'filter'>();
   const search = useSearch();
@@ -99,7 +97,7 @@ export function ReceiptList() {
           color={filtered ? 'onPrimary' : 'onPrimaryContainer'}
           label={t(filtered ? 'filter.titleOn' : 'filter.title')}
           testID="filter"
-          style={{ backgroundColor: filtered ? palette.primary : palette.primaryContainer }}
+          background={filtered ? 'primary' : 'primaryContainer'}
           onPress={openFilter}
         />
       </Row>
