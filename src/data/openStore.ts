@@ -3,7 +3,7 @@ import type { Store } from '../domain/store';
 import type { Sql } from '../native/database/types';
 import { createBulkMethods, createInitialRecords, insertAll } from './bulk';
 import type { StoreEnvironment } from './common';
-import { createConnection, inTransaction } from './connection';
+import { createConnection } from './connection';
 import { createCustomerMethods } from './customers';
 import { migrate } from './migrations';
 import { createReceiptQueryMethods } from './receiptQueries';
@@ -16,7 +16,6 @@ import { createTemplateMethods } from './templates';
 
 // secure_delete overwrites what is deleted. The cache is 64 MB at most, and grows only with use.
 const PRAGMAS = `
-  PRAGMA foreign_keys = ON;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
@@ -34,9 +33,8 @@ export function openStore(
   const opening = wrapErrors('databaseUnreadable', async () => {
     const sql = await database;
     await sql.exec(PRAGMAS);
-    await inTransaction(sql, async () => {
-      if ((await migrate(sql)) === 0)
-        await insertAll(sql, createInitialRecords(environment.region));
+    await migrate(sql, async (from) => {
+      if (from === 0) await insertAll(sql, createInitialRecords(environment.region));
     });
     return sql;
   });

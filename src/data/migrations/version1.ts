@@ -1,10 +1,7 @@
-import { AppError } from '../domain/errors';
-import type { Sql } from '../native/database/types';
+import type { Sql } from '../../native/database/types';
 
-// A released step is never edited: add the next one. Step N brings `user_version` to N.
 // Columns are named as the records' fields are. `seq` keeps the order in which rows were written.
-const STEPS = [
-  `
+const SCHEMA = `
   CREATE TABLE settings (
     single INTEGER NOT NULL UNIQUE DEFAULT 1 CHECK (single = 1),
     business TEXT NOT NULL,
@@ -120,21 +117,6 @@ const STEPS = [
   CREATE TABLE recovery (
     receiptId TEXT PRIMARY KEY REFERENCES receipts (id) ON DELETE CASCADE,
     form TEXT NOT NULL
-  ) STRICT;
-  `,
-];
+  ) STRICT;`;
 
-export const SCHEMA_VERSION = STEPS.length;
-
-/** Brings the schema up to date inside the caller's transaction, and returns the version it had. */
-export async function migrate(sql: Sql): Promise<number> {
-  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
-  const found = row?.user_version ?? 0;
-  if (found > SCHEMA_VERSION) throw new AppError('databaseNewer');
-  if (found < SCHEMA_VERSION) {
-    await sql.exec(`${STEPS.slice(found).join('')}
-      UPDATE settings SET schemaVersion = ${SCHEMA_VERSION};
-      PRAGMA user_version = ${SCHEMA_VERSION};`);
-  }
-  return found;
-}
+export const createVersion1 = (sql: Sql): Promise<void> => sql.exec(SCHEMA);
