@@ -56,7 +56,17 @@ export function createDriver(page) {
     async printed(id) {
       const before = (await prints()).length;
       await find(id).click();
-      await expect.poll(async () => (await prints()).length).toBe(before + 1);
+      // A seller with no business name is asked for one, and here goes on without.
+      const skip = id.startsWith('business') ? null : find('business-skip');
+      await expect
+        .poll(
+          async () => {
+            if (await skip?.isVisible()) await skip.click({ timeout: 1000 }).catch(() => undefined);
+            return (await prints()).length;
+          },
+          { intervals: [50] },
+        )
+        .toBe(before + 1);
       const pdf = await printInChromium(page.context().browser(), (await prints()).at(-1).html);
       return (await readPdf(pdf)).text;
     },

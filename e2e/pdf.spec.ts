@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { PAGE_SIZES } from '../src/documents/pdf/renderReceipt';
 import { createFormats } from '../src/i18n/formats';
 import { printInChromium, printInWebKit, readPdf } from '../test/support/pdf';
-import { line, receipt, renderPages, US } from '../test/support/receipts';
+import { line, receipt, REGION, renderPages } from '../test/support/receipts';
 import { pdfCases } from './pdfCases';
 
 // PDF_SET=whole prints every case in both engines. Otherwise a quick set is printed in Chromium.
@@ -12,7 +12,7 @@ const ENGINES = {
   ...(isWhole && { WebKit: (_, pages) => printInWebKit(pages) }),
 };
 
-const { amount } = createFormats(US);
+const { amount } = createFormats(REGION.format);
 // A PDF's spaces are guessed from gaps, so text is compared without them.
 const squeezed = (text) => text.replace(/\s/g, '');
 const timesIn = (text, part) => text.split(part).length - 1;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { MAX_UNIT_PRICE } from '../src/domain/money';
-import { LAYOUTS, PAPERS } from '../src/domain/records';
+import { PAPERS } from '../src/domain/paper';
+import { LAYOUTS } from '../src/domain/records';
 import { RED_PNG } from '../test/support/images';
 import { BUSINESS, customer, line, receipt } from '../test/support/receipts';
 

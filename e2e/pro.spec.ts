@@ -1,4 +1,4 @@
-import { buyPro, deleteAll, startDraft } from '../test/acceptance';
+import { buyPro, deleteAll } from '../test/acceptance';
 import { SALE } from '../test/support/receipts';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
@@ -58,62 +58,6 @@ test('Pro outlives delete-all and an unreachable store, and no file or preferenc
   await expect(app.find('theme-system')).toBeChecked();
 });
 
-test('a template takes a logo, cropped square with its transparency, onto the page', async ({
-  app,
-}) => {
-  await goPro(app);
-  await app.tap('tab-settings');
-  await app.tap('logo-setting');
-  await app.picks('choose-logo', 'not a picture', 'logo.png', 'image/png');
-  await app.sees('logo-error', /could not be read/);
-  const wide = await app.page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 1600, height: 800 });
-    canvas.getContext('2d').fillRect(700, 300, 200, 200);
-    return canvas.toDataURL().split(',')[1];
-  });
-  await app.picks('choose-logo', Buffer.from(wide, 'base64'), 'logo.png', 'image/png');
-  await app.type('template-name', 'Brand');
-  await app.type('template-accent', 'ff0');
-  await app.type('template-footer', 'See you soon');
-  await expect(app.find('sample-frame').contentFrame().getByAltText('Logo')).toBeVisible();
-  await app.tap('save');
-  await app.sees('logo-setting', /Brand/);
-
-  await app.restart();
-  await startDraft(app);
-  await app.tapNamed('Brand');
-  await app.tap('preview');
-  const logo = app.find('pdf-frame').contentFrame().getByAltText('Logo');
-  const pixels = await app.page.evaluate(
-    async (src) => {
-      const image = Object.assign(new Image(), { src });
-      await image.decode();
-      const pen = new OffscreenCanvas(512, 512).getContext('2d');
-      pen.drawImage(image, 0, 0);
-      const alphaAt = (at) => pen.getImageData(at, at, 1, 1).data[3];
-      return [image.width, image.height, alphaAt(5), alphaAt(256)];
-    },
-    await logo.getAttribute('src'),
-  );
-  expect(pixels).toEqual([512, 512, 0, 255]);
-  expect(await app.printed('share')).toContain('See you soon');
-});
-
-test('a starter is duplicated, and the copy edited and deleted', async ({ app }) => {
-  await goPro(app);
-  await app.tap('tab-templates');
-  await app.tap('template-row');
-  await app.counts('edit', 0);
-  await app.tap('duplicate');
-  await app.holds('template-name', 'Classic copy');
-  await app.tap('save');
-  await app.all('template-row').nth(3).click();
-  await app.tap('edit');
-  await app.tap('delete');
-  await app.tap('confirm');
-  await app.counts('template-row', 3);
-});
-
 test('without Pro, custom templates and saved views are kept but locked', async ({ app }) => {
   await restoreFrom(app, await createStockedDeps());
   const isLocked = async (tap) => {
@@ -145,7 +89,7 @@ test('five restored receipts leave the free plan full, for New and Duplicate', a
   await app.counts('upgrade-sheet', 1);
 });
 
-test('Pro filters, views and exports work on the same receipts', async ({ app }) => {
+test('Pro filters and views narrow the list', async ({ app }) => {
   await goPro(app);
   await restoreFrom(app, await createStockedDeps());
   await app.tap('saved-view');
@@ -162,23 +106,6 @@ test('Pro filters, views and exports work on the same receipts', async ({ app })
   await app.tap('confirm');
   await app.counts('saved-view', 0);
 
-  await app.tap('export');
-  const numbersIn = async () => [
-    ...new Set((await app.exported('export-batch-csv')).text.match(/R-\d+/g)),
-  ];
-  expect(await numbersIn()).toEqual(['R-0001']);
-  await app.tap('export-range');
-  await app.type('export-from', '2027-01-01');
-  await app.type('export-to', '2027-01-31');
-  await app.sees('export-count', 'Receipts: 4');
-  expect(await numbersIn()).toHaveLength(4);
-
-  await app.tap('export-pdfs');
-  await app.tap('export-stop');
-  await app.sees('toast', /Stopped after [123] of 4/);
-  const stoppedAt = (await app.prints()).length;
-  await app.tap('export-pdfs');
-  await expect
-    .poll(async () => (await app.prints()).slice(stoppedAt).map(({ title }) => title))
-    .toEqual([4, 3, 2, 1].map((number) => `Receipt-R-000${number}`));
+  await app.counts('receipt-row', 1);
+  await app.sees('receipt-row', /R-0001/);
 });

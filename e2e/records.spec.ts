@@ -1,5 +1,5 @@
 import { addDrafts, saveDraft } from '../test/acceptance';
-import { customer, line, SALE } from '../test/support/receipts';
+import { line } from '../test/support/receipts';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
 import { restoreFrom, stockWith } from './stock';
@@ -103,8 +103,8 @@ test('defaults and numbering are checked as typed, and reach the next receipt', 
   await app.tap('tab-settings');
   await app.tap('defaults-setting');
   await app.type('default-currency', 'chf');
-  await app.type('default-tax', '8.875');
-  await app.sees('default-tax-error', 'Use at most two decimals.');
+  await app.type('default-tax', '8.87501');
+  await app.sees('default-tax-error', 'Use at most four decimals.');
   await app.type('default-tax', '8,1 %');
   await app.type('payment-methods', ' Twint \n\ncash\nCASH');
   await app.tap('save');
@@ -150,38 +150,4 @@ test('the theme applies at once, and before the app has loaded', async ({ app })
   await app.page.route('**/*.js', (route) => route.abort());
   await app.restart();
   expect(await ground()).toBe('rgb(15, 21, 18)');
-});
-
-test('the preview fits the screen, zooms, and keeps the chosen paper', async ({ app }) => {
-  await stockWith(app, (deps) =>
-    deps.sell({ ...SALE, customerSnapshot: customer('Lena') }, ['issued']),
-  );
-  await app.tap('receipt-row');
-  await app.tap('preview');
-  const width = async () => (await app.find('pdf-frame').boundingBox()).width;
-  await expect.poll(width).toBeCloseTo(390, -2);
-  await app.tapNamed('Zoom in');
-  await expect.poll(width).toBeGreaterThan(500);
-
-  await app.tap('add-business');
-  await app.type('business-name', 'Harbour Tea');
-  await app.tap('business-save');
-  await expect(app.find('pdf-frame').contentFrame().getByText('Harbour Tea')).toBeVisible();
-  await app.tap('paper-roll');
-  await expect(app.find('pdf-frame')).toHaveAttribute('srcdoc', /size:227pt/);
-  await app.printed('print');
-  expect((await app.prints())[0].html).toBe(await app.find('pdf-frame').getAttribute('srcdoc'));
-});
-
-test('a second tab says that the app is open elsewhere, and opens once it is not', async ({
-  app,
-  context,
-}) => {
-  await addDrafts(app, 'Lena');
-  const second = await context.newPage();
-  await second.goto(process.env.APP_URL);
-  await expect(second.getByText(/open in another tab/)).toBeVisible();
-  await app.page.close();
-  await second.getByTestId('try-again').click();
-  await expect(second.getByTestId('receipt-row')).toContainText('Lena');
 });

@@ -1,7 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { createBackup } from '../src/services/backup';
 import { buyPro, fillSale } from '../test/acceptance';
-import { noop } from '../test/support/dependencies';
+import { createBackupText } from '../test/support/dependencies';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
 
@@ -85,7 +84,7 @@ async function tour(app, look) {
   await visit('restore-error', 'restore-error');
   await visit('erase', 'delete-all');
   await app.tap('cancel');
-  await app.picks('restore', (await createBackup(await createStockedDeps(), noop)).text);
+  await app.picks('restore', await createBackupText(await createStockedDeps()));
   await visit('restore', 'restore-summary');
   await app.tap('confirm');
   await app.counts('toast', 1);

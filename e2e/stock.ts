@@ -1,6 +1,5 @@
-import { createBackup } from '../src/services/backup';
 import { buyPro } from '../test/acceptance';
-import { createTestDeps, noop } from '../test/support/dependencies';
+import { createBackupText, createTestDeps } from '../test/support/dependencies';
 
 export async function goPro(app) {
   await app.tap('export');
@@ -10,7 +9,7 @@ export async function goPro(app) {
 /** Gives the app the records of a deps, the way a user would: through a backup. */
 export async function restoreFrom(app, deps) {
   await app.tap('tab-settings');
-  await app.picks('restore', (await createBackup(deps, noop)).text);
+  await app.picks('restore', await createBackupText(deps));
   await app.tap('confirm');
   await app.seesText('The backup was restored.');
   await app.tap('tab-receipts');

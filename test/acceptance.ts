@@ -66,7 +66,7 @@ export const ACCEPTANCE = {
     await app.tap('save');
     await app.sees('status', 'Draft');
     await app.restart();
-    await app.sees('receipt-row', /R-0001.*USD 24\.84.*Draft/);
+    await app.sees('receipt-row', /R-0001.*\$24\.84.*Draft/);
   },
 
   async '2. Fixed discount cap'(app) {

@@ -10,19 +10,25 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
+import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Share2 from 'lucide-react-native/icons/share-2';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
@@ -53,12 +59,17 @@ const ICONS = {
   down: ArrowDown,
   edit: Pencil,
   filter: ListFilter,
+  folder: Folder,
   info: Info,
+  language: Languages,
   lock: Lock,
   logo: Image,
+  minus: Minus,
   next: ChevronRight,
   number: Hash,
   preview: Eye,
+  print: Printer,
+  privacy: ShieldCheck,
   pro: Sparkles,
   receipt: ReceiptText,
   restore: ArchiveRestore,
@@ -67,6 +78,7 @@ const ICONS = {
   search: Search,
   settings: Settings2,
   share: Share2,
+  tax: Percent,
   template: LayoutTemplate,
   up: ArrowUp,
   zoomIn: ZoomIn,

@@ -1,11 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
+import type { BulkStore, OnProgress } from '../domain/bulkStore';
 import { createDefaultSettings, STARTER_TEMPLATES, type RegionDefaults } from '../domain/defaults';
 import type { AllRecords } from '../domain/records';
-import type { OnProgress, Store } from '../domain/store';
 import type { Sql } from '../native/database/types';
 import { readSettings, type StoreContext } from './common';
 import { SCHEMA_VERSION } from './migrations';
+import { fillPrintSnapshots } from './printSnapshots';
 import { countRows } from './table';
 import { customersTable, lineItemsTable, receiptsTable, savedViewsTable } from './tables';
 import { settingsTable, statusEventsTable, templatesTable } from './tables';
@@ -25,7 +26,7 @@ const TABLES = [
 ];
 
 export const createInitialRecords = (region: RegionDefaults): AllRecords => ({
-  settings: { ...createDefaultSettings(region), schemaVersion: SCHEMA_VERSION },
+  settings: createDefaultSettings(region, SCHEMA_VERSION),
   customers: [],
   templates: [...STARTER_TEMPLATES],
   receipts: [],
@@ -55,12 +56,13 @@ export async function insertAll(sql: Sql, records: AllRecords, onProgress?: OnPr
 }
 
 export function createBulkMethods({ db, region }: StoreContext) {
-  const replaceAll: Store['replaceAll'] = (records, onProgress) =>
+  const replaceAll: BulkStore['replaceAll'] = (records, onProgress) =>
     db.write(async (sql) => {
       const { isPro } = await readSettings(sql);
       await sql.exec(TABLES.map((table) => `DELETE FROM ${table};`).join(''));
       const settings = { ...records.settings, isPro, schemaVersion: SCHEMA_VERSION };
       await insertAll(sql, { ...records, settings }, onProgress);
+      await fillPrintSnapshots(sql, region.format);
     });
 
   return {
@@ -93,5 +95,5 @@ export function createBulkMethods({ db, region }: StoreContext) {
           savedViews: await savedViewsTable.select(sql, order),
         };
       }),
-  } satisfies Partial<Store>;
+  } satisfies BulkStore;
 }

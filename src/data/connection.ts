@@ -48,20 +48,20 @@ export function createConnection(opening: Promise<Sql>, onChange: () => unknown)
     return result;
   }
 
-  function alone<T>(work: Work<T>) {
+  function exclusive<T>(work: Work<T>) {
     const result = after(allWork, work, 'writeFailed');
     allWork = lastWrite = settled(result);
     return result;
   }
 
-  const writeQuietly = <T>(work: Work<T>) => alone((sql) => inTransaction(sql, work));
+  const writeSilently = <T>(work: Work<T>) => exclusive((sql) => inTransaction(sql, work));
 
   return {
     read,
-    exclusive: alone,
-    writeSilently: writeQuietly,
+    exclusive,
+    writeSilently,
     async write(work) {
-      const result = await writeQuietly(work);
+      const result = await writeSilently(work);
       await onChange();
       return result;
     },

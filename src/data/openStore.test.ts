@@ -20,7 +20,7 @@ async function expectRefusedUntouched(file, code) {
 
 test('a newer database is refused and left as it is', async () => {
   const file = fileNamed('newer.db');
-  (await createStockedDeps({ file })).database.exec('PRAGMA user_version = 2');
+  (await createStockedDeps({ file })).database.exec('PRAGMA user_version = 3');
   await expectRefusedUntouched(file, 'databaseNewer');
 });
 
@@ -56,12 +56,14 @@ test('after delete-all nothing can be read from the file, and Pro stands', async
 
 // These two files stand for what users have stored. They are never made again.
 const BACKUP_V1 = readFileSync('test/fixtures/backup-v1.json', 'utf8');
+const { data: DATA_V1 } = JSON.parse(BACKUP_V1);
+const RECORDS_V1 = { ...DATA_V1, settings: { ...DATA_V1.settings, schemaVersion: 2 } };
 
 test('the version 1 database opens whole', async () => {
   const file = fileNamed('v1.db');
   copyFileSync('test/fixtures/database-v1.db', file);
   const { store } = await createTestDeps({ file });
-  expect(await store.readAll()).toMatchObject(JSON.parse(BACKUP_V1).data);
+  expect(await store.readAll()).toMatchObject(RECORDS_V1);
   const { id } = await store.findUnsavedWork();
   expect(await store.getRecovery(id)).toContain('Half typed');
 });
@@ -69,7 +71,7 @@ test('the version 1 database opens whole', async () => {
 test('the version 1 backup restores whole', async () => {
   const deps = await createTestDeps({ isPro: true });
   await restoreBackup(deps, await checkBackup(deps, toPickedFile(BACKUP_V1), noop), noop);
-  const { data, logos } = JSON.parse(BACKUP_V1);
-  expect(await deps.store.readAll()).toMatchObject(data);
+  const { logos } = JSON.parse(BACKUP_V1);
+  expect(await deps.store.readAll()).toMatchObject(RECORDS_V1);
   expect(Object.fromEntries(deps.logoFiles)).toEqual(logos);
 });

@@ -6,6 +6,7 @@ import type { StoreEnvironment } from './common';
 import { createConnection } from './connection';
 import { createCustomerMethods } from './customers';
 import { migrate } from './migrations';
+import { fillPrintSnapshots } from './printSnapshots';
 import { createReceiptQueryMethods } from './receiptQueries';
 import { createReceiptWriteMethods } from './receiptWrites';
 import { createRecoveryMethods } from './recovery';
@@ -35,6 +36,7 @@ export function openStore(
     await sql.exec(PRAGMAS);
     await migrate(sql, async (from) => {
       if (from === 0) await insertAll(sql, createInitialRecords(environment.region));
+      else await fillPrintSnapshots(sql, environment.region.format);
     });
     return sql;
   });

@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import { ACTIVE_FILTER } from '../domain/allowance';
 import type { ReceiptWithLines } from '../domain/receipt';
-import type { ReceiptFilter } from '../domain/records';
+import type { Receipt, ReceiptFilter } from '../domain/records';
 import { parseSearch } from '../domain/search';
-import type { ReceiptSummary, Store } from '../domain/store';
+import type { ListPosition, ReceiptSummary, ReceiptWithHistory, Store } from '../domain/store';
 import type { Sql, SqlValue } from '../native/database/types';
 import type { StoreContext } from './common';
 import { isTaken } from './numbers';
@@ -13,7 +13,7 @@ import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 const BY_DATE = 'INDEXED BY receiptsByDate';
 const NEWEST_FIRST = 'ORDER BY issueDate DESC, createdAt DESC, id DESC';
 
-function buildWhere(filter: ReceiptFilter, after?: ReceiptSummary): [string, SqlValue[]] {
+function buildWhere(filter: ReceiptFilter, after?: ListPosition): [string, SqlValue[]] {
   const conditions = ['true'];
   const params: SqlValue[] = [];
   const add = (condition: string, ...given: (SqlValue | undefined)[]) => {
@@ -46,6 +46,22 @@ export async function readReceipt(sql: Sql, id: string): Promise<ReceiptWithLine
   return { ...receipt, lines };
 }
 
+async function withChildren(sql: Sql, receipts: Receipt[]): Promise<ReceiptWithHistory[]> {
+  const where = 'WHERE receiptId IN (SELECT value FROM json_each(?))';
+  const ids = [JSON.stringify(receipts.map(({ id }) => id))];
+  const [lines, events] = await Promise.all([
+    lineItemsTable.select(sql, `${where} ORDER BY receiptId, position`, ids),
+    statusEventsTable.select(sql, `${where} ORDER BY seq`, ids),
+  ]);
+  const linesByReceipt = groupBy(lines, (line) => line.receiptId);
+  const eventsByReceipt = groupBy(events, (event) => event.receiptId);
+  return receipts.map((receipt) => ({
+    ...receipt,
+    lines: linesByReceipt[receipt.id] ?? [],
+    history: eventsByReceipt[receipt.id] ?? [],
+  }));
+}
+
 export function countMatching(sql: Sql, filter: ReceiptFilter): Promise<number> {
   const [where, params] = buildWhere(filter);
   return countRows(sql, `receipts ${where}`, params);
@@ -55,11 +71,11 @@ export const createReceiptQueryMethods = ({ db }: StoreContext) =>
   ({
     getReceipt: (id) =>
       db.read(async (sql) => {
-        const receipt = await readReceipt(sql, id);
-        const history = await statusEventsTable.select(sql, 'WHERE receiptId = ? ORDER BY seq', [
-          id,
-        ]);
-        return receipt && { ...receipt, history };
+        const [receipt = null] = await withChildren(
+          sql,
+          await receiptsTable.select(sql, 'WHERE id = ?', [id]),
+        );
+        return receipt;
       }),
 
     listReceipts: (filter, limit, after) =>
@@ -73,17 +89,11 @@ export const createReceiptQueryMethods = ({ db }: StoreContext) =>
         );
       }),
 
-    readReceipts: (filter) =>
+    readReceipts: (filter, limit, after) =>
       db.read(async (sql) => {
-        const [where, params] = buildWhere(filter);
-        const receipts = await receiptsTable.select(sql, `${where} ${NEWEST_FIRST}`, params);
-        const lines = await lineItemsTable.select(
-          sql,
-          `WHERE receiptId IN (SELECT id FROM receipts ${where}) ORDER BY receiptId, position`,
-          params,
-        );
-        const linesByReceipt = groupBy(lines, (line) => line.receiptId);
-        return receipts.map((receipt) => ({ ...receipt, lines: linesByReceipt[receipt.id] ?? [] }));
+        const [where, params] = buildWhere(filter, after);
+        const clause = `${where} ${NEWEST_FIRST} LIMIT ?`;
+        return withChildren(sql, await receiptsTable.select(sql, clause, [...params, limit]));
       }),
 
     countReceipts: (filter) => db.read((sql) => countMatching(sql, filter)),

@@ -10,10 +10,15 @@ import {
   pickTemplateStyle,
   toContent,
 } from '../domain/receipt';
-import type { ReceiptWithLines } from '../domain/receipt';
-import { contentSchema, type ReceiptContent, type Settings } from '../domain/records';
+import {
+  resolvePrintSettings,
+  type InitialContent,
+  type ReceiptWithLines,
+} from '../domain/receipt';
+import { contentSchema, type Settings } from '../domain/records';
 import { canTransition, needsLines, type StatusTransition } from '../domain/status';
 import type { Store } from '../domain/store';
+import { isSameName } from '../domain/text';
 import type { Sql } from '../native/database/types';
 import { readSettings, requirePro, validate, type StoreContext } from './common';
 import { linkCustomer } from './customers';
@@ -22,8 +27,6 @@ import { countMatching, readReceipt } from './receiptQueries';
 import { dropRecovery } from './recovery';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 import { readTemplate } from './templates';
-
-type InitialContent = Omit<ReceiptContent, 'number' | 'issueDate'>;
 
 async function readDraft(sql: Sql, id: string): Promise<ReceiptWithLines> {
   const receipt = requireRecord(await readReceipt(sql, id));
@@ -38,6 +41,12 @@ async function checkTemplate(sql: Sql, draft: ReceiptWithLines, templateId: stri
 }
 
 async function markSaved(sql: Sql, id: string): Promise<void> {
+  // From here on, the last-used template is this receipt's.
+  await sql.all(
+    `UPDATE settings SET nextTemplateId = NULL
+     WHERE nextTemplateId IS NOT NULL AND EXISTS (SELECT 1 FROM provisionalDrafts WHERE receiptId = ?)`,
+    [id],
+  );
   await sql.all('DELETE FROM provisionalDrafts WHERE receiptId = ?', [id]);
   await dropRecovery(sql, id);
 }
@@ -46,12 +55,16 @@ async function markSaved(sql: Sql, id: string): Promise<void> {
 async function createInitialContent(sql: Sql, settings: Settings): Promise<InitialContent> {
   const blank = createBlankContent(settings);
   const [last] = await receiptsTable.select(sql, 'ORDER BY seq DESC LIMIT 1');
-  if (!last) return blank;
-  const { paymentMethod } = settings.paymentMethods.includes(last.paymentMethod) ? last : blank;
-  return { ...blank, paymentMethod, templateId: last.templateId };
+  return {
+    ...blank,
+    paymentMethod:
+      settings.paymentMethods.find((it) => last && isSameName(it, last.paymentMethod)) ??
+      blank.paymentMethod,
+    templateId: settings.nextTemplateId ?? last?.templateId ?? blank.templateId,
+  };
 }
 
-export function createReceiptWriteMethods({ db, now, newId }: StoreContext) {
+export function createReceiptWriteMethods({ db, now, newId, region }: StoreContext) {
   async function putReceipt(sql: Sql, receipt: ReceiptWithLines): Promise<void> {
     await receiptsTable.put(sql, receipt);
     await sql.all('DELETE FROM lineItems WHERE receiptId = ?', [receipt.id]);
@@ -74,8 +87,8 @@ export function createReceiptWriteMethods({ db, now, newId }: StoreContext) {
     const counter = await findFreeCounter(sql, settings);
     await sql.all('UPDATE settings SET nextNumber = ?', [counter + 1]);
 
-    const allowed =
-      settings.isPro || requireRecord(await readTemplate(sql, seed.templateId)).builtIn;
+    const template = await readTemplate(sql, seed.templateId);
+    const allowed = template && (settings.isPro || template.builtIn);
     const instant = now();
     const receipt = applyContent(createDraftBase(newId(), instant.toISOString()), {
       ...seed,
@@ -98,7 +111,9 @@ export function createReceiptWriteMethods({ db, now, newId }: StoreContext) {
     const at = now().toISOString();
     const moved = { ...receipt, status: to, updatedAt: at };
     if (receipt.status === 'draft') {
-      const { business } = await readSettings(sql);
+      const settings = await readSettings(sql);
+      const { business } = settings;
+      moved.printSnapshot = resolvePrintSettings(receipt, settings, region.format);
       moved.businessSnapshot = business.name ? business : null;
       moved.templateSnapshot = pickTemplateStyle(
         requireRecord(await readTemplate(sql, receipt.templateId)),

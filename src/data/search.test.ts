@@ -53,7 +53,7 @@ test.each([
   [{ paymentMethod: 'Card', query: 'pipe', to: '2026-12-31' }, 'C'],
 ])('the filter %j finds %j, in the list and in an export', async (filter, numbers) => {
   expect((await deps.numbers(filter)).join('')).toBe(numbers);
-  const exported = await deps.store.readReceipts({ ...EMPTY_FILTER, ...filter });
+  const exported = await deps.store.readReceipts({ ...EMPTY_FILTER, ...filter }, 100);
   expect(exported.map(({ number }) => number).join('')).toBe(numbers);
 });
 

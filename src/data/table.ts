@@ -1,12 +1,11 @@
 import chunk from 'lodash/chunk';
+import type * as z from 'zod/mini';
 import type { Sql, SqlValue } from '../native/database/types';
 
 interface TableSpec<Row, Written> {
   name: string;
   /** The record's fields, each of which is a column. */
-  shape: Record<keyof Row, unknown>;
-  json?: (keyof Row)[];
-  booleans?: (keyof Row)[];
+  shape: Record<keyof Row, z.ZodMiniType>;
   /** Columns that exist for look-up only, and are worked out on each write. */
   derived?: Record<string, (row: Written) => string>;
 }
@@ -22,19 +21,25 @@ export interface Table<Row, Written = Row> {
 const ROWS_PER_INSERT = 2000;
 const quoted = (column: string) => `"${column}"`;
 
+/** A field's type, inside any `nullable` or default. */
+function getBaseType({ def }: z.ZodMiniType): string {
+  return 'innerType' in def ? getBaseType(def.innerType as z.ZodMiniType) : def.type;
+}
+
 // Rows cross to and from SQLite as JSON: it is far faster than a value at a time on web, and
 // integers stay integers on iOS, which binds every number as a double.
 export function defineTable<Row extends object, Written extends Row = Row>(
   spec: TableSpec<Row, Written>,
 ): Table<Row, Written> {
-  const { name, json = [], booleans = [], derived = {} } = spec;
+  const { name, derived = {} } = spec;
   const fields = Object.keys(spec.shape) as (keyof Row & string)[];
   const derivations = Object.values(derived);
   const columns = [...fields, ...Object.keys(derived)].map(quoted);
 
   const asJson = (field: keyof Row & string) => {
-    if (booleans.includes(field)) return `json(iif("${field}", 'true', 'false'))`;
-    return json.includes(field) ? `json("${field}")` : quoted(field);
+    const type = getBaseType(spec.shape[field]);
+    if (type === 'boolean') return `json(iif("${field}", 'true', 'false'))`;
+    return type === 'object' || type === 'array' ? `json("${field}")` : quoted(field);
   };
   const record = `json_object(${fields.map((field) => `'${field}', ${asJson(field)}`).join()})`;
   const insertion = `INSERT INTO ${name} (${columns.join()})

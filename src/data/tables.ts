@@ -2,7 +2,7 @@ import { toNumberKey } from '../domain/numbering';
 import * as records from '../domain/records';
 import type { Customer, LineItem, Receipt, SavedView } from '../domain/records';
 import type { Settings, StatusEvent, Template } from '../domain/records';
-import { toSearchKey } from '../domain/text';
+import { toPhoneKey, toSearchKey } from '../domain/text';
 import { defineTable } from './table';
 
 // Joined by line breaks, which no query holds, so that a match never spans two parts.
@@ -12,8 +12,6 @@ const toSearchText = (parts: (string | null)[]) =>
 export const settingsTable = defineTable<Settings>({
   name: 'settings',
   shape: records.settingsSchema.shape,
-  json: ['business', 'paymentMethods'],
-  booleans: ['isPro'],
 });
 
 export const customersTable = defineTable<Customer>({
@@ -21,6 +19,7 @@ export const customersTable = defineTable<Customer>({
   shape: records.customerSchema.shape,
   derived: {
     nameKey: ({ name }) => toSearchKey(name),
+    phoneKey: ({ phone }) => toPhoneKey(phone ?? ''),
     searchText: ({ name, email, phone, address }) => toSearchText([name, email, phone, address]),
   },
 });
@@ -28,16 +27,15 @@ export const customersTable = defineTable<Customer>({
 export const templatesTable = defineTable<Template>({
   name: 'templates',
   shape: records.templateSchema.shape,
-  booleans: ['builtIn'],
 });
 
 export const receiptsTable = defineTable<Receipt, Receipt & { lines: { description: string }[] }>({
   name: 'receipts',
   shape: records.receiptSchema.shape,
-  json: ['customerSnapshot', 'businessSnapshot', 'templateSnapshot'],
   derived: {
     numberKey: ({ number }) => toNumberKey(number),
     customerKey: ({ customerSnapshot }) => toSearchKey(customerSnapshot.name),
+    phoneKey: ({ customerSnapshot }) => toPhoneKey(customerSnapshot.phone),
     searchText: ({ number, customerSnapshot, lines }) =>
       toSearchText([number, customerSnapshot.name, ...lines.map((line) => line.description)]),
   },
@@ -57,5 +55,4 @@ export const statusEventsTable = defineTable<StatusEvent>({
 export const savedViewsTable = defineTable<SavedView>({
   name: 'savedViews',
   shape: records.savedViewSchema.shape,
-  json: ['filter'],
 });

@@ -1,8 +1,15 @@
 import upperFirst from 'lodash/upperFirst';
-import { formatPlainAmount, formatPlainQuantity } from '../domain/money';
+import { formatPlainAmount, formatPlainQuantity, splitDecimal } from '../domain/money';
 import type { ReceiptWithLines } from '../domain/receipt';
+import { getTaxRate } from '../domain/taxRate';
 
 type Line = ReceiptWithLines['lines'][number];
+
+/** Two decimals, or as many more as the rate has. */
+const formatRate = (receipt: ReceiptWithLines) =>
+  splitDecimal(getTaxRate(receipt), 4)
+    .join('.')
+    .replace(/0{1,2}$/, '');
 
 const RECEIPT_COLUMNS: Record<string, (receipt: ReceiptWithLines) => string> = {
   receipt_number: (receipt) => receipt.number,
@@ -18,7 +25,7 @@ const RECEIPT_COLUMNS: Record<string, (receipt: ReceiptWithLines) => string> = {
   receipt_discount_type: (receipt) => receipt.discountType,
   receipt_discount_value: (receipt) => formatPlainAmount(receipt.discountValue),
   receipt_discount_amount: (receipt) => formatPlainAmount(receipt.discountAmt),
-  receipt_tax_rate_percent: (receipt) => formatPlainAmount(receipt.taxRateBp),
+  receipt_tax_rate_percent: (receipt) => formatRate(receipt),
   receipt_tax_amount: (receipt) => formatPlainAmount(receipt.taxAmt),
   receipt_total: (receipt) => formatPlainAmount(receipt.total),
   receipt_notes: (receipt) => receipt.notes,

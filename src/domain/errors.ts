@@ -3,6 +3,8 @@ export type AppErrorCode =
   | 'freeLimit'
   | 'proOnly'
   | 'numberTaken'
+  | 'nameTaken'
+  | 'cashTooLow'
   | 'numbersUsedUp'
   | 'notDraft'
   | 'forbiddenTransition'

@@ -1,3 +1,5 @@
+import type { TaxRate } from './taxRate';
+
 /** A whole number of hundredths of a currency unit. */
 export type Hundredths = number;
 
@@ -10,7 +12,11 @@ export const MAX_QUANTITY_MILLI = 999_999_999;
 export const FULL_RATE = 10_000;
 
 /** `a × b / divisor`, rounded half up. In BigInt, because the product can pass 2^53. */
-export function scaleHalfUp(a: number | bigint, b: number, divisor: number): bigint {
+export function scaleHalfUp(
+  a: number | bigint,
+  b: number | bigint,
+  divisor: number | bigint,
+): bigint {
   const by = BigInt(divisor);
   return (2n * BigInt(a) * BigInt(b) + by) / (2n * by);
 }
@@ -21,7 +27,10 @@ export function toHundredths(value: bigint): Hundredths {
 }
 
 /** The digits on each side of the decimal mark: 1205 with 2 decimals gives "12" and "05". */
-export function splitDecimal(value: number, decimals: number): [whole: string, fraction: string] {
+export function splitDecimal(
+  value: number | bigint,
+  decimals: number,
+): [whole: string, fraction: string] {
   const digits = String(value).padStart(decimals + 1, '0');
   return [digits.slice(0, -decimals), digits.slice(-decimals)];
 }
@@ -31,7 +40,8 @@ export function formatPlainAmount(value: Hundredths, mark = '.'): string {
   return splitDecimal(value, 2).join(mark);
 }
 
-function formatTrimmed(value: number, decimals: number, mark: string): string {
+/** No grouping, and no zeros at the end of the fraction. */
+export function formatTrimmed(value: number, decimals: number, mark: string): string {
   const [whole, fraction] = splitDecimal(value, decimals);
   const kept = fraction.replace(/0+$/, '');
   return kept ? whole + mark + kept : whole;
@@ -39,3 +49,4 @@ function formatTrimmed(value: number, decimals: number, mark: string): string {
 
 export const formatPlainQuantity = (milli: number, mark = '.') => formatTrimmed(milli, 3, mark);
 export const formatPlainPercent = (rate: number, mark = '.') => formatTrimmed(rate, 2, mark);
+export const formatPlainTaxRate = (rate: TaxRate, mark = '.') => formatTrimmed(rate, 4, mark);

@@ -1,10 +1,26 @@
+import * as z from 'zod/mini';
 import { CLASSIC_TEMPLATE } from './defaults';
 import { AppError, requireRecord } from './errors';
 import { LIMITS } from './limits';
 import type { Hundredths } from './money';
-import type { Business, Customer, CustomerDetails, LineContent, TemplateStyle } from './records';
-import type { Receipt, ReceiptContent, Settings, Template } from './records';
-import { capDiscountValue, computeTotals } from './totals';
+import { contentSchema, wordingSchema } from './records';
+import type {
+  Business,
+  Customer,
+  CustomerDetails,
+  LineContent,
+  PrintSettings,
+  Receipt,
+} from './records';
+import type {
+  ReceiptContent,
+  ReceiptFields,
+  RegionFormat,
+  Settings,
+  Template,
+  TemplateStyle,
+} from './records';
+import { capDiscountValue, computeTotals, type Totals } from './totals';
 
 export interface ReceiptWithLines extends Receipt {
   lines: (LineContent & { lineTotal: Hundredths })[];
@@ -19,55 +35,39 @@ export const toCustomerDetails = ({ name, email, phone, address }: Customer): Cu
   address: address ?? '',
 });
 
+const initialContentSchema = z.omit(contentSchema, { number: true, issueDate: true });
 /** A new receipt's content, but for its number and date. */
-export const createBlankContent = (
-  settings: Settings,
-): Omit<ReceiptContent, 'number' | 'issueDate'> => ({
-  currency: settings.defaultCurrency,
-  paymentMethod: settings.paymentMethods[0] ?? '',
-  customerId: null,
-  customerSnapshot: EMPTY_CUSTOMER,
-  saveCustomer: false,
-  templateId: CLASSIC_TEMPLATE.id,
-  discountType: 'none',
-  discountValue: 0,
-  taxRateBp: settings.defaultTaxBp,
-  notes: '',
-  lines: [],
-});
+export type InitialContent = z.infer<typeof initialContentSchema>;
 
-export function toContent(receipt: ReceiptWithLines): ReceiptContent {
-  return {
-    number: receipt.number,
-    issueDate: receipt.issueDate,
-    currency: receipt.currency,
-    paymentMethod: receipt.paymentMethod,
-    customerId: receipt.customerId,
-    customerSnapshot: receipt.customerSnapshot,
-    templateId: receipt.templateId,
-    discountType: receipt.discountType,
-    discountValue: receipt.discountValue,
-    taxRateBp: receipt.taxRateBp,
-    notes: receipt.notes,
+export const createBlankContent = (settings: Settings): InitialContent =>
+  initialContentSchema.parse({
+    currency: settings.defaultCurrency,
+    paymentMethod: settings.paymentMethods[0] ?? '',
+    customerId: null,
+    customerSnapshot: EMPTY_CUSTOMER,
     saveCustomer: false,
-    lines: receipt.lines.map(({ description, quantityMilli, unitPrice }) => ({
-      description,
-      quantityMilli,
-      unitPrice,
-    })),
-  };
-}
+    templateId: CLASSIC_TEMPLATE.id,
+    discountType: 'none',
+    discountValue: 0,
+    taxRateBp: settings.defaultTaxBp,
+    taxRateExtra: settings.defaultTaxExtra,
+    taxIncluded: settings.defaultTaxIncluded,
+    notes: settings.defaultNotes,
+    lines: [],
+  });
 
-type ReceiptBase = Pick<
-  Receipt,
-  'id' | 'status' | 'businessSnapshot' | 'templateSnapshot' | 'createdAt' | 'updatedAt'
->;
+/** The part of a stored receipt that the user decided. The schema leaves all else out. */
+export const toContent = (receipt: ReceiptWithLines): ReceiptContent =>
+  contentSchema.parse({ ...receipt, saveCustomer: false });
+
+type ReceiptBase = Omit<Receipt, keyof ReceiptFields | keyof Totals>;
 
 export const createDraftBase = (id: string, now: string): ReceiptBase => ({
   id,
   status: 'draft',
   businessSnapshot: null,
   templateSnapshot: null,
+  printSnapshot: null,
   createdAt: now,
   updatedAt: now,
 });
@@ -76,7 +76,8 @@ export const createDraftBase = (id: string, now: string): ReceiptBase => ({
 export function applyContent(base: ReceiptBase, content: ReceiptContent): ReceiptWithLines {
   const { lines, saveCustomer: _, ...fields } = content;
   if (lines.length > LIMITS.lines) throw new AppError('tooManyLines', String(LIMITS.lines));
-  const { totals, lineTotals } = computeTotals(lines, fields);
+  const { totals, lineTotals, change } = computeTotals(lines, fields);
+  if (change !== null && change < 0) throw new AppError('cashTooLow');
   return {
     ...base,
     ...fields,
@@ -101,6 +102,16 @@ export const pickTemplateStyle = ({
   logoPath,
   footer,
 });
+
+/** A Draft follows Settings and the device. Any other receipt keeps its own copy. */
+export function resolvePrintSettings(
+  receipt: Pick<Receipt, 'printSnapshot' | 'language'>,
+  settings: Settings,
+  format: RegionFormat,
+): PrintSettings {
+  const language = receipt.language ?? settings.language;
+  return receipt.printSnapshot ?? { ...wordingSchema.parse(settings), language, format };
+}
 
 /** A Draft follows today's details and template. Any other receipt keeps its own copies. */
 export function resolvePresentation(

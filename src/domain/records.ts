@@ -1,25 +1,32 @@
 import * as z from 'zod/mini';
 import { colorField, currencyField, dayField } from './fields';
 import { optionalText, prefixField, requiredText } from './fields';
+import { LANGUAGES } from './languages';
 import { LIMITS } from './limits';
 import { FULL_RATE, MAX_QUANTITY_MILLI, MAX_TOTAL, MAX_UNIT_PRICE } from './money';
+import { PAPERS } from './paper';
 import { STATUSES } from './status';
 import { DISCOUNT_TYPES } from './totals';
 import { encodeIssue } from './validation';
 
-// One schema for each stored record gives both its type and its check.
+// One schema for each stored record gives both its type and its check. A field with a default is
+// one that an older backup lacks, and that a new record may leave out.
 
 export const LAYOUTS = ['classic', 'compact', 'modern'] as const;
-export const PAPERS = ['a4', 'letter', 'roll'] as const;
 export const THEMES = ['system', 'light', 'dark'] as const;
 export type Layout = (typeof LAYOUTS)[number];
-export type Paper = (typeof PAPERS)[number];
 export type ThemeChoice = (typeof THEMES)[number];
 
 const integer = (min: number, max: number) => z.int().check(z.gte(min), z.lte(max));
 const id = z.guid();
 const money = integer(0, MAX_TOTAL);
 const rate = integer(0, FULL_RATE);
+/** The third and fourth decimals of a rate. */
+const rateExtra = z._default(integer(0, 99), 0);
+const offByDefault = z._default(z.boolean(), false);
+const emptyByDefault = (max?: number) => z._default(optionalText(max), '');
+const nullByDefault = <T extends z.ZodMiniType>(schema: T) => z._default(z.nullable(schema), null);
+const language = z.enum(LANGUAGES);
 const status = z.enum(STATUSES);
 export const timestampSchema = z.iso.datetime();
 /** The SHA-256 of the image, which is also its file's name. */
@@ -62,6 +69,8 @@ export const templateSchema = z.extend(templateStyleSchema, {
   id,
   name: requiredText(),
   builtIn: z.boolean(),
+  /** Deleted by the user, and kept only because receipts that have left Draft name it. */
+  archived: offByDefault,
 });
 export type Template = z.infer<typeof templateSchema>;
 
@@ -79,6 +88,7 @@ export const lineContentSchema = z.object({
   description: requiredText(LIMITS.description),
   quantityMilli: integer(1, MAX_QUANTITY_MILLI),
   unitPrice: integer(0, MAX_UNIT_PRICE),
+  untaxed: offByDefault,
 });
 export type LineContent = z.infer<typeof lineContentSchema>;
 
@@ -101,16 +111,47 @@ export const receiptFieldsSchema = z.object({
   discountType: z.enum(DISCOUNT_TYPES),
   discountValue: money,
   taxRateBp: rate,
+  taxRateExtra: rateExtra,
+  taxIncluded: offByDefault,
+  paymentReference: emptyByDefault(),
+  cashReceived: nullByDefault(money),
   notes: optionalText(LIMITS.notes),
+  /** Null follows Settings. */
+  language: nullByDefault(language),
 });
+export type ReceiptFields = z.infer<typeof receiptFieldsSchema>;
 
 export const contentSchema = z.extend(receiptFieldsSchema, {
   lines: z.array(lineContentSchema),
-  /** Keeps `customerSnapshot` among the saved customers. */
+  /** Updates the customer of `customerId` from `customerSnapshot` or, with no id, adds one. */
   saveCustomer: z.boolean(),
 });
 /** All that a user decides about a Draft. */
 export type ReceiptContent = z.infer<typeof contentSchema>;
+
+const regionFormatSchema = z.object({
+  decimalMark: z.enum(['.', ',']),
+  groupSeparator: z.enum(['.', ',', '\u00a0', "'", '’']),
+  /** 12,34,567 and not 1,234,567. */
+  indianGrouping: z.boolean(),
+  /** For dates in English: Jan 6 and not 6 Jan. */
+  monthFirst: z.boolean(),
+});
+/** How the device's region writes numbers and dates. */
+export type RegionFormat = z.infer<typeof regionFormatSchema>;
+
+/** The settings that word a page. An empty word stands for the language's own. */
+export const wordingSchema = z.object({
+  language: z._default(language, 'en'),
+  receiptTitle: emptyByDefault(),
+  taxName: emptyByDefault(),
+  taxIdLabel: emptyByDefault(),
+  /** The one currency that is shown with its symbol. */
+  defaultCurrency: currencyField,
+});
+
+const printSettingsSchema = z.extend(wordingSchema, { format: regionFormatSchema });
+export type PrintSettings = z.infer<typeof printSettingsSchema>;
 
 export const receiptSchema = z.extend(receiptFieldsSchema, {
   id,
@@ -121,6 +162,7 @@ export const receiptSchema = z.extend(receiptFieldsSchema, {
   total: money,
   businessSnapshot: z.nullable(businessSchema),
   templateSnapshot: z.nullable(templateStyleSchema),
+  printSnapshot: nullByDefault(printSettingsSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -142,6 +184,8 @@ export const filterSchema = z.object({
   minTotal: z.nullable(money),
   maxTotal: z.nullable(money),
   customerId: z.nullable(id),
+  /** Finds a customer who was never saved, or whose record was deleted. */
+  customerName: nullByDefault(optionalText()),
   paymentMethod: z.nullable(optionalText()),
   query: optionalText(),
 });
@@ -150,13 +194,17 @@ export type ReceiptFilter = z.infer<typeof filterSchema>;
 export const savedViewSchema = z.object({ id, name: requiredText(), filter: filterSchema });
 export type SavedView = z.infer<typeof savedViewSchema>;
 
-export const settingsSchema = z.object({
+export const settingsSchema = z.extend(wordingSchema, {
   business: businessSchema,
   prefix: prefixField,
   nextNumber: integer(0, LIMITS.nextNumber + 1),
   padding: integer(0, LIMITS.padding),
-  defaultCurrency: currencyField,
   defaultTaxBp: rate,
+  defaultTaxExtra: rateExtra,
+  defaultTaxIncluded: offByDefault,
+  defaultNotes: emptyByDefault(LIMITS.notes),
+  /** A template that was just made, which the next new receipt takes. */
+  nextTemplateId: nullByDefault(id),
   paymentMethods: z
     .array(requiredText())
     .check(

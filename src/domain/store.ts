@@ -1,7 +1,8 @@
+import type { BulkStore } from './bulkStore';
 import type { Hundredths } from './money';
 import type { Numbering } from './numbering';
 import type { ReceiptWithLines } from './receipt';
-import type { AllRecords, Customer, CustomerDetails, Receipt, ReceiptContent } from './records';
+import type { Customer, CustomerDetails, Receipt, ReceiptContent } from './records';
 import type { ReceiptFilter, SavedView, Settings, StatusEvent, Template } from './records';
 import type { StatusTransition } from './status';
 
@@ -9,6 +10,9 @@ export type ReceiptSummary = Pick<
   Receipt,
   'id' | 'number' | 'status' | 'issueDate' | 'currency' | 'total' | 'createdAt'
 > & { customerName: string };
+
+/** The receipt after which the next page starts. */
+export type ListPosition = Pick<Receipt, 'issueDate' | 'createdAt' | 'id'>;
 
 export interface ReceiptWithHistory extends ReceiptWithLines {
   history: StatusEvent[];
@@ -28,19 +32,12 @@ export interface CustomerSuggestion {
 /** The Draft that was in the editor when the app was killed. */
 export type UnsavedWork = Pick<Receipt, 'id' | 'number'>;
 
-export interface RecordCounts {
-  receipts: number;
-  customers: number;
-  templates: number;
-}
+export type TemplateContent = Omit<Template, 'builtIn' | 'archived'>;
 
 export type SettingsChange = Partial<Omit<Settings, 'isPro' | 'schemaVersion'>>;
 
-/** Hears how far a long job has come, from 0 to 1. */
-export type OnProgress = (fraction: number) => void;
-
 /** Every method is one transaction, and rejects with an `AppError`. */
-export interface Store {
+export interface Store extends BulkStore {
   getSettings(): Promise<Settings>;
   updateSettings(change: SettingsChange): Promise<void>;
   setPro(isPro: boolean): Promise<void>;
@@ -75,10 +72,14 @@ export interface Store {
   listReceipts(
     filter: ReceiptFilter,
     limit: number,
-    after?: ReceiptSummary,
+    after?: ListPosition,
   ): Promise<ReceiptSummary[]>;
-  /** Every receipt that matches, in the list's order. */
-  readReceipts(filter: ReceiptFilter): Promise<ReceiptWithLines[]>;
+  /** The same page of receipts, whole. */
+  readReceipts(
+    filter: ReceiptFilter,
+    limit: number,
+    after?: ListPosition,
+  ): Promise<ReceiptWithHistory[]>;
   countReceipts(filter: ReceiptFilter): Promise<number>;
   /** The free plan's places in use. Null with Pro, and before the first receipt. */
   countAllowanceUsed(): Promise<number | null>;
@@ -93,8 +94,13 @@ export interface Store {
   saveCustomer(id: string, details: CustomerDetails): Promise<void>;
   deleteCustomer(id: string): Promise<void>;
 
+  /** Leaves out those that were deleted. */
   listTemplates(): Promise<Template[]>;
-  saveTemplate(template: Omit<Template, 'builtIn'>): Promise<void>;
+  /** Refuses a name that another template has. With `useNext`, the next new receipt takes it. */
+  saveTemplate(template: TemplateContent, useNext?: boolean): Promise<void>;
+  /** Rejects as `deleteTemplate` would, so that the user is told before being asked. */
+  checkTemplateDeletion(id: string): Promise<void>;
+  /** Refuses while a Draft uses it. Other receipts have their own copy. */
   deleteTemplate(id: string): Promise<void>;
   listLogosInUse(): Promise<string[]>;
 
@@ -102,13 +108,4 @@ export interface Store {
   /** Replaces any view of the same name. */
   saveView(name: string, filter: ReceiptFilter): Promise<void>;
   deleteView(id: string): Promise<void>;
-
-  countRecords(): Promise<RecordCounts>;
-  readAll(onProgress?: OnProgress): Promise<AllRecords>;
-  /** Replaces everything but `isPro`. */
-  replaceAll(records: AllRecords, onProgress?: OnProgress): Promise<void>;
-  /** Leaves a fresh install's records, with `isPro` as it was. */
-  eraseAll(): Promise<void>;
-  /** Rewrites the file, so that no deleted row can be read from it. */
-  compact(): Promise<void>;
 }

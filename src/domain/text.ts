@@ -34,3 +34,23 @@ export function toSearchKey(text: string): string {
         .replace(/[“”]/g, '"');
   return plain.toLowerCase().replace(/\s+/g, ' ').trim();
 }
+
+/** Two customers, items or other names are the same if their keys are. Accents count here. */
+export const toIdentityKey = (text: string): string =>
+  text.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').trim();
+
+export const isSameName = (a: string, b: string): boolean => toIdentityKey(a) === toIdentityKey(b);
+
+const isDigit = (code: number) => /\p{Nd}/u.test(String.fromCodePoint(code));
+
+/** Turns any script's decimal digits into 0 to 9. Unicode keeps each script's ten in a row. */
+export const toAsciiDigits = (text: string): string =>
+  text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+    const code = digit.codePointAt(0) ?? 0;
+    let zero = code;
+    while (isDigit(zero - 1)) zero--;
+    return String((code - zero) % 10);
+  });
+
+/** The form in which a phone number is searched and compared: its digits alone. */
+export const toPhoneKey = (phone: string): string => toAsciiDigits(phone).replace(/\D/g, '');

@@ -9,6 +9,7 @@ export type ValidationCode =
   | 'tooLarge'
   | 'twoDecimals'
   | 'threeDecimals'
+  | 'fourDecimals'
   | 'ambiguous'
   | 'percentInAmount'
   | 'amountInPercent'
@@ -17,13 +18,16 @@ export type ValidationCode =
   | 'date'
   | 'color'
   | 'numberTaken'
+  | 'nameTaken'
+  | 'cashTooLow'
   | 'needsDescription'
   | 'needsPrice'
   | 'needsQuantity'
   | 'needsName'
   | 'subtotalTooLarge'
   | 'backwardRange'
-  | 'tooManyMethods';
+  | 'tooManyMethods'
+  | 'needsMethod';
 
 export interface ValidationIssue {
   code: ValidationCode;

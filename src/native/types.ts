@@ -1,6 +1,6 @@
 import type { Hasher } from '../documents/backup/format';
 import type { Billing } from '../domain/billing';
-import type { Region } from '../i18n/formats';
+import type { Region } from '../i18n/region';
 import type { Sql } from './database/types';
 import type { FileSharer, PickedFile } from './files/types';
 import type { LogoFiles, PickLogo } from './images/types';

@@ -67,12 +67,12 @@ export function RootNavigator({ unsavedWork }: { unsavedWork: UnsavedWork | null
         <Stack.Screen
           name="Editor"
           getComponent={() => EditorScreen}
-          options={{ title: t('page.receipt') }}
+          options={{ title: t('common.receipt') }}
         />
         <Stack.Screen
           name="Detail"
           getComponent={() => ReceiptDetail}
-          options={{ title: t('page.receipt') }}
+          options={{ title: t('common.receipt') }}
         />
         <Stack.Screen
           name="Preview"

@@ -48,7 +48,7 @@ test('the file has the documented form', async () => {
   expect(name).toMatch(/^Receipt-backup-2027-01-06-\d{4}\.json$/);
   expect(file).toMatchObject({
     format: 'receipt-backup',
-    version: 1,
+    version: 2,
     counts: { receipts: 4, customers: 1, templates: 4 },
     logos: { [await hasher.hashBase64(RED_PNG)]: RED_PNG },
   });
@@ -112,8 +112,8 @@ describe('a bad file', () => {
     backupCutOff: () => good.slice(0, good.length / 2),
     backupNotJson: () => 'receipt_number,receipt_total\r\nR-1,5.00',
     backupFormat: () => '{}',
-    backupNewer: () => good.replace('"version":1', '"version":2').replace('Lena', 'Mona'),
-    backupVersion: () => good.replace('"version":1', '"version":0'),
+    backupNewer: () => good.replace('"version":2', '"version":3').replace('Lena', 'Mona'),
+    backupVersion: () => good.replace('"version":2', '"version":0'),
     backupChecksum: () => good.replace('"receiptId":"1', '"receiptId":"2'),
     backupReference: () =>
       altered((data) => void (data.receipts.shift(), (data.receipts[0].currency = '?'))),

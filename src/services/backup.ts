@@ -6,11 +6,11 @@ import {
 } from '../documents/backup/format';
 import { readBackup } from '../documents/backup/readBackup';
 import { createFileName } from '../documents/fileName';
+import type { OnProgress } from '../domain/bulkStore';
 import { padTwoDigits, toDay } from '../domain/day';
 import { AppError, wrapErrors } from '../domain/errors';
 import { LIMITS } from '../domain/limits';
 import type { AllRecords } from '../domain/records';
-import type { OnProgress } from '../domain/store';
 import { t } from '../i18n';
 import type { PickedFile, TextFile } from '../native/files/types';
 import { sleep, type Dependencies } from './dependencies';

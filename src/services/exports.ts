@@ -14,7 +14,7 @@ const BETWEEN_FILES_MS = 800;
 
 export async function createReceiptCsv(deps: Dependencies, id: string): Promise<TextFile> {
   const receipt = await loadReceipt(deps, id);
-  const name = createFileName(t('page.receipt'), receipt.number, 'csv');
+  const name = createFileName(t('common.receipt'), receipt.number, 'csv');
   return { name, kind: 'csv', text: formatCsv([receipt]) };
 }
 
@@ -23,7 +23,7 @@ async function readBatch(
   filter: ReceiptFilter,
 ): Promise<ReceiptWithLines[]> {
   if (!(await store.getSettings()).isPro) throw new AppError('proOnly');
-  const receipts = await store.readReceipts(filter);
+  const receipts = await store.readReceipts(filter, -1);
   if (receipts.length === 0) throw new AppError('nothingToExport');
   return receipts;
 }

@@ -1,24 +1,19 @@
 import { openStore } from '../data/openStore';
-import { currencyField } from '../domain/fields';
-import { createFormats, getDefaultPaper } from '../i18n/formats';
+import { createFormats } from '../i18n/formats';
+import { getRegionDefaults } from '../i18n/region';
 import type { Device } from '../native/types';
 import type { Dependencies } from './dependencies';
 import { sweepLogos } from './logos';
 import { withShareLock } from './shareLock';
 
 export function createDependencies(device: Device, onChange: () => unknown): Dependencies {
-  const { region, newId } = device;
+  const region = getRegionDefaults(device.region);
   const now = () => new Date();
-  const currency = currencyField.safeParse(region.currencyCode).data ?? 'USD';
-  const store = openStore(
-    device.openDatabase(),
-    { now, newId, region: { currency, paper: getDefaultPaper(region) } },
-    onChange,
-  );
+  const store = openStore(device.openDatabase(), { now, newId: device.newId, region }, onChange);
   return {
     store,
     now,
-    formats: createFormats(region),
+    formats: createFormats(region.format),
     device: { ...device, sharer: withShareLock(device.sharer) },
   };
 }

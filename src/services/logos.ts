@@ -1,4 +1,4 @@
-import type { Template } from '../domain/records';
+import type { TemplateContent } from '../domain/store';
 import type { Dependencies } from './dependencies';
 
 /** Removes the logos that no template and no receipt refers to. */
@@ -26,7 +26,7 @@ export async function withLogos(
 
 export async function saveTemplate(
   deps: Dependencies,
-  template: Omit<Template, 'builtIn' | 'logoPath'>,
+  template: Omit<TemplateContent, 'logoPath'>,
   png: string | null,
 ): Promise<void> {
   const logoPath = png && (await deps.device.hasher.hashBase64(png));

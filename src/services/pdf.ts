@@ -1,23 +1,32 @@
-import { renderReceipt, type ReceiptPages } from '../documents/pdf/renderReceipt';
+import memoize from 'lodash/memoize';
+import { renderReceipt, type PageSource, type ReceiptPages } from '../documents/pdf/renderReceipt';
 import { requireRecord } from '../domain/errors';
-import { resolvePresentation, type ReceiptWithLines } from '../domain/receipt';
-import { pageLabels } from '../i18n/pageLabels';
+import {
+  resolvePresentation,
+  resolvePrintSettings,
+  type ReceiptWithLines,
+} from '../domain/receipt';
 import type { ShareResult, ShareTarget } from '../native/files/types';
 import type { Dependencies } from './dependencies';
+
+/** Reads what all pages share, once, and returns a function that gives one receipt's source. */
+export async function createSourceLoader({ store, device, formats }: Dependencies) {
+  const [settings, templates] = await Promise.all([store.getSettings(), store.listTemplates()]);
+  const readLogo = memoize(device.logos.read);
+  return async (receipt: ReceiptWithLines): Promise<PageSource> => {
+    const { business, style } = resolvePresentation(receipt, settings, templates);
+    const logo = style.logoPath && (await readLogo(style.logoPath));
+    const print = resolvePrintSettings(receipt, settings, formats.region);
+    return { receipt, business, style, logo, print, paper: settings.paper };
+  };
+}
 
 export async function loadPages(
   deps: Dependencies,
   receipt: ReceiptWithLines,
 ): Promise<ReceiptPages> {
-  const { store, device, formats } = deps;
-  const settings = await store.getSettings();
-  const { business, style } = resolvePresentation(receipt, settings, await store.listTemplates());
-  const logo = style.logoPath && (await device.logos.read(style.logoPath));
-  return renderReceipt(
-    { receipt, business, style, logo, paper: settings.paper },
-    pageLabels,
-    formats,
-  );
+  const loadSource = await createSourceLoader(deps);
+  return renderReceipt(await loadSource(receipt));
 }
 
 export async function loadReceipt({ store }: Dependencies, id: string): Promise<ReceiptWithLines> {

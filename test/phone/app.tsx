@@ -86,7 +86,17 @@ export const app = {
     await app.tap(id);
   },
 
-  printed: async (id) => (await handedOver(() => app.tap(id))).text.replace(/<[^>]*>/g, ' '),
+  async printed(id) {
+    const before = phone.shared.length;
+    // A seller with no business name is asked for one, and here goes on without.
+    const isAsked = () => !id.startsWith('business') && all('business-skip').length > 0;
+    const { text } = await handedOver(async () => {
+      await app.tap(id);
+      await until(() => expect(isAsked() || phone.shared.length > before).toBe(true));
+      if (isAsked()) await app.tap('business-skip');
+    });
+    return text.replace(/<[^>]*>/g, ' ');
+  },
 };
 
 export async function launchApp() {

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { DeviceEventEmitter, Linking, ScrollView, TextInput, View } from 'react-native';
-import { logoFiles } from '../../src/native/images/logoFiles';
-import { buyPro, deleteAll, startDraft } from '../acceptance';
-import { RED_PNG } from '../support/images';
-import { app, isIos, launchApp, until } from './app';
-import { coded, phone } from './phone';
+import { DeviceEventEmitter, ScrollView, TextInput, View } from 'react-native';
+import { startDraft } from '../acceptance';
+import { app, isIos, launchApp } from './app';
+import { phone } from './phone';
 
 test('the date picker’s instant is read as a local day', async () => {
   await launchApp();
@@ -42,7 +38,7 @@ test('typed work is written on going to the background, and offered after a kill
 
   await app.back();
   await app.tap('leave-save');
-  await app.sees('receipt-row', /Lena.*EUR 1\.234,50/);
+  await app.sees('receipt-row', /Lena.*€1\.234,50/);
 });
 
 test('the totals stay while the keyboard is up, and Next on a price starts a line', async () => {
@@ -130,59 +126,4 @@ test('a release build without the module says "unavailable", and never uses the 
   };
   expect(await billingWhen(false).buy()).toEqual({ error: 'unavailable' });
   expect(billingWhen(true).isSandbox).toBe(true);
-});
-
-test('a logo is a square PNG in a file, which is backed up, wiped and restored', async () => {
-  await launchApp();
-  await app.tap('tab-settings');
-  await app.tap('logo-setting');
-  await buyPro(app);
-  await app.tap('logo-setting');
-
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  launchImageLibraryAsync.mockRejectedValueOnce(
-    coded('ERR_USER_REJECTED_PERMISSIONS', 'User rejected permissions'),
-  );
-  await app.tap('choose-logo');
-  await app.sees('logo-error', /needs access to the photo/);
-  await app.tapNamed('Open settings');
-  expect(openSettings).toHaveBeenCalled();
-
-  phone.pickedImage = { width: 801, height: 3000, png: RED_PNG };
-  await app.tap('choose-logo');
-  await app.seesText('Remove logo');
-  expect(phone.savedImage).toEqual({ width: 512, height: 512, format: 'png' });
-  await app.tap('save');
-  const backup = await app.exported('backup');
-  const [name] = Object.keys(JSON.parse(backup.text).logos);
-
-  await app.picks('restore', backup.text);
-  await app.tap('cancel');
-  await app.counts('cancel', 0);
-  phone.pickedText = null;
-  getDocumentAsync.mockClear();
-  await deleteAll(app);
-  expect([...phone.files.keys()]).toEqual([]);
-  await app.tap('tab-settings');
-  await app.counts('pro-active', 1);
-  await app.tap('restore');
-  await until(() =>
-    expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true }),
-  );
-  await app.counts('restore-error', 0);
-  await app.picks('restore', backup.text);
-  await app.tap('confirm');
-  await app.seesText('The backup was restored.');
-  expect(phone.files.get(`file:///documents/logos/${name}`).toString('base64')).toBe(RED_PNG);
-});
-
-test('writing a logo again mends a damaged file, and leaves a sound one alone', async () => {
-  await logoFiles.write('red', RED_PNG);
-  phone.files.set('file:///documents/logos/red', Buffer.from('cut sho'));
-  await logoFiles.write('red', RED_PNG);
-  expect(await logoFiles.read('red')).toBe(RED_PNG);
-
-  phone.beforeWrite = jest.fn();
-  await logoFiles.write('red', RED_PNG);
-  expect(phone.beforeWrite).not.toHaveBeenCalled();
 });

@@ -133,7 +133,7 @@ test('choosing a template for a stored Draft changes nothing else', async () => 
   await saveDraft(app, 'Lena');
   // A namesake saved later, and unsaved work that a kill left.
   phone.database.exec(`
-    INSERT INTO customers VALUES (1, 'c', 'Lena', NULL, NULL, NULL, '', 'lena', 'lena');
+    INSERT INTO customers VALUES (1, 'c', 'Lena', NULL, NULL, NULL, '', 'lena', 'lena', '');
     INSERT INTO recovery SELECT id, '{}' FROM receipts`);
   const stored = () =>
     phone.database

@@ -6,7 +6,8 @@ import { wrapErrors } from '../../src/domain/errors';
 import { toContent } from '../../src/domain/receipt';
 import { createFormats } from '../../src/i18n/formats';
 import { createSandboxBilling } from '../../src/native/billing/sandboxBilling';
-import { US } from './receipts';
+import { createBackup } from '../../src/services/backup';
+import { REGION } from './receipts';
 import { createSql } from './sqlite';
 
 const sha256 = (data) => createHash('sha256').update(data).digest('hex');
@@ -32,7 +33,7 @@ export async function createTestDeps({
   const newId = () => createId(ids++);
   const store = openStore(
     Promise.resolve(createSql(database, (statement) => hooks.beforeStep(statement))),
-    { now, newId, region: { currency: 'USD', paper: 'a4' } },
+    { now, newId, region: REGION },
   );
   await store.getSettings();
   if (isPro) await store.setPro(true);
@@ -79,7 +80,7 @@ export async function createTestDeps({
   }
 
   return {
-    ...{ store, device, now, formats: createFormats(US) },
+    ...{ store, device, now, formats: createFormats(REGION.format) },
     ...{ database, hooks, clock, logoFiles, sandbox, sent, edit },
     sell: async (change = {}, transitions = []) =>
       edit(await store.createDraft(), change, transitions),
@@ -90,3 +91,6 @@ export async function createTestDeps({
 
 export const toPickedFile = (text) => ({ size: Buffer.byteLength(text), text: async () => text });
 export const noop = () => undefined;
+
+/** The text of a backup of these records. */
+export const createBackupText = async (deps) => (await createBackup(deps, noop)).text;

@@ -1,15 +1,23 @@
 import { renderReceipt } from '../../src/documents/pdf/renderReceipt';
 import { createDefaultSettings, STARTER_TEMPLATES } from '../../src/domain/defaults';
-import { applyContent, createBlankContent, createDraftBase } from '../../src/domain/receipt';
-import { createFormats } from '../../src/i18n/formats';
-import { pageLabels } from '../../src/i18n/pageLabels';
+import {
+  applyContent,
+  createBlankContent,
+  createDraftBase,
+  resolvePrintSettings,
+} from '../../src/domain/receipt';
+import { getRegionDefaults } from '../../src/i18n/region';
 
 export const US = {
+  languageCode: 'en',
   regionCode: 'US',
   decimalSeparator: '.',
   digitGroupingSeparator: ',',
   currencyCode: 'USD',
 };
+
+export const REGION = { ...getRegionDefaults(US), paper: 'a4' };
+const SETTINGS = createDefaultSettings(REGION, 0);
 
 export const BUSINESS = {
   name: 'Harbour Plumbing',
@@ -22,6 +30,7 @@ export const line = (description, unitPrice = 1000, quantityMilli = 1000) => ({
   description,
   quantityMilli,
   unitPrice,
+  untaxed: false,
 });
 
 /** The sale of the first acceptance check: 25.50 − 2.55 + 1.89 = 24.84. */
@@ -35,7 +44,7 @@ export const SALE = {
 export const customer = (name, more = {}) => ({ name, email: '', phone: '', address: '', ...more });
 
 export const content = (change = {}) => ({
-  ...createBlankContent(createDefaultSettings({ currency: 'USD', paper: 'a4' })),
+  ...createBlankContent(SETTINGS),
   number: 'R-0001',
   issueDate: '2027-01-06',
   ...change,
@@ -46,9 +55,12 @@ export const receipt = ({ status = 'issued', ...change } = {}) =>
 
 export function renderPages(
   shown,
-  { layout = 'classic', paper = 'a4', business = BUSINESS, logo = null, ...style } = {},
+  { layout = 'classic', paper = 'a4', business = BUSINESS, logo = null, print = {}, ...style } = {},
 ) {
   const starter = STARTER_TEMPLATES.find((template) => template.layout === layout);
   const source = { receipt: shown, business, style: { ...starter, ...style }, logo, paper };
-  return renderReceipt(source, pageLabels, createFormats(US));
+  return renderReceipt({
+    ...source,
+    print: { ...resolvePrintSettings(shown, SETTINGS, REGION.format), ...print },
+  });
 }

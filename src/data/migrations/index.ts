@@ -2,11 +2,12 @@ import { AppError } from '../../domain/errors';
 import type { Sql } from '../../native/database/types';
 import { inTransaction } from '../connection';
 import { createVersion1 } from './version1';
+import { upgradeToVersion2 } from './version2';
 
 export type Migration = (sql: Sql) => Promise<void>;
 
 // Step N brings `user_version` to N. A released step is never edited: add the next one.
-export const MIGRATIONS: readonly Migration[] = [createVersion1];
+export const MIGRATIONS: readonly Migration[] = [createVersion1, upgradeToVersion2];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 /**

@@ -1,8 +1,8 @@
+import type { RecordCounts } from '../../domain/bulkStore';
 import type { AllRecords } from '../../domain/records';
-import type { RecordCounts } from '../../domain/store';
 
 export const BACKUP_FORMAT = 'receipt-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 export interface Backup {
   createdAt: string;

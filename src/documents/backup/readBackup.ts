@@ -66,7 +66,8 @@ export async function readBackup(
   if (typeof version === 'number' && version > BACKUP_VERSION) {
     throw new AppError('backupNewer', String(version));
   }
-  if (version !== BACKUP_VERSION) throw new AppError('backupVersion');
+  // The schemas' defaults give what an older version lacks.
+  if (version !== 1 && version !== BACKUP_VERSION) throw new AppError('backupVersion');
   await onStep(0.2);
 
   // Data that is nested too deeply to be written out again can't have the right checksum.

@@ -1,5 +1,6 @@
 import type { ReceiptWithLines } from '../../domain/receipt';
 import type { Business } from '../../domain/records';
+import { getTaxRate } from '../../domain/taxRate';
 import type { Formats } from '../../i18n/formats';
 
 export interface PageLabels {
@@ -54,7 +55,7 @@ export function createPageText(
 ): PageText {
   const { status, customerSnapshot: customer } = receipt;
   const discountRate =
-    receipt.discountType === 'percent' ? formats.rate(receipt.discountValue) : null;
+    receipt.discountType === 'percent' ? formats.percent(receipt.discountValue) : null;
   const hasValue = ({ value }: Fact) => value !== '';
 
   return {
@@ -88,11 +89,11 @@ export function createPageText(
         value: receipt.discountValue ? `−${formats.amount(receipt.discountAmt)}` : '',
       },
       {
-        label: labels.tax(formats.rate(receipt.taxRateBp)),
-        value: receipt.taxRateBp ? formats.amount(receipt.taxAmt) : '',
+        label: labels.tax(formats.taxRate(getTaxRate(receipt))),
+        value: getTaxRate(receipt) ? formats.amount(receipt.taxAmt) : '',
       },
     ].filter(hasValue),
-    total: formats.money(receipt.total, receipt.currency),
+    total: formats.money(receipt.total, receipt.currency, ''),
     notes: receipt.notes,
   };
 }

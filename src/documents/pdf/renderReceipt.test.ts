@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { RED_PNG } from '../../../test/support/images';
 import { customer, line, receipt, renderPages, SALE } from '../../../test/support/receipts';
-import { LAYOUTS, PAPERS } from '../../domain/records';
+import { PAPERS } from '../../domain/paper';
+import { LAYOUTS } from '../../domain/records';
 
 const extractWords = ({ html }) =>
   [...html.matchAll(/<p [^>]*>([^<]*)<\/p>/g)].map((found) => found[1]);

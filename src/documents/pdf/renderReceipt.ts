@@ -1,14 +1,16 @@
 import { colorField } from '../../domain/fields';
+import { PAPER_KINDS, type Paper } from '../../domain/paper';
 import type { ReceiptWithLines } from '../../domain/receipt';
-import type { Business, Layout, Paper, TemplateStyle } from '../../domain/records';
-import type { Formats } from '../../i18n/formats';
+import type { Business, Layout, PrintSettings, TemplateStyle } from '../../domain/records';
+import { createFormats } from '../../i18n/formats';
+import { pageLabels } from '../../i18n/pageLabels';
 import { createFileName } from '../fileName';
 import { figure, layOutParts, MUTED_COLOR, stack, text, type Box, type Frame } from './boxes';
 import { classic } from './classic';
 import { compact } from './compact';
 import { renderHtml, screenLength, SURE_SHARE, type PageSize } from './html';
 import { modern } from './modern';
-import { createPageText, type PageLabels } from './pageText';
+import { createPageText } from './pageText';
 import { paginate, sumHeights, type Flow } from './paginate';
 import { caption, createPalette, titleRow, type LayoutInput, type LayoutParts } from './parts';
 
@@ -23,6 +25,7 @@ export const PAGE_SIZES: Record<Paper, PageSize> = {
   a4: { width: 595, height: 842, margin: 42 },
   letter: { width: 612, height: 792, margin: 42 },
   roll: { width: 227, height: 14_400, margin: 12 },
+  roll58: { width: 164, height: 14_400, margin: 12 },
 };
 
 export interface PageSource {
@@ -32,6 +35,7 @@ export interface PageSource {
   /** The logo's PNG in base64. */
   logo: string | null;
   paper: Paper;
+  print: PrintSettings;
 }
 
 export interface ReceiptPages {
@@ -81,13 +85,10 @@ function paginateRoll(flow: Flow, longest: number): { pages: Box[][]; capacity: 
   }
 }
 
-/** The receipt as HTML that is already broken into pages. The preview and the PDF are both this. */
-export function renderReceipt(
-  { receipt, business, style, logo, paper }: PageSource,
-  labels: PageLabels,
-  formats: Formats,
-): ReceiptPages {
-  const isRoll = paper === 'roll';
+function layOutPages({ receipt, business, style, logo, paper, print }: PageSource) {
+  const labels = pageLabels;
+  const formats = createFormats(print.format);
+  const isRoll = PAPER_KINDS[paper] === 'roll';
   const size = PAGE_SIZES[paper];
   const width = size.width - 2 * size.margin;
   const words = createPageText(receipt, business, labels, formats);
@@ -109,13 +110,37 @@ export function renderReceipt(
   const height = Math.max(Math.round((capacity + frame) / SURE_SHARE), size.width + 1);
 
   const numbered = pages.map((page, index) => [...page, pageLine(index + 1, pages.length)]);
+  return { pages: numbered, size: { ...size, height }, title: words.title };
+}
+
+function toDocument(
+  { pages, size, title }: ReturnType<typeof layOutPages>,
+  fileName: string,
+): ReceiptPages {
   return {
-    html: renderHtml(words.title, numbered, { ...size, height }),
-    title: words.title,
-    fileName: createFileName(labels.receipt, receipt.number, 'pdf'),
+    html: renderHtml(title, pages, size),
+    title,
+    fileName,
     width: size.width,
-    height,
+    height: size.height,
     screenWidth: screenLength(size.width),
-    screenHeight: screenLength(height, pages.length),
+    screenHeight: screenLength(size.height, pages.length),
   };
+}
+
+/** The receipt as HTML that is already broken into pages. The preview and the PDF are both this. */
+export const renderReceipt = (source: PageSource): ReceiptPages =>
+  toDocument(layOutPages(source), createFileName(pageLabels.receipt, source.receipt.number, 'pdf'));
+
+/** Several receipts in one document, each from a new sheet. A roll has no one page size. */
+export function renderReceipts(
+  sources: readonly Omit<PageSource, 'paper'>[],
+  paper: 'a4' | 'letter',
+  fileName: string,
+): ReceiptPages {
+  const pages = sources.flatMap((source) => layOutPages({ ...source, paper }).pages);
+  return toDocument(
+    { pages, size: PAGE_SIZES[paper], title: fileName.replace(/\.pdf$/, '') },
+    fileName,
+  );
 }

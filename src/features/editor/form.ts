@@ -1,7 +1,13 @@
 import * as z from 'zod/mini';
-import { formatPlainAmount, formatPlainPercent, formatPlainQuantity } from '../../domain/money';
+import {
+  formatPlainAmount,
+  formatPlainPercent,
+  formatPlainQuantity,
+  formatPlainTaxRate,
+} from '../../domain/money';
 import type { DecimalMark } from '../../domain/parseNumber';
 import type { ReceiptWithLines } from '../../domain/receipt';
+import { getTaxRate } from '../../domain/taxRate';
 import { DISCOUNT_TYPES } from '../../domain/totals';
 
 const text = z.string();
@@ -75,7 +81,7 @@ export function toForm(receipt: ReceiptWithLines, mark: DecimalMark): EditorForm
     saveCustomer: false,
     discountType: receipt.discountType,
     discountValue: receipt.discountValue ? discount(receipt.discountValue, mark) : '',
-    taxRate: receipt.taxRateBp ? formatPlainPercent(receipt.taxRateBp, mark) : '',
+    taxRate: getTaxRate(receipt) ? formatPlainTaxRate(getTaxRate(receipt), mark) : '',
     notes: receipt.notes,
     lines,
     order: Object.keys(lines),

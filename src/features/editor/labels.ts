@@ -4,7 +4,7 @@ import type { EditorState } from './session';
 
 export const LINE_LABELS: Record<keyof LineText, string> = {
   description: t('field.description'),
-  quantity: t('page.quantity'),
+  quantity: t('field.quantity'),
   price: t('field.unitPrice'),
 };
 

@@ -8,6 +8,7 @@ import {
   receiptFieldsSchema,
 } from '../../domain/records';
 import type { LineContent, ReceiptContent } from '../../domain/records';
+import { splitTaxRate } from '../../domain/taxRate';
 import { computeTotals, type Totals } from '../../domain/totals';
 import { encodeIssue } from '../../domain/validation';
 import { lineField, type EditorForm, type FieldName, type LineText } from './form';
@@ -96,7 +97,11 @@ export function createFormParser(mark: DecimalMark) {
 
     if (isUndescribed && unitPrice === null) return { text, line: null, faults: [] };
     if (quantityMilli == null || unitPrice == null) return { text, line: null, faults };
-    return { text, faults, line: { description: described.data ?? '', quantityMilli, unitPrice } };
+    return {
+      text,
+      faults,
+      line: { description: described.data ?? '', quantityMilli, unitPrice, untaxed: false },
+    };
   }
 
   function readLines({ order, lines }: EditorForm, faults: FieldError[]) {
@@ -129,11 +134,17 @@ export function createFormParser(mark: DecimalMark) {
       address: details('address'),
     };
     const { discountType } = form;
+    const [taxRateBp, taxRateExtra] = splitTaxRate(
+      check(faults, 'taxRate', figures.tax, form.taxRate, true) ?? 0,
+    );
     const terms = {
       discountType,
       discountValue:
         check(faults, 'discountValue', figures[discountType], form.discountValue, true) ?? 0,
-      taxRateBp: check(faults, 'taxRate', figures.tax, form.taxRate, true) ?? 0,
+      taxRateBp,
+      taxRateExtra,
+      taxIncluded: false,
+      cashReceived: null,
     };
     const field = (name: 'number' | 'issueDate' | 'currency' | 'notes') =>
       check(faults, name, receiptFieldsSchema.shape[name], form[name]) ?? '';
@@ -142,6 +153,8 @@ export function createFormParser(mark: DecimalMark) {
     }
     const content: ReceiptContent = {
       ...terms,
+      paymentReference: '',
+      language: null,
       number: field('number'),
       issueDate: field('issueDate'),
       currency: field('currency'),

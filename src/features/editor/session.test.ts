@@ -51,7 +51,7 @@ test('half-typed text blocks saving at once, and is pointed out after a pause or
 
 test('a field at fault is left out of the totals, and named', () => {
   const { type, reading } = open(SALE);
-  expect(type('taxRate', '8.875')).toEqual(['Not counted: Tax rate. Use at most two decimals.']);
+  expect(type('taxRate', '8.87501')).toEqual(['Not counted: Tax rate. Use at most four decimals.']);
   expect(reading().totals).toMatchObject({ taxAmt: 0, total: 2295 });
   expect(type('lines.line1.price', 'x')).toEqual(['Not counted: Item 2 unit price, Tax rate.']);
   expect(reading().totals.subtotal).toBe(2000);

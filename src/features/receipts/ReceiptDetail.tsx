@@ -12,6 +12,7 @@ import { StatusPill } from '../../components/StatusPill';
 import { useReceipt } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
+import { useMoney } from '../../context/useMoney';
 import { useTask } from '../../context/useTask';
 import { getTransitions, needsLines, type StatusTransition } from '../../domain/status';
 import type { ReceiptWithHistory } from '../../domain/store';
@@ -30,6 +31,7 @@ const TRANSITION_TEST_IDS: Record<StatusTransition, string> = {
 
 function Summary({ receipt }: { receipt: ReceiptWithHistory }) {
   const { store, formats } = useServices();
+  const formatMoney = useMoney();
   const confirmTransition = useConfirmTransition();
   const task = useTask<StatusTransition>();
   const { id, number, status, lines } = receipt;
@@ -41,7 +43,7 @@ function Summary({ receipt }: { receipt: ReceiptWithHistory }) {
       <Column>
         <Row wrap style={{ justifyContent: 'space-between' }}>
           <AppText kind="total" style={{ flexShrink: 1 }}>
-            {formats.money(receipt.total, receipt.currency)}
+            {formatMoney(receipt.total, receipt.currency)}
           </AppText>
           <StatusPill status={status} testID="status" />
         </Row>

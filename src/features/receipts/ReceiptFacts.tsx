@@ -6,8 +6,8 @@ import { Card, Column, Group, Row } from '../../components/Layout';
 import { useTemplates } from '../../context/queries';
 import { useServices } from '../../context/services';
 import type { ReceiptWithHistory } from '../../domain/store';
+import { getTaxRate } from '../../domain/taxRate';
 import { t } from '../../i18n';
-import { pageLabels } from '../../i18n/pageLabels';
 
 interface Props {
   receipt: ReceiptWithHistory;
@@ -30,7 +30,7 @@ function Fact({ label, value, ...look }: { label: string; value?: string } & App
 }
 
 export function Items({ receipt }: Props) {
-  const { amount, quantity, rate } = useServices().formats;
+  const { amount, quantity, percent, taxRate } = useServices().formats;
   const { lines, discountType, discountValue } = receipt;
   const [showsAll, setShowsAll] = useState(lines.length <= FIRST_LINES);
   return (
@@ -56,19 +56,23 @@ export function Items({ receipt }: Props) {
         )}
       </Card>
       <Card>
-        <Fact label={pageLabels.subtotal} value={amount(receipt.subtotal)} testID="subtotal" />
+        <Fact label={t('totals.subtotal')} value={amount(receipt.subtotal)} testID="subtotal" />
         <Fact
-          label={pageLabels.discount(discountType === 'percent' ? rate(discountValue) : null)}
+          label={
+            discountType === 'percent'
+              ? t('totals.discountAt', { rate: percent(discountValue) })
+              : t('totals.discount')
+          }
           value={amount(receipt.discountAmt)}
           testID="discount-amount"
         />
         <Fact
-          label={pageLabels.tax(rate(receipt.taxRateBp))}
+          label={t('totals.taxAt', { rate: taxRate(getTaxRate(receipt)) })}
           value={amount(receipt.taxAmt)}
           testID="tax-amount"
         />
         <Fact
-          label={`${pageLabels.total} ${receipt.currency}`}
+          label={`${t('totals.total')} ${receipt.currency}`}
           value={amount(receipt.total)}
           kind="amount"
           testID="total"

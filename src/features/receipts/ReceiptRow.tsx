@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { StatusPill } from '../../components/StatusPill';
 import { useStackNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
+import { useMoney } from '../../context/useMoney';
 import type { ReceiptSummary } from '../../domain/store';
 import { t } from '../../i18n';
 
@@ -15,7 +16,7 @@ export const ReceiptRow = memo(function ReceiptRow(props: {
   const { id, number, customerName, issueDate, status, total, currency } = props.receipt;
   const { formats } = useServices();
   const stack = useStackNavigation();
-  const money = formats.money(total, currency);
+  const money = useMoney()(total, currency);
   return (
     <ListRow
       icon="receipt"

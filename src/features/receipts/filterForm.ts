@@ -15,6 +15,7 @@ export const criteriaSchema = (mark: DecimalMark) =>
       minTotal: numberField('total', mark),
       maxTotal: numberField('total', mark),
       customerId: filterSchema.shape.customerId,
+      customerName: filterSchema.shape.customerName,
       paymentMethod: filterSchema.shape.paymentMethod,
     })
     .check(checkRangeOrder('from', 'to'), checkRangeOrder('minTotal', 'maxTotal'));

@@ -11,9 +11,10 @@ import { useServices } from '../../context/services';
 import { useProGate } from '../../context/useProGate';
 import { useTask } from '../../context/useTask';
 import { THEMES } from '../../domain/records';
+import { getDefaultTaxRate } from '../../domain/taxRate';
 import { t } from '../../i18n';
+import { DataSettings } from '../backup';
 import { usePurchase } from '../upgrade';
-import { DataSettings } from './DataSettings';
 import { useNextNumber } from './useNextNumber';
 
 const THEME_CHOICES = THEMES.map((value) => ({
@@ -87,7 +88,7 @@ function ReceiptSettings() {
           title={t('settings.defaults')}
           caption={[
             settings.defaultCurrency,
-            t('totals.taxAt', { rate: formats.rate(settings.defaultTaxBp) }),
+            t('totals.taxAt', { rate: formats.taxRate(getDefaultTaxRate(settings)) }),
             settings.paymentMethods.join(', '),
           ]}
           testID="defaults-setting"

@@ -5,8 +5,9 @@ import { FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Notice } from '../../components/Notice';
 import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
-import { formatPlainPercent } from '../../domain/money';
+import { formatPlainTaxRate } from '../../domain/money';
 import { businessSchema } from '../../domain/records';
+import { getDefaultTaxRate } from '../../domain/taxRate';
 import { t } from '../../i18n';
 import { defaultsSchema, numberingSchema } from './schemas';
 import { useNextNumber } from './useNextNumber';
@@ -63,10 +64,11 @@ export function NumberingForm() {
 
 export function DefaultsForm() {
   const { store, formats } = useServices();
-  const { defaultCurrency, defaultTaxBp, paymentMethods } = useSettings();
+  const settings = useSettings();
+  const { defaultCurrency, paymentMethods } = settings;
   const form = useZodForm(defaultsSchema(formats.mark), {
     defaultCurrency,
-    defaultTaxBp: formatPlainPercent(defaultTaxBp, formats.mark),
+    taxRate: formatPlainTaxRate(getDefaultTaxRate(settings), formats.mark),
     paymentMethods: paymentMethods.join('\n'),
   });
   const { control } = form;
@@ -81,7 +83,7 @@ export function DefaultsForm() {
       />
       <FormTextField
         control={control}
-        name="defaultTaxBp"
+        name="taxRate"
         label={t('settings.defaultTax')}
         testID="default-tax"
         keypad="decimal"

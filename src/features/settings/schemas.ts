@@ -4,6 +4,7 @@ import { currencyField, numberField, prefixField, wholeNumberField } from '../..
 import { LIMITS } from '../../domain/limits';
 import type { DecimalMark } from '../../domain/parseNumber';
 import { settingsSchema } from '../../domain/records';
+import { splitTaxRate } from '../../domain/taxRate';
 import { cleanText, toSearchKey } from '../../domain/text';
 
 export const numberingSchema = z.object({
@@ -28,11 +29,14 @@ const methodsField = z.pipe(
 );
 
 export const defaultsSchema = (mark: DecimalMark) =>
-  z.object({
-    defaultCurrency: currencyField,
-    defaultTaxBp: z.pipe(
-      numberField('tax', mark),
-      z.transform((rate) => rate ?? 0),
-    ),
-    paymentMethods: methodsField,
-  });
+  z.pipe(
+    z.object({
+      defaultCurrency: currencyField,
+      taxRate: numberField('tax', mark),
+      paymentMethods: methodsField,
+    }),
+    z.transform(({ taxRate, ...rest }) => {
+      const [defaultTaxBp, defaultTaxExtra] = splitTaxRate(taxRate ?? 0);
+      return { ...rest, defaultTaxBp, defaultTaxExtra };
+    }),
+  );

@@ -11,10 +11,10 @@ import {
   createBlankContent,
   createDraftBase,
   EMPTY_CUSTOMER,
+  resolvePrintSettings,
 } from '../../domain/receipt';
 import type { Settings, TemplateStyle } from '../../domain/records';
 import { t } from '../../i18n';
-import { pageLabels } from '../../i18n/pageLabels';
 import { PagesView } from '../../native/views/PagesView';
 
 const sampleReceipt = (settings: Settings, now: Date) =>
@@ -26,8 +26,18 @@ const sampleReceipt = (settings: Settings, now: Date) =>
       issueDate: toDay(now),
       customerSnapshot: { ...EMPTY_CUSTOMER, name: t('editor.customerName') },
       lines: [
-        { description: t('templates.sampleFirst'), quantityMilli: 2000, unitPrice: 1000 },
-        { description: t('templates.sampleSecond'), quantityMilli: 1000, unitPrice: 550 },
+        {
+          description: t('templates.sampleFirst'),
+          quantityMilli: 2000,
+          unitPrice: 1000,
+          untaxed: false,
+        },
+        {
+          description: t('templates.sampleSecond'),
+          quantityMilli: 1000,
+          unitPrice: 550,
+          untaxed: false,
+        },
       ],
     },
   );
@@ -47,7 +57,8 @@ export function SamplePage(props: SamplePageProps) {
     };
     const style = { layout, accentColor, footer, logoPath: null };
     const receipt = sampleReceipt(settings, now());
-    return renderReceipt({ receipt, business, style, logo, paper }, pageLabels, formats);
+    const print = resolvePrintSettings(receipt, settings, formats.region);
+    return renderReceipt({ receipt, business, style, logo, paper, print });
   }, [layout, accentColor, footer, logo, settings, formats, now]);
 
   return (

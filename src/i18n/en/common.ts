@@ -1,6 +1,7 @@
 export const commonStrings = {
   common: {
     appName: 'Sales Receipt',
+    receipt: 'Receipt',
     save: 'Save',
     cancel: 'Cancel',
     back: 'Back',
@@ -74,6 +75,7 @@ export const commonStrings = {
     phone: 'Phone',
     address: 'Address',
     description: 'Description',
+    quantity: 'Qty',
     unitPrice: 'Unit price',
     discount: 'Discount',
     taxRate: 'Tax rate',

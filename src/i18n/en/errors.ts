@@ -1,9 +1,11 @@
 import type { AppErrorCode } from '../../domain/errors';
 
 export const errors = {
-  freeLimit: 'The free plan holds {{freeLimit}} active receipts. Void or refund one, or get Pro.',
+  freeLimit: 'The free plan holds {{freeLimit}} active receipts. Pro has no limit.',
   proOnly: 'This needs Pro.',
   numberTaken: 'Another receipt has the number {{detail}}.',
+  nameTaken: 'The name {{detail}} is in use. Choose another.',
+  cashTooLow: 'The cash received is less than the total.',
   numbersUsedUp: 'The receipt counter is at its end. Change the numbering in Settings.',
   notDraft: 'Only a Draft can be edited or deleted.',
   forbiddenTransition: 'This receipt can’t move to that status.',
@@ -13,7 +15,7 @@ export const errors = {
   invalid: 'Nothing was saved, because a value is not valid ({{detail}}).',
   missing: 'This record no longer exists.',
   starterTemplate: 'Starter templates can’t be changed. Duplicate one instead.',
-  templateInUse: 'Receipts use this template, so it can’t be deleted.',
+  templateInUse: 'Draft {{detail}} uses this template. Choose another for it first.',
   diskFull: 'Storage is full, so nothing was changed. Free some space and try again.',
   readFailed: 'Your records could not be read ({{detail}}). Try again.',
   writeFailed: 'The change could not be saved, and your records are as they were ({{detail}}).',

@@ -17,7 +17,7 @@ export const previewStrings = {
     folderHint:
       'To save it, you pick a folder. Android allows one inside Download, but not Download itself.',
     paper: 'Paper',
-    papers: { a4: 'A4', letter: 'Letter', roll: '80 mm' },
+    papers: { a4: 'A4', letter: 'Letter', roll: '80 mm', roll58: '58 mm' },
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     addBusiness: 'Add your business name',

@@ -1,4 +1,4 @@
 import { getLocales } from 'expo-localization';
-import type { Region } from '../../i18n/formats';
+import type { Region } from '../../i18n/region';
 
 export const getRegion = (): Region => getLocales()[0];

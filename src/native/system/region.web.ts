@@ -1,6 +1,6 @@
 import countryToCurrency from 'country-to-currency';
 import { getLocales } from 'expo-localization';
-import type { Region } from '../../i18n/formats';
+import type { Region } from '../../i18n/region';
 
 /** A browser names no currency, so it follows from the region. */
 export function getRegion(): Region {

@@ -9,7 +9,7 @@ import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
 import { countRecords } from '../../documents/backup/format';
-import type { OnProgress } from '../../domain/store';
+import type { OnProgress } from '../../domain/bulkStore';
 import { t } from '../../i18n';
 import { checkBackup, createBackup, restoreBackup } from '../../services/backup';
 import { deleteAllData } from '../../services/deleteAllData';

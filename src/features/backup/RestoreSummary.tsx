@@ -1,6 +1,6 @@
 import { AppText } from '../../components/AppText';
 import { Card, Row } from '../../components/Layout';
-import type { RecordCounts } from '../../domain/store';
+import type { RecordCounts } from '../../domain/bulkStore';
 import { t } from '../../i18n';
 
 const KINDS = ['receipts', 'customers', 'templates'] as const;

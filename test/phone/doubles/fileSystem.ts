@@ -1,4 +1,4 @@
-import { coded, phone } from './phone';
+import { coded, phone } from '../phone';
 
 // Follows expo-file-system: parts are joined as a path, and most calls throw on the unexpected.
 
