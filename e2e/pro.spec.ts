@@ -101,7 +101,7 @@ test('Pro filters and views narrow the list', async ({ app }) => {
   await app.tapNamed('Lena Café');
   await app.tapNamed('Cash');
   await app.tap('filter-apply');
-  await app.sees('filter-summary', 'Filtered by Amount, Customer, Cash');
+  await app.sees('filter-summary', 'Filtered by 0.01 – 25.00 · Lena Café · Cash');
   await app.tapNamed('Remove view Lena');
   await app.tap('confirm');
   await app.counts('saved-view', 0);

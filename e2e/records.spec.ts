@@ -1,5 +1,6 @@
-import { addDrafts, saveDraft } from '../test/acceptance';
-import { line } from '../test/support/receipts';
+import { addDrafts, buyPro, saveDraft } from '../test/acceptance';
+import { uuid } from '../test/support/dependencies';
+import { customer, line } from '../test/support/receipts';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
 import { restoreFrom, stockWith } from './stock';
@@ -16,7 +17,7 @@ test('a filter is plain to see, and one tap clears it', async ({ app }) => {
   await app.counts('filter-to-error', 0);
   await app.tap('filter-apply');
   await app.counts('receipt-row', 2);
-  await app.sees('filter-summary', 'Filtered by Paid, Voided, Date');
+  await app.sees('filter-summary', 'Filtered by Paid, Voided · Jan 6, 2027');
   await app.type('search', 'nobody');
   await app.seesText('Nothing matches');
   await app.type('search', 'CAFE');
@@ -106,6 +107,8 @@ test('defaults and numbering are checked as typed, and reach the next receipt', 
   await app.type('default-tax', '8.87501');
   await app.sees('default-tax-error', 'Use at most four decimals.');
   await app.type('default-tax', '8,1 %');
+  await app.type('payment-methods', ' ');
+  await app.sees('payment-methods-error', 'Add at least one payment method.');
   await app.type('payment-methods', ' Twint \n\ncash\nCASH');
   await app.tap('save');
   await app.sees('defaults-setting', /CHF.*8\.1%.*Twint, cash$/);
@@ -150,4 +153,69 @@ test('the theme applies at once, and before the app has loaded', async ({ app })
   await app.page.route('**/*.js', (route) => route.abort());
   await app.restart();
   expect(await ground()).toBe('rgb(15, 21, 18)');
+});
+
+test('the list opens with the takings, which follow the search and the filter', async ({ app }) => {
+  await app.page.clock.setSystemTime(new Date(2027, 0, 6, 15));
+  await app.restart();
+  await app.sees('takings', '$0.00');
+  await stockWith(app, async ({ sell }) => {
+    const sale = (issueDate, item, more = {}, route = ['paid']) =>
+      sell({ issueDate, lines: [item], ...more }, route);
+    await sale('2026-12-12', line('Tea', 10_000), { customerSnapshot: customer('Lena') });
+    await sale('2027-01-04', line('Tea', 1200), { currency: 'EUR' });
+    await sale('2027-01-06', line('Tea', 450));
+    await sale('2027-01-06', line('Cake', 325));
+    await sale('2027-01-06', line('Tea', 9900), {}, ['issued']);
+  });
+  await app.sees('takings', '$7.75');
+  await app.sees('takings-count', '2 paid receipts');
+  await app.sees('takings-month', /2 paid in USD, 1 paid in EUR\$7\.75\sEUR 12\.00/);
+  expect((await app.all('list-section').allTextContents()).sort()).toEqual([
+    'Dec 12, 2026',
+    'Jan 4, 2027',
+    'Today',
+  ]);
+  await app.seesText('Cake');
+
+  await app.type('search', 'tea');
+  await app.sees('takings', '$104.50 EUR 12.00');
+  await app.tap('filter');
+  await app.tap('filter-lastQuarter');
+  await app.tap('filter-apply');
+  await app.sees('takings', '$100.00');
+  await app.sees('filter-summary', 'Filtered by Oct 1, 2026 – Dec 31, 2026');
+});
+
+test('saving a view under a used name asks first', async ({ app }) => {
+  await restoreFrom(app, await createStockedDeps());
+  await app.tap('tab-settings');
+  await app.tap('get-pro');
+  await buyPro(app);
+  await app.tap('tab-receipts');
+  await app.tap('filter');
+  await app.tap('filter-voided');
+  await app.tap('save-view');
+  await app.type('view-name', 'lena');
+  await app.tap('confirm');
+  await app.seesText('Replace the view lena?');
+  await app.tap('cancel');
+  await app.type('view-name', 'Voided');
+  await app.tap('confirm');
+  await expect(app.all('saved-view')).toHaveText(['Lena', 'Voided']);
+});
+
+test('deleting one of two customers of one name leaves the other', async ({ app }) => {
+  await stockWith(app, async ({ store }) => {
+    await store.saveCustomer(uuid(501), customer('Sam Lee', { address: '1 Quay Street' }));
+    await store.saveCustomer(uuid(502), customer('Sam Lee', { address: '9 Hill Road' }));
+  });
+  await app.tap('tab-customers');
+  await app.sees('customer-row', /Sam Lee1 Quay Street/);
+  await app.tap('customer-row');
+  await app.tap('delete');
+  await app.tap('confirm');
+  await app.counts('customer-row', 1);
+  await app.tap('customer-row');
+  await app.holds('customer-address', '9 Hill Road');
 });

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '../design/palettes';
 import { createThemedStyles } from '../design/theme';
 import { typeScale } from '../design/tokens';
+import { isolateText } from '../i18n/bidi';
 
 export interface AppTextProps extends TextProps {
   kind?: keyof typeof typeScale;
@@ -18,6 +19,7 @@ export function AppText({
   align,
   fill,
   style,
+  children,
   ...rest
 }: AppTextProps) {
   const inks = useTextColors();
@@ -25,7 +27,9 @@ export function AppText({
     <Text
       {...rest}
       style={[styles[kind], inks[color], styles[align ?? 'left'], fill && styles.fill, style]}
-    />
+    >
+      {typeof children === 'string' ? isolateText(children) : children}
+    </Text>
   );
 }
 

@@ -76,7 +76,7 @@ interface ChipGroupProps<Value> {
   label: string;
   options: readonly ChipOption<Value>[];
   /** A list lets several be selected. */
-  value: Value | readonly Value[];
+  value: Value | readonly Value[] | undefined;
   onSelect(value: NoInfer<Value>): void;
   /** For a row whose meaning is plain from its place. */
   hideLabel?: boolean;

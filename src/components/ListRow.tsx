@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 import { usePalette } from '../design/theme';
 import { space } from '../design/tokens';
 import { t } from '../i18n';
+import { joinFields } from '../i18n/bidi';
 import { AppText } from './AppText';
 import { Touchable } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -61,7 +62,7 @@ export function ListRow(props: ListRowProps) {
           </AppText>
           {parts.length > 0 && (
             <AppText kind="caption" color="textMuted" numberOfLines={2}>
-              {parts.join(' · ')}
+              {joinFields(parts)}
             </AppText>
           )}
         </View>

@@ -1,56 +1,74 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { createThemedStyles, usePalette } from '../design/theme';
 import { radius, space } from '../design/tokens';
+import { AppText } from './AppText';
 import type { TouchableProps } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { pageStyles, Screen } from './Page';
 
 interface RecordListProps<Item> {
-  /** Stays in view above the list. */
+  /** Stands above the rows, and scrolls with them. */
   top: ReactNode;
   items: readonly Item[];
   /** The search or filter. When it changes, the list goes back to its top. */
   showing: unknown;
+  /** Rows with the same heading are drawn as one card under it. */
+  getSection?(item: Item): string;
   renderRow(item: Item, first: boolean): ReactNode;
   empty: ReactElement;
   onEndReached?(): void;
   create: Pick<TouchableProps, 'label' | 'testID' | 'onPress'> & { text: string };
 }
 
-/** A tab's long list, drawn as one card, with the floating button that adds to it. */
+/** A tab's long list, with the floating button that adds to it. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
-  const { top, items, showing, renderRow, empty, onEndReached, create } = props;
+  const { top, items, showing, getSection, renderRow, empty, onEndReached, create } = props;
   const palette = usePalette();
   const styles = useStyles();
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [showing]);
 
+  function renderItem({ item, index }: ListRenderItemInfo<Item>) {
+    const section = getSection?.(item);
+    const isEdge = (neighbour?: Item) => !neighbour || getSection?.(neighbour) !== section;
+    const [isFirst, isLast] = [isEdge(items[index - 1]), isEdge(items[index + 1])];
+    return (
+      <View style={pageStyles.column}>
+        {isFirst && section && (
+          <AppText
+            kind="label"
+            color="textMuted"
+            role="heading"
+            aria-level={3}
+            style={[styles.section, index > 0 && styles.laterSection]}
+            testID="list-section"
+          >
+            {section}
+          </AppText>
+        )}
+        <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+          {renderRow(item, isFirst)}
+        </View>
+      </View>
+    );
+  }
+
   return (
     <Screen>
-      <Column gap="xs" style={[pageStyles.column, styles.top]}>
-        {top}
-      </Column>
       <FlashList
         ref={list}
         data={items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
-          <View style={pageStyles.column}>
-            <View
-              style={[
-                styles.row,
-                index === 0 && styles.first,
-                index === items.length - 1 && styles.last,
-              ]}
-            >
-              {renderRow(item, index === 0)}
-            </View>
-          </View>
-        )}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <Column gap="xs" style={[pageStyles.column, styles.top]}>
+            {top}
+          </Column>
+        }
         ListEmptyComponent={empty}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
@@ -75,6 +93,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
 
 const useStyles = createThemedStyles((palette) => ({
   top: { paddingTop: space.md, paddingBottom: space.sm },
+  section: { paddingBottom: space.xs },
+  laterSection: { paddingTop: space.md },
   content: { paddingBottom: 3 * space.xxl },
   row: {
     backgroundColor: palette.surface,

@@ -1,12 +1,19 @@
 import { AppError } from '../domain/errors';
 import { LIMITS } from '../domain/limits';
 import { formatReceiptNumber, toNumberKey, type Numbering } from '../domain/numbering';
+import type { NumberUse } from '../domain/store';
 import type { Sql } from '../native/database/types';
-import { countRows, selectValues } from './table';
+import { selectValues } from './table';
 
-export async function isTaken(sql: Sql, number: string, exceptId: string): Promise<boolean> {
-  const params = [toNumberKey(number), exceptId];
-  return (await countRows(sql, 'receipts WHERE numberKey = ? AND id <> ?', params)) > 0;
+export async function findNumberUse(sql: Sql, number: string, draftId: string): Promise<NumberUse> {
+  const [use] = await selectValues<NumberUse | null>(
+    sql,
+    `SELECT coalesce(
+       (SELECT iif(id = ?2, 'free', 'taken') FROM receipts WHERE numberKey = ?1),
+       (SELECT 'shared' FROM sentNumbers WHERE numberKey = ?1)) AS value`,
+    [toNumberKey(number), draftId],
+  );
+  return use ?? 'free';
 }
 
 /** The first counter from `nextNumber` on whose number is free. */

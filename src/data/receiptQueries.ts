@@ -2,42 +2,15 @@ import groupBy from 'lodash/groupBy';
 import { ACTIVE_FILTER } from '../domain/allowance';
 import type { ReceiptWithLines } from '../domain/receipt';
 import type { Receipt, ReceiptFilter } from '../domain/records';
-import { parseSearch } from '../domain/search';
-import type { ListPosition, ReceiptSummary, ReceiptWithHistory, Store } from '../domain/store';
-import type { Sql, SqlValue } from '../native/database/types';
+import type { ReceiptSummary, ReceiptWithHistory, Store, Takings } from '../domain/store';
+import type { Sql } from '../native/database/types';
 import type { StoreContext } from './common';
-import { isTaken } from './numbers';
+import { findNumberUse } from './numbers';
+import { buildWhere } from './receiptFilter';
 import { countRows, selectValues } from './table';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
 
-const BY_DATE = 'INDEXED BY receiptsByDate';
 const NEWEST_FIRST = 'ORDER BY issueDate DESC, createdAt DESC, id DESC';
-
-function buildWhere(filter: ReceiptFilter, after?: ListPosition): [string, SqlValue[]] {
-  const conditions = ['true'];
-  const params: SqlValue[] = [];
-  const add = (condition: string, ...given: (SqlValue | undefined)[]) => {
-    if (given[0] == null) return;
-    conditions.push(condition);
-    params.push(...(given as SqlValue[]));
-  };
-
-  add(`status IN (${filter.statuses.map(() => '?').join()})`, ...filter.statuses);
-  add('issueDate >= ?', filter.from);
-  add('issueDate <= ?', filter.to);
-  add('total >= ?', filter.minTotal);
-  add('total <= ?', filter.maxTotal);
-  add('customerId = ?', filter.customerId);
-  add('paymentMethod = ?', filter.paymentMethod);
-  add('(issueDate, createdAt, id) < (?, ?, ?)', after?.issueDate, after?.createdAt, after?.id);
-
-  // instr() has no wildcards, so "50%" and "a_b" are plain text.
-  const { words, days } = parseSearch(filter.query);
-  const hasWords = words.map(() => 'instr(searchText, ?)').join(' AND ');
-  add(`(${[hasWords, ...days.map(() => 'issueDate LIKE ?')].join(' OR ')})`, ...words, ...days);
-
-  return [`${BY_DATE} WHERE ${conditions.join(' AND ')}`, params];
-}
 
 export async function readReceipt(sql: Sql, id: string): Promise<ReceiptWithLines | null> {
   const [receipt] = await receiptsTable.select(sql, 'WHERE id = ?', [id]);
@@ -62,8 +35,8 @@ async function withChildren(sql: Sql, receipts: Receipt[]): Promise<ReceiptWithH
   }));
 }
 
-export function countMatching(sql: Sql, filter: ReceiptFilter): Promise<number> {
-  const [where, params] = buildWhere(filter);
+export async function countMatching(sql: Sql, filter: ReceiptFilter): Promise<number> {
+  const [where, params] = await buildWhere(sql, filter);
   return countRows(sql, `receipts ${where}`, params);
 }
 
@@ -79,11 +52,13 @@ export const createReceiptQueryMethods = ({ db }: StoreContext) =>
       }),
 
     listReceipts: (filter, limit, after) =>
-      db.read((sql) => {
-        const [where, params] = buildWhere(filter, after);
+      db.read(async (sql) => {
+        const [where, params] = await buildWhere(sql, filter, after);
         return sql.all<ReceiptSummary>(
           `SELECT id, number, status, issueDate, currency, total, createdAt,
-             customerSnapshot ->> 'name' AS customerName
+             customerSnapshot ->> 'name' AS customerName,
+             (SELECT description FROM lineItems WHERE receiptId = receipts.id
+              ORDER BY position LIMIT 1) AS firstItem
            FROM receipts ${where} ${NEWEST_FIRST} LIMIT ?`,
           [...params, limit],
         );
@@ -91,16 +66,29 @@ export const createReceiptQueryMethods = ({ db }: StoreContext) =>
 
     readReceipts: (filter, limit, after) =>
       db.read(async (sql) => {
-        const [where, params] = buildWhere(filter, after);
+        const [where, params] = await buildWhere(sql, filter, after);
         const clause = `${where} ${NEWEST_FIRST} LIMIT ?`;
         return withChildren(sql, await receiptsTable.select(sql, clause, [...params, limit]));
       }),
 
     countReceipts: (filter) => db.read((sql) => countMatching(sql, filter)),
 
+    getTakings: (filter) =>
+      db.read(async (sql) => {
+        if (filter.statuses.length > 0 && !filter.statuses.includes('paid')) return [];
+        const [where, params] = await buildWhere(sql, { ...filter, statuses: ['paid'] });
+        // The sum comes as text, because it can be past 2^53.
+        const rows = await sql.all<Omit<Takings, 'total'> & { sum: string }>(
+          `SELECT currency, count(*) AS count, CAST(sum(total) AS TEXT) AS sum
+           FROM receipts ${where} GROUP BY currency ORDER BY count DESC, currency`,
+          params,
+        );
+        return rows.map(({ sum, ...row }) => ({ ...row, total: BigInt(sum) }));
+      }),
+
     countAllowanceUsed: () =>
       db.read(async (sql) => {
-        const [where, params] = buildWhere(ACTIVE_FILTER);
+        const [where, params] = await buildWhere(sql, ACTIVE_FILTER);
         // With Pro no row is selected, and so no receipt is counted.
         const [used = null] = await selectValues<number>(
           sql,
@@ -111,5 +99,5 @@ export const createReceiptQueryMethods = ({ db }: StoreContext) =>
         return used;
       }),
 
-    isNumberTaken: (number, exceptId) => db.read((sql) => isTaken(sql, number, exceptId)),
+    findNumberUse: (number, draftId) => db.read((sql) => findNumberUse(sql, number, draftId)),
   }) satisfies Partial<Store>;

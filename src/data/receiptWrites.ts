@@ -9,6 +9,7 @@ import {
   createDraftBase,
   pickTemplateStyle,
   toContent,
+  toCustomerDetails,
 } from '../domain/receipt';
 import {
   resolvePrintSettings,
@@ -21,8 +22,8 @@ import type { Store } from '../domain/store';
 import { isSameName } from '../domain/text';
 import type { Sql } from '../native/database/types';
 import { readSettings, requirePro, validate, type StoreContext } from './common';
-import { linkCustomer } from './customers';
-import { findFreeCounter, isTaken } from './numbers';
+import { findCurrentCustomer, linkCustomer } from './customers';
+import { findFreeCounter, findNumberUse } from './numbers';
 import { countMatching, readReceipt } from './receiptQueries';
 import { dropRecovery } from './recovery';
 import { lineItemsTable, receiptsTable, statusEventsTable } from './tables';
@@ -80,24 +81,25 @@ export function createReceiptWriteMethods({ db, now, newId, region }: StoreConte
   }
 
   /** The one way that a receipt comes to be, so the free limit has no way round it. */
-  async function insertDraft(sql: Sql, settings: Settings, seed: InitialContent) {
+  async function insertDraft(sql: Sql, settings: Settings, content: InitialContent) {
     if (!settings.isPro && !hasFreeSlot(await countMatching(sql, ACTIVE_FILTER))) {
       throw new AppError('freeLimit');
     }
     const counter = await findFreeCounter(sql, settings);
     await sql.all('UPDATE settings SET nextNumber = ?', [counter + 1]);
 
-    const template = await readTemplate(sql, seed.templateId);
+    const template = await readTemplate(sql, content.templateId);
     const allowed = template && (settings.isPro || template.builtIn);
     const instant = now();
     const receipt = applyContent(createDraftBase(newId(), instant.toISOString()), {
-      ...seed,
+      ...content,
       number: formatReceiptNumber({ ...settings, nextNumber: counter }),
       issueDate: toDay(instant),
-      templateId: allowed ? seed.templateId : CLASSIC_TEMPLATE.id,
+      templateId: allowed ? content.templateId : CLASSIC_TEMPLATE.id,
     });
     await putReceipt(sql, receipt);
-    return { id: receipt.id, counter };
+    await sql.all('INSERT INTO provisionalDrafts VALUES (?, ?)', [receipt.id, counter]);
+    return receipt.id;
   }
 
   async function transition(
@@ -109,48 +111,53 @@ export function createReceiptWriteMethods({ db, now, newId, region }: StoreConte
     if (needsLines(to) && receipt.lines.length === 0) throw new AppError('noLines');
 
     const at = now().toISOString();
-    const moved = { ...receipt, status: to, updatedAt: at };
+    const changed = { ...receipt, status: to, updatedAt: at };
     if (receipt.status === 'draft') {
       const settings = await readSettings(sql);
       const { business } = settings;
-      moved.printSnapshot = resolvePrintSettings(receipt, settings, region.format);
-      moved.businessSnapshot = business.name ? business : null;
-      moved.templateSnapshot = pickTemplateStyle(
+      changed.printSnapshot = resolvePrintSettings(receipt, settings, region.format);
+      changed.businessSnapshot = business.name ? business : null;
+      changed.templateSnapshot = pickTemplateStyle(
         requireRecord(await readTemplate(sql, receipt.templateId)),
       );
     }
-    await receiptsTable.put(sql, moved);
+    await receiptsTable.put(sql, changed);
     await statusEventsTable.insert(sql, [
       { id: newId(), receiptId: receipt.id, from: receipt.status, to, at },
     ]);
-    return moved;
+    return changed;
   }
 
   return {
     createDraft: () =>
       db.write(async (sql) => {
         const settings = await readSettings(sql);
-        const { id, counter } = await insertDraft(
-          sql,
-          settings,
-          await createInitialContent(sql, settings),
-        );
-        await sql.all('INSERT INTO provisionalDrafts VALUES (?, ?)', [id, counter]);
-        return id;
+        return insertDraft(sql, settings, await createInitialContent(sql, settings));
       }),
 
     duplicate: (id) =>
       db.write(async (sql) => {
         const original = toContent(requireRecord(await readReceipt(sql, id)));
-        return (await insertDraft(sql, await readSettings(sql), original)).id;
+        const customer = await findCurrentCustomer(sql, original);
+        return insertDraft(sql, await readSettings(sql), {
+          ...original,
+          ...(customer && {
+            customerId: customer.id,
+            customerSnapshot: toCustomerDetails(customer),
+          }),
+          // These belong to the one payment.
+          paymentReference: '',
+          cashReceived: null,
+        });
       }),
 
     saveDraft: (id, typed, transitions = []) =>
       db.write(async (sql) => {
         const draft = await readDraft(sql, id);
         const content = validate(contentSchema, typed);
-        if (await isTaken(sql, content.number, id))
+        if ((await findNumberUse(sql, content.number, id)) === 'taken') {
           throw new AppError('numberTaken', content.number);
+        }
         await checkTemplate(sql, draft, content.templateId);
 
         let receipt = applyContent(
@@ -171,7 +178,10 @@ export function createReceiptWriteMethods({ db, now, newId, region }: StoreConte
 
     changeStatus: (id, to) =>
       db.write(async (sql) => {
-        await transition(sql, requireRecord(await readReceipt(sql, id)), to);
+        const receipt = requireRecord(await readReceipt(sql, id));
+        // Written again, so that its prices count as the latest sale's.
+        if (receipt.status === 'draft') await putReceipt(sql, receipt);
+        await transition(sql, receipt, to);
         await markSaved(sql, id);
       }),
 

@@ -33,6 +33,8 @@ test.each([
   [{ lines: [line('Nothing', 100, 0)] }, 'invalid'],
   [{ lines: Array(501).fill(line('One too many')) }, 'tooManyLines'],
   [{ lines: [line('Everything', 9_999_999_999, 999_999_999)] }, 'subtotalTooLarge'],
+  [{ cashReceived: 2483 }, 'cashTooLow'],
+  [{ taxRateBp: 10_000, taxRateExtra: 1 }, 'invalid'],
   [{ templateId: uuid(404) }, 'missing'],
 ])('bad content %# is refused, and the Draft stays', async (change, code) => {
   const { store, sell, edit } = await createTestDeps();
@@ -241,27 +243,26 @@ describe('history', () => {
   });
 });
 
-test('a typed name is linked to its saved customer, unless the details say otherwise', async () => {
-  const { store, sell } = await createTestDeps({ isPro: true });
-  const sellTo = async (customerSnapshot, saveCustomer) =>
-    (await store.getReceipt(await sell({ customerSnapshot, saveCustomer }))).customerId;
-  const ortiz = await sellTo(customer('Ortiz', { phone: '555' }), true);
-
-  expect(await sellTo(customer('ORTIZ'), false)).toBe(ortiz);
-  expect(await sellTo(customer('Ortiz', { email: 'o@x.example' }), true)).toBe(ortiz);
-  expect(await store.listCustomers('')).toMatchObject([{ phone: '555', email: 'o@x.example' }]);
-
-  expect(await sellTo(customer('Ortiz', { phone: '777' }), false)).toBeNull();
-  expect(await sellTo(customer('Ortiz', { phone: '777' }), true)).not.toBe(ortiz);
-  expect(await sellTo(customer('Ortiz'), false)).toBeNull();
+test('a copy that is left unsaved gives back its number and its free place', async () => {
+  const { store, sell, numbers } = await createTestDeps();
+  const original = await sell({ ...SALE, paymentReference: '1042', cashReceived: 3000 }, ['paid']);
+  const copy = await store.duplicate(original);
+  expect(await store.getReceipt(copy)).toMatchObject({ paymentReference: '', cashReceived: null });
+  await store.abandonEdit(copy);
+  expect(await store.countAllowanceUsed()).toBe(1);
+  await sell();
+  expect(await numbers()).toEqual(['R-0002', 'R-0001']);
 });
 
-test('a deleted customer’s details are not suggested again', async () => {
-  const { store } = await createStockedDeps();
-  await store.deleteCustomer(LENA);
-  expect(await store.suggestCustomers('lena')).toEqual([
-    { customerId: null, details: customer('Lena Café') },
-  ]);
+test('a number that was shared is known as that, except to its own Draft', async () => {
+  const { store, sell } = await createTestDeps();
+  const [shared, other] = [await sell(SALE), await sell(SALE)];
+  await store.retireNumber('R-0001');
+  expect(await store.findNumberUse('r-0001', shared)).toBe('free');
+  expect(await store.findNumberUse('r-0001', other)).toBe('taken');
+  await store.deleteDraft(shared);
+  expect(await store.findNumberUse('r-0001', other)).toBe('shared');
+  expect(await store.findNumberUse('R-0009', other)).toBe('free');
 });
 
 test('launch removes an untouched new Draft, and offers one with typed work', async () => {

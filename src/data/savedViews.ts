@@ -1,6 +1,7 @@
+import { AppError } from '../domain/errors';
 import { savedViewSchema } from '../domain/records';
 import type { Store } from '../domain/store';
-import { toSearchKey } from '../domain/text';
+import { isSameName } from '../domain/text';
 import type { Sql } from '../native/database/types';
 import { requirePro, validate, type StoreContext } from './common';
 import { savedViewsTable } from './tables';
@@ -11,12 +12,11 @@ export const createSavedViewMethods = ({ db, newId }: StoreContext) =>
   ({
     listViews: () => db.read(readViews),
 
-    saveView: (name, filter) =>
+    saveView: (name, filter, replace) =>
       db.write(async (sql) => {
         await requirePro(sql);
-        const namesake = (await readViews(sql)).find(
-          (view) => toSearchKey(view.name) === toSearchKey(name),
-        );
+        const namesake = (await readViews(sql)).find((view) => isSameName(view.name, name));
+        if (namesake && !replace) throw new AppError('nameTaken', namesake.name);
         const id = namesake?.id ?? newId();
         await savedViewsTable.put(sql, validate(savedViewSchema, { id, name, filter }));
       }),

@@ -5,7 +5,7 @@ import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 // On a line of its own, or Paper's Babel plugin would bundle all of Paper for it.
 import type { MD3Theme } from 'react-native-paper';
 import { PALETTES, type Palette } from './palettes';
-import { TWO_COLUMNS_FROM } from './tokens';
+import { TWO_COLUMNS_FROM, typeScale } from './tokens';
 
 export interface ReceiptTheme extends MD3Theme {
   palette: Palette;
@@ -17,6 +17,7 @@ function createTheme(base: MD3Theme): ReceiptTheme {
   return {
     ...base,
     palette,
+    fonts: { ...base.fonts, labelLarge: { ...base.fonts.labelLarge, ...typeScale.strong } },
     colors: {
       ...base.colors,
       primary: palette.primary,

@@ -20,6 +20,7 @@ import type {
   Template,
   TemplateStyle,
 } from './records';
+import { FULL_TAX_RATE, getTaxRate } from './taxRate';
 import { capDiscountValue, computeTotals, type Totals } from './totals';
 
 export interface ReceiptWithLines extends Receipt {
@@ -76,6 +77,7 @@ export const createDraftBase = (id: string, now: string): ReceiptBase => ({
 export function applyContent(base: ReceiptBase, content: ReceiptContent): ReceiptWithLines {
   const { lines, saveCustomer: _, ...fields } = content;
   if (lines.length > LIMITS.lines) throw new AppError('tooManyLines', String(LIMITS.lines));
+  if (getTaxRate(fields) > FULL_TAX_RATE) throw new AppError('invalid', 'taxRateExtra');
   const { totals, lineTotals, change } = computeTotals(lines, fields);
   if (change !== null && change < 0) throw new AppError('cashTooLow');
   return {

@@ -9,7 +9,18 @@ import type { StatusTransition } from './status';
 export type ReceiptSummary = Pick<
   Receipt,
   'id' | 'number' | 'status' | 'issueDate' | 'currency' | 'total' | 'createdAt'
-> & { customerName: string };
+> & { customerName: string; firstItem: string | null };
+
+/** The Paid receipts of one currency. */
+export interface Takings {
+  currency: string;
+  count: number;
+  /** In hundredths. */
+  total: bigint;
+}
+
+/** `shared` is a number that no receipt has now, but that left the phone on a Draft. */
+export type NumberUse = 'free' | 'taken' | 'shared';
 
 /** The receipt after which the next page starts. */
 export type ListPosition = Pick<Receipt, 'issueDate' | 'createdAt' | 'id'>;
@@ -22,11 +33,14 @@ export interface ItemSuggestion {
   description: string;
   /** Null if the item was never sold in the currency asked for. */
   unitPrice: Hundredths | null;
+  untaxed: boolean;
 }
 
 export interface CustomerSuggestion {
   customerId: string | null;
   details: CustomerDetails;
+  /** Tells this customer from another of the same name. */
+  hint?: string;
 }
 
 /** The Draft that was in the editor when the app was killed. */
@@ -46,6 +60,7 @@ export interface Store extends BulkStore {
 
   /** Makes a Draft that stays provisional until it is first saved. */
   createDraft(): Promise<string>;
+  /** Makes a provisional copy, with a saved customer's current details and no payment details. */
   duplicate(id: string): Promise<string>;
   /** Saves the Draft, then makes each change of status in turn. */
   saveDraft(
@@ -81,16 +96,22 @@ export interface Store extends BulkStore {
     after?: ListPosition,
   ): Promise<ReceiptWithHistory[]>;
   countReceipts(filter: ReceiptFilter): Promise<number>;
+  /** One entry for each currency, the most used first. */
+  getTakings(filter: ReceiptFilter): Promise<Takings[]>;
   /** The free plan's places in use. Null with Pro, and before the first receipt. */
   countAllowanceUsed(): Promise<number | null>;
-  isNumberTaken(number: string, exceptId: string): Promise<boolean>;
+  /** A Draft's own number is free to it. */
+  findNumberUse(number: string, draftId: string): Promise<NumberUse>;
 
+  /** Items that match the text or, for no text, those most sold. */
   suggestItems(text: string, currency: string): Promise<ItemSuggestion[]>;
   suggestCustomers(text: string): Promise<CustomerSuggestion[]>;
   listRecentCurrencies(): Promise<string[]>;
   listUsedPaymentMethods(): Promise<string[]>;
 
   listCustomers(query: string): Promise<Customer[]>;
+  /** Those whose name is this one, but for case and spacing. */
+  findCustomersByName(name: string): Promise<Customer[]>;
   saveCustomer(id: string, details: CustomerDetails): Promise<void>;
   deleteCustomer(id: string): Promise<void>;
 
@@ -105,7 +126,7 @@ export interface Store extends BulkStore {
   listLogosInUse(): Promise<string[]>;
 
   listViews(): Promise<SavedView[]>;
-  /** Replaces any view of the same name. */
-  saveView(name: string, filter: ReceiptFilter): Promise<void>;
+  /** Refuses a name that another view has, unless told to replace that view. */
+  saveView(name: string, filter: ReceiptFilter, replace?: boolean): Promise<void>;
   deleteView(id: string): Promise<void>;
 }

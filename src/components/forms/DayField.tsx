@@ -4,7 +4,6 @@ import { isDay, type Day } from '../../domain/day';
 import { t } from '../../i18n';
 import { DayInput } from '../../native/views/DayInput';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { FieldLabel } from '../Chips';
 import { FieldMessage, useFieldStyles } from './TextField';
 
@@ -14,14 +13,13 @@ interface DayFieldProps {
   value: Day;
   onChange(day: Day): void;
   error?: string;
-  clearable?: boolean;
 }
 
 /** Made to share a wrapping row with another field. */
-export function DayField({ error, clearable, ...input }: DayFieldProps) {
+export function DayField({ error, ...input }: DayFieldProps) {
   const { formats } = useServices();
   const styles = useFieldStyles();
-  const { label, value, testID, onChange } = input;
+  const { label, value, testID } = input;
   const inWords = isDay(value) ? formats.day(value) : null;
   return (
     <View style={[styles.field, sizing.day]}>
@@ -39,9 +37,6 @@ export function DayField({ error, clearable, ...input }: DayFieldProps) {
         </AppText>
       )}
       <FieldMessage testID={testID} text={error} />
-      {clearable && value !== '' && (
-        <Button kind="plain" label={t('common.clear', { label })} onPress={() => onChange('')} />
-      )}
     </View>
   );
 }

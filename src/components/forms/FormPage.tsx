@@ -13,7 +13,13 @@ interface FormPageProps<Typed extends FieldValues, Checked> {
   form: UseFormReturn<Typed, unknown, Checked>;
   onSave(values: Checked): Promise<unknown>;
   /** Adds a Delete button, for a record that exists already. */
-  deletion?: { name: string; body: string; run(): Promise<unknown> };
+  deletion?: {
+    name: string;
+    body: string;
+    /** Rejects if the record can't be deleted, so that the user is told before being asked. */
+    check?(): Promise<unknown>;
+    run(): Promise<unknown>;
+  };
   wide?: boolean;
   children: ReactNode;
 }
@@ -35,6 +41,7 @@ export function FormPage<Typed extends FieldValues, Checked>(props: FormPageProp
   }
 
   async function remove(): Promise<boolean> {
+    await deletion?.check?.();
     if (!deletion || !(await confirmDelete(deletion.name, deletion.body))) return false;
     await deletion.run();
     return (isDone.current = true);

@@ -1,10 +1,14 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import isEqual from 'lodash/isEqual';
 import { useController, useForm } from 'react-hook-form';
 import type { Control, DefaultValues, FieldValues, Path } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type * as z from 'zod/mini';
+import { useToday } from '../../context/useToday';
+import { getPresetRange, RANGE_PRESETS } from '../../domain/dayRanges';
 import { t, translateIssue } from '../../i18n';
-import { Row } from '../Layout';
+import { ChipGroup } from '../Chips';
+import { Column, Row } from '../Layout';
 import { DayField } from './DayField';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -44,31 +48,54 @@ export function FormTextField<Typed extends FieldValues, Checked>({
   return <TextField {...rest} ref={ref} value={value} error={error} onChangeText={onChange} />;
 }
 
-function FormDayField<Typed extends FieldValues, Checked>({
-  label,
-  testID,
-  ...bound
-}: FieldBinding<Typed, Checked> & { label: string; testID: string }) {
-  const { value, error, onChange } = useFieldBinding(bound);
-  return <DayField clearable {...{ label, testID, value, error, onChange }} />;
-}
+const PRESETS = ['any', ...RANGE_PRESETS] as const;
+type Preset = (typeof PRESETS)[number];
 
-/** The `from` and `to` of a form that has `dayRangeFields`. */
+/** The `from` and `to` of a form that has `dayRangeFields`, with presets. */
 export function FormDayRange<Typed extends Record<'from' | 'to', string>, Checked>(props: {
   control: Control<Typed, unknown, Checked>;
   testID: string;
 }) {
-  const end = (name: 'from' | 'to') => ({
-    control: props.control,
-    name: name as Path<Typed>,
-    label: t(`field.${name}`),
-    testID: `${props.testID}-${name}`,
-  });
+  const { control } = props;
+  const [fromName, toName] = ['from', 'to'] as [Path<Typed>, Path<Typed>];
+  const today = useToday();
+  const from = useFieldBinding({ control, name: fromName, affects: toName });
+  const to = useFieldBinding({ control, name: toName });
+  const getRange = (preset: Preset) =>
+    preset === 'any' ? { from: '', to: '' } : getPresetRange(preset, today);
+  const chosen = PRESETS.find((preset) =>
+    isEqual(getRange(preset), { from: from.value, to: to.value }),
+  );
+
+  function choose(preset: Preset) {
+    from.onChange(getRange(preset).from);
+    to.onChange(getRange(preset).to);
+  }
+
+  const dayField = (name: 'from' | 'to', { value, error, onChange }: typeof from) => (
+    <DayField
+      label={t(`field.${name}`)}
+      testID={`${props.testID}-${name}`}
+      {...{ value, error, onChange }}
+    />
+  );
   return (
-    <Row gap="sm" wrap style={styles.range}>
-      <FormDayField {...end('from')} affects={end('to').name} />
-      <FormDayField {...end('to')} />
-    </Row>
+    <Column gap="xxs">
+      <ChipGroup<Preset>
+        label={t('filter.dates')}
+        options={PRESETS.map((value) => ({
+          value,
+          label: t(`presets.${value}`),
+          testID: `${props.testID}-${value}`,
+        }))}
+        value={chosen}
+        onSelect={choose}
+      />
+      <Row gap="sm" wrap style={styles.range}>
+        {dayField('from', from)}
+        {dayField('to', to)}
+      </Row>
+    </Column>
   );
 }
 

@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+import { useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState, QueryFallback } from '../../components/EmptyState';
 import { SearchBox, useSearch } from '../../components/forms/SearchBox';
@@ -5,12 +7,14 @@ import { ListRow } from '../../components/ListRow';
 import { RecordList } from '../../components/RecordList';
 import { useCustomers } from '../../context/queries';
 import { useStackNavigation } from '../../context/routes';
+import { findNamesakeHints } from '../../domain/customers';
 import { t } from '../../i18n';
 
 export function CustomerList() {
   const stack = useStackNavigation();
   const search = useSearch();
   const customers = useCustomers(search.query);
+  const hints = useMemo(() => findNamesakeHints(customers.data ?? []), [customers.data]);
   const add = () => stack.navigate('Customer', {});
 
   const empty = !customers.data ? (
@@ -38,7 +42,7 @@ export function CustomerList() {
           testID="customer-row"
           first={first}
           title={customer.name}
-          caption={[customer.email, customer.phone]}
+          caption={uniq([customer.email, customer.phone, hints.get(customer.id)])}
           onPress={() => stack.navigate('Customer', { customer })}
         />
       )}

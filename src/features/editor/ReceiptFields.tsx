@@ -33,7 +33,7 @@ function NumberField({ id }: { id: string }) {
   const { session } = useEditor();
   const number = useEditorValue(({ form }) => form.number);
   const { data: taken = null } = useStoreQuery(['numberTaken', id, number], async (store) =>
-    (await store.isNumberTaken(number, id)) ? number : null,
+    (await store.findNumberUse(number, id)) === 'taken' ? number : null,
   );
   useEffect(() => session.setTakenNumber(taken), [session, taken]);
   return (

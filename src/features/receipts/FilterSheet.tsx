@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chips';
 import { FormDayRange, FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Row } from '../../components/Layout';
-import { CancelButton, Sheet } from '../../components/sheets/Sheet';
+import { CancelButton, Sheet, useConfirm } from '../../components/sheets/Sheet';
 import { SheetSaveButton } from '../../components/sheets/SheetSaveButton';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
@@ -13,6 +13,7 @@ import { useProGate } from '../../context/useProGate';
 import { useTask } from '../../context/useTask';
 import { savedViewSchema, type ReceiptFilter } from '../../domain/records';
 import { STATUSES } from '../../domain/status';
+import { isSameName } from '../../domain/text';
 import { t } from '../../i18n';
 import { criteriaSchema, toCriteriaForm, type Criteria } from './filterForm';
 import { ProFilters } from './ProFilters';
@@ -26,9 +27,18 @@ const nameSchema = z.pick(savedViewSchema, { name: true });
 
 function ViewNameSheet({ filter, close }: { filter: ReceiptFilter; close(saved?: true): void }) {
   const { store } = useServices();
+  const confirm = useConfirm();
   const form = useZodForm(nameSchema, { name: '' });
   const save = form.handleSubmit(async ({ name }) => {
-    await store.saveView(name, filter);
+    const isTaken = (await store.listViews()).some((view) => isSameName(view.name, name));
+    const question = {
+      title: t('filter.replaceTitle', { name }),
+      body: t('filter.replaceBody'),
+      action: t('filter.replace'),
+      danger: true,
+    };
+    if (isTaken && !(await confirm(question))) return;
+    await store.saveView(name, filter, isTaken);
     close(true);
   });
   return (

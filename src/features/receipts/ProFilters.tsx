@@ -1,4 +1,5 @@
-import union from 'lodash/union';
+import unionBy from 'lodash/unionBy';
+import uniqBy from 'lodash/uniqBy';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipGroup, ChipRow, FieldLabel } from '../../components/Chips';
@@ -6,39 +7,65 @@ import { FormTextField } from '../../components/forms/hookForm';
 import { SearchBox, useSearch } from '../../components/forms/SearchBox';
 import { Column, Row } from '../../components/Layout';
 import { useOverlays } from '../../context/overlays';
-import { useCustomers, useSettings, useStoreQuery } from '../../context/queries';
+import { useSettings, useStoreQuery } from '../../context/queries';
+import { isSameName, toIdentityKey } from '../../domain/text';
 import { t } from '../../i18n';
+import { joinFields } from '../../i18n/bidi';
 import type { Criteria, CriteriaForm } from './filterForm';
+import { useFilterCustomer } from './useFilterSummary';
 
 interface Props {
   form: UseFormReturn<CriteriaForm, unknown, Criteria>;
 }
 
 const ANY = { value: null, label: t('common.any') };
-const CUSTOMERS_SHOWN = 6;
+const SEARCH_FROM = 6;
 
+type CustomerChoice = Pick<Criteria, 'customerId' | 'customerName'>;
+const toChoiceKey = ({ customerId, customerName }: CustomerChoice) =>
+  customerId ?? (customerName && `name:${toIdentityKey(customerName)}`);
+
+/** Offers saved customers, and the names on receipts of those who were never saved. */
 function CustomerFilter({ form }: Props) {
-  const chosenId = useWatch({ control: form.control, name: 'customerId' });
+  const [customerId, customerName = null] = useWatch({
+    control: form.control,
+    name: ['customerId', 'customerName'],
+  });
+  const current = { customerId, customerName };
+  const currentLabel = useFilterCustomer(current);
   const search = useSearch();
-  const { data: all } = useCustomers('');
-  const { data: found = [] } = useCustomers(search.query);
-  if (!all) return null;
-
-  const findName = (id: string) =>
-    all.find((customer) => customer.id === id)?.name ?? t('filter.deletedCustomer');
-  const ids = union(
-    found.slice(0, CUSTOMERS_SHOWN).map(({ id }) => id),
-    chosenId ? [chosenId] : [],
+  const { data: found = [] } = useStoreQuery(['customerSuggestions', search.query], (store) =>
+    store.suggestCustomers(search.query),
   );
+
+  const choices = uniqBy(
+    [
+      { customerId: null, customerName: null, label: ANY.label },
+      ...found.map(({ customerId, details, hint }) => ({
+        customerId,
+        customerName: details.name,
+        label: joinFields([details.name, hint]),
+      })),
+      { ...current, label: currentLabel ?? '' },
+    ].map((choice) => ({ ...choice, value: toChoiceKey(choice) })),
+    'value',
+  );
+
+  function choose(value: string | null) {
+    const choice = choices.find((it) => it.value === value);
+    form.setValue('customerId', choice?.customerId ?? null);
+    form.setValue('customerName', choice?.customerName ?? null);
+  }
+
   return (
     <Column>
       <ChipGroup<string | null>
-        label={t('editor.savedCustomer')}
-        options={[ANY, ...ids.map((id) => ({ value: id, label: findName(id) }))]}
-        value={chosenId}
-        onSelect={(id) => form.setValue('customerId', id)}
+        label={t('field.customer')}
+        options={choices.map(({ value, label }) => ({ value, label }))}
+        value={toChoiceKey(current)}
+        onSelect={choose}
       />
-      {all.length > CUSTOMERS_SHOWN && (
+      {(found.length >= SEARCH_FROM || search.text !== '') && (
         <SearchBox search={search} label={t('filter.findCustomer')} testID="filter-customer" />
       )}
     </Column>
@@ -49,6 +76,8 @@ function Unlocked({ form }: Props) {
   const { paymentMethods } = useSettings();
   const method = useWatch({ control: form.control, name: 'paymentMethod' });
   const { data: used } = useStoreQuery(['usedMethods'], (store) => store.listUsedPaymentMethods());
+  // "Card" and "card" are one method, shown as Settings spells it.
+  const methods = unionBy(paymentMethods, used, method ? [method] : [], toIdentityKey);
   const amount = { control: form.control, keypad: 'decimal', style: styles.half } as const;
   return (
     <>
@@ -72,12 +101,12 @@ function Unlocked({ form }: Props) {
         label={t('field.paymentMethod')}
         options={[
           ANY,
-          ...union(paymentMethods, used, method ? [method] : []).map((value) => ({
+          ...methods.map((value) => ({
             value,
             label: value,
           })),
         ]}
-        value={method}
+        value={methods.find((it) => method && isSameName(it, method)) ?? null}
         onSelect={(chosen) => form.setValue('paymentMethod', chosen)}
       />
     </>

@@ -14,14 +14,18 @@ import { useStackNavigation } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useProGate } from '../../context/useProGate';
 import { useTask } from '../../context/useTask';
+import { useToday } from '../../context/useToday';
 import { EMPTY_FILTER } from '../../domain/defaults';
 import type { ReceiptFilter } from '../../domain/records';
 import type { ReceiptSummary } from '../../domain/store';
 import { t } from '../../i18n';
-import { describeCriteria, type Criteria } from './filterForm';
+import { hasCriteria, type Criteria } from './filterForm';
 import { FilterSheet } from './FilterSheet';
 import { ReceiptRow } from './ReceiptRow';
 import { SavedViews } from './SavedViews';
+import { TakingsHeader } from './TakingsHeader';
+import { useFilterSummary } from './useFilterSummary';
+import { useNewReceipt } from './useNewReceipt';
 
 const PAGE_SIZE = 40;
 
@@ -37,29 +41,28 @@ function useReceiptPages(filter: ReceiptFilter) {
 }
 
 export function ReceiptList() {
-  const { store } = useServices();
+  const { formats } = useServices();
+  const today = useToday();
+  const createReceipt = useNewReceipt();
   const { showSheet: ask } = useOverlays();
   const stack = useStackNavigation();
   const gate = useProGate();
-  const task = useTask<'new' | 'filter'>();
+  const task = useTask<'filter'>();
   const search = useSearch();
   const [criteria, setCriteria] = useState<Criteria>(EMPTY_FILTER);
 
   const filter = useMemo(() => ({ ...criteria, query: search.query }), [criteria, search.query]);
   const pages = useReceiptPages(filter);
   const receipts = useMemo(() => pages.data?.pages.flat() ?? [], [pages.data]);
-  const filtered = describeCriteria(criteria);
+  const filtered = hasCriteria(criteria);
+  const summary = useFilterSummary({ ...criteria, query: '' });
 
   function show(chosen: ReceiptFilter) {
     setCriteria(chosen);
     search.set(chosen.query);
   }
 
-  const create = () =>
-    task.run('new', async () => {
-      // The list can still be tapped while the editor slides in.
-      if (stack.isFocused()) stack.navigate('Editor', { id: await store.createDraft() });
-    });
+  const create = () => createReceipt();
 
   const openFilter = () =>
     task.run('filter', () =>
@@ -90,6 +93,7 @@ export function ReceiptList() {
         testID="export"
         {...gate(() => stack.navigate('Export', { filter }))}
       />
+      <TakingsHeader filter={filtered || search.query ? filter : null} />
       <Row style={{ alignItems: 'flex-start' }}>
         <SearchBox search={search} label={t('list.search')} testID="search" />
         <IconButton
@@ -102,8 +106,8 @@ export function ReceiptList() {
         />
       </Row>
       <SavedViews filter={filter} onChoose={show} />
-      {filtered !== '' && (
-        <Notice tone="quiet" testID="filter-summary" text={t('filter.on', { parts: filtered })}>
+      {filtered && (
+        <Notice tone="quiet" testID="filter-summary" text={t('filter.on', { parts: summary })}>
           <Button
             kind="plain"
             label={t('filter.clear')}
@@ -121,6 +125,9 @@ export function ReceiptList() {
       top={top}
       items={receipts}
       showing={filter}
+      getSection={({ issueDate }) =>
+        issueDate === today ? t('presets.today') : formats.day(issueDate)
+      }
       renderRow={(receipt, first) => <ReceiptRow receipt={receipt} first={first} />}
       empty={empty}
       onEndReached={() => pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })}

@@ -13,17 +13,18 @@ export const ReceiptRow = memo(function ReceiptRow(props: {
   receipt: ReceiptSummary;
   first: boolean;
 }) {
-  const { id, number, customerName, issueDate, status, total, currency } = props.receipt;
+  const { id, number, customerName, firstItem, issueDate, status, total, currency } = props.receipt;
   const { formats } = useServices();
   const stack = useStackNavigation();
   const money = useMoney()(total, currency);
+  const name = customerName || firstItem;
   return (
     <ListRow
       icon="receipt"
       testID="receipt-row"
       first={props.first}
-      title={customerName || number}
-      caption={[customerName && number, formats.day(issueDate).replace(/ /g, '\u00a0')]}
+      title={name || number}
+      caption={[name && number, formats.day(issueDate).replace(/ /g, '\u00a0')]}
       trailing={{
         label: `${money}, ${t(`status.${status}`)}`,
         node: (

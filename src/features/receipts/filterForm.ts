@@ -1,9 +1,10 @@
+import isEqual from 'lodash/isEqual';
 import * as z from 'zod/mini';
+import { EMPTY_FILTER } from '../../domain/defaults';
 import { checkRangeOrder, dayRangeFields, numberField } from '../../domain/fields';
 import { formatPlainAmount } from '../../domain/money';
 import type { DecimalMark } from '../../domain/parseNumber';
 import { filterSchema, type ReceiptFilter } from '../../domain/records';
-import { t } from '../../i18n';
 
 export type Criteria = Omit<ReceiptFilter, 'query'>;
 
@@ -33,16 +34,5 @@ export function toCriteriaForm(criteria: Criteria, mark: DecimalMark): CriteriaF
   };
 }
 
-/** Names what is being filtered on. It is empty if nothing is. */
-export function describeCriteria(criteria: Criteria): string {
-  const { statuses, from, to, minTotal, maxTotal, customerId, paymentMethod } = criteria;
-  return [
-    ...statuses.map((status) => t(`status.${status}`)),
-    (from ?? to) && t('filter.dates'),
-    (minTotal ?? maxTotal) !== null && t('filter.amount'),
-    customerId && t('field.customer'),
-    paymentMethod,
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
+export const hasCriteria = (criteria: Criteria): boolean =>
+  !isEqual({ ...criteria, query: '' }, EMPTY_FILTER);

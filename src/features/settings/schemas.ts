@@ -5,7 +5,8 @@ import { LIMITS } from '../../domain/limits';
 import type { DecimalMark } from '../../domain/parseNumber';
 import { settingsSchema } from '../../domain/records';
 import { splitTaxRate } from '../../domain/taxRate';
-import { cleanText, toSearchKey } from '../../domain/text';
+import { cleanText, toIdentityKey } from '../../domain/text';
+import { encodeIssue } from '../../domain/validation';
 
 export const numberingSchema = z.object({
   prefix: prefixField,
@@ -13,16 +14,18 @@ export const numberingSchema = z.object({
   padding: wholeNumberField(0, LIMITS.padding),
 });
 
-/** One method on each line. The list's faults are reported on the field as a whole. */
+const methodListSchema = settingsSchema.shape.paymentMethods.check(
+  z.minLength(1, encodeIssue('needsMethod')),
+);
+
+/** One method on each line. The list's issues are reported on the field as a whole. */
 const methodsField = z.pipe(
   z.string(),
   z.transform((input, context) => {
     const lines = cleanText(input)
       .split('\n')
       .filter((line) => line.trim());
-    const { data, error } = settingsSchema.shape.paymentMethods.safeParse(
-      uniqBy(lines, toSearchKey),
-    );
+    const { data, error } = methodListSchema.safeParse(uniqBy(lines, toIdentityKey));
     if (error) context.issues.push({ code: 'custom', message: error.issues[0]?.message, input });
     return data ?? z.NEVER;
   }),
