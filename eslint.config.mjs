@@ -3,6 +3,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 // A layer imports only from those after it.
@@ -20,6 +21,7 @@ const LAYERS = [
   'i18n',
   'domain',
 ];
+const FEATURES = readdirSync(new URL('src/features', import.meta.url));
 const WITHOUT_REACT = ['services', 'data', 'documents', 'i18n', 'domain'];
 
 const WHOLE_PACKAGES = ['lodash', 'date-fns', 'lucide-react-native', 'zod'].map((name) => ({
@@ -43,7 +45,7 @@ function layerRules(layer, index) {
     });
   }
   if (['startup', 'navigation', 'features'].includes(layer)) {
-    const regex = layer === 'features' ? '^\\.\\./\\w+/' : '/features/\\w+/';
+    const regex = `^(\\.\\./)+(features/)?(${FEATURES.join('|')})/`;
     patterns.push({ regex, message: 'Reach a feature through its index.' });
   }
   return {

@@ -16,12 +16,33 @@ function recordPrints() {
   });
 }
 
+function holdWrites() {
+  const { postMessage } = Worker.prototype;
+  const held = [];
+  Worker.prototype.postMessage = function (message) {
+    if (message.data?.source === 'BEGIN') held.push(() => postMessage.call(this, message));
+    else postMessage.call(this, message);
+  };
+  window.releaseWrites = () => {
+    Worker.prototype.postMessage = postMessage;
+    held.forEach((send) => send());
+  };
+}
+
 export function createDriver(page) {
   // Screens beneath the top one stay in the page, hidden.
   const all = (id) =>
     page.locator(`[data-testid="${id}"]:not([aria-hidden="true"] *)`).filter({ visible: true });
   const find = (id) => all(id).first();
   const prints = () => page.evaluate(() => window.prints ?? []);
+
+  /** A closed line has no inputs, so a seller taps it first. */
+  async function openLine(id) {
+    const [, row] = /^(line-\d+)-/.exec(id) ?? [];
+    if (!row) return;
+    await expect(find(row).or(find(id))).toBeVisible();
+    if (await find(row).isVisible()) await find(row).click();
+  }
 
   return {
     page,
@@ -30,7 +51,34 @@ export function createDriver(page) {
     prints,
     tap: (id) => find(id).click(),
     tapNamed: (name) => page.getByLabel(name, { exact: true }).filter({ visible: true }).click(),
-    type: (id, text) => find(id).fill(text),
+    async type(id, text) {
+      await openLine(id);
+      await find(id).fill(text);
+    },
+    /** Two taps on one spot, whatever is under it by the second. */
+    async tapTwice(id) {
+      await find(id).hover();
+      for (const wait of [120, 0]) {
+        await page.mouse.down();
+        await page.mouse.up();
+        await page.waitForTimeout(wait);
+      }
+    },
+    async typeAfterScrolling(id, text) {
+      await openLine(id);
+      await find(id).press('End');
+      await find('editor-list').evaluate((list) => list.scrollTo({ y: 20_000, animated: false }));
+      await expect(find(id)).not.toBeInViewport();
+      await page.keyboard.type(text);
+    },
+    /** Makes the database keep every write waiting, until the function that this returns is called. */
+    async holdWrites() {
+      await page.evaluate(holdWrites);
+      return () => page.evaluate(() => window.releaseWrites());
+    },
+    lists: (id, texts) => expect(all(id)).toHaveText(texts),
+    isChecked: (id) => expect(find(id)).toBeChecked(),
+    hasTitle: (name) => expect(page.getByRole('heading', { name, level: 1 })).toBeVisible(),
     back: () => find('back').click(),
     sees: (id, text) => expect(find(id)).toHaveText(text),
     seesText: (text) =>

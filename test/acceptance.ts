@@ -50,6 +50,30 @@ export async function buyPro(app) {
   await app.counts('upgrade-sheet', 0);
 }
 
+export async function nameBusiness(app, name = 'Harbour Tea') {
+  await app.tap('tab-settings');
+  await app.tap('business-setting');
+  await app.type('business-name', name);
+  await app.tap('save');
+  await app.tap('tab-receipts');
+}
+
+export async function goPro(app) {
+  await app.tap('tab-settings');
+  await app.tap('get-pro');
+  await buyPro(app);
+  await app.tap('tab-receipts');
+}
+
+/** Gives the app the records of a backup, the way a user would. */
+export async function restoreBackupText(app, text) {
+  await app.tap('tab-settings');
+  await app.picks('restore', text);
+  await app.tap('confirm');
+  await app.seesText('The backup was restored.');
+  await app.tap('tab-receipts');
+}
+
 export async function deleteAll(app) {
   await app.tap('delete-all');
   await app.isDisabled('confirm');

@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 interface ChipProps extends TouchableProps {
   /** Left out for a chip that acts and isn't a choice, such as a suggestion. */
   selected?: boolean;
-  /** Shown, on one line, in place of what a screen reader says. */
+  /** Shown in place of what a screen reader says. */
   text?: string;
   note?: string;
   icon?: IconName;
@@ -31,12 +31,7 @@ export function Chip({ selected, text, note, icon, ...rest }: ChipProps) {
         style={[styles.chip, selected === undefined && styles.action, selected && styles.selected]}
       >
         {shown && <Icon name={shown} color={foreground} size={14} />}
-        <AppText
-          kind="label"
-          color={foreground}
-          numberOfLines={text === undefined ? 3 : 1}
-          style={styles.text}
-        >
+        <AppText kind="label" color={foreground} numberOfLines={3} style={styles.text}>
           {text ?? rest.label}
         </AppText>
         {note ? (
@@ -68,6 +63,8 @@ export function ChipRow({ scrolls, children }: { scrolls?: boolean; children: Re
 export interface ChipOption<Value> {
   value: Value;
   label: string;
+  /** Shown in place of the label, which a screen reader still says. */
+  text?: string;
   testID?: string;
   locked?: boolean;
 }
@@ -104,8 +101,8 @@ export function ChipGroup<Value extends string | null>(props: ChipGroupProps<Val
   );
 }
 
-export const FieldLabel = ({ children }: { children: string }) => (
-  <AppText kind="label" color="textMuted" aria-hidden>
+export const FieldLabel = ({ children, align }: { children: string; align?: 'center' }) => (
+  <AppText kind="label" color="textMuted" align={align} aria-hidden>
     {children}
   </AppText>
 );
@@ -123,6 +120,7 @@ const useStyles = createThemedStyles((palette) => ({
     gap: 6,
     minHeight: 38,
     paddingHorizontal: space.sm,
+    paddingVertical: 2,
     borderRadius: 10,
     borderWidth: 1,
     borderColor: palette.border,

@@ -21,20 +21,23 @@ interface NoticeProps {
   text: string;
   icon?: IconName;
   testID?: string;
+  /** Cuts a long text short, so that its buttons stay beside it. */
+  oneLine?: boolean;
   /** A button at the end. */
   children?: ReactNode;
 }
 
-export function Notice({ tone, text, icon, testID, children }: NoticeProps) {
+export function Notice({ tone, text, icon, testID, oneLine, children }: NoticeProps) {
   const { background, foreground } = TONES[tone];
   return (
-    <Row wrap style={[styles.notice, { backgroundColor: usePalette()[background] }]}>
+    <Row wrap={!oneLine} style={[styles.notice, { backgroundColor: usePalette()[background] }]}>
       {icon && <Icon name={icon} color={foreground} size={16} />}
       <AppText
         kind="label"
         color={foreground}
         style={styles.text}
         testID={testID}
+        numberOfLines={oneLine ? 1 : undefined}
         role={tone === 'error' ? 'alert' : undefined}
         aria-live="polite"
       >

@@ -15,3 +15,4 @@ export const getTransitions = (status: Status): readonly StatusTransition[] => T
 export const canTransition = (from: Status, to: Status): boolean =>
   TRANSITIONS[from].includes(to as StatusTransition);
 export const needsLines = (status: Status): boolean => status !== 'draft' && status !== 'voided';
+export const isTerminal = (status: Status): boolean => TRANSITIONS[status].length === 0;

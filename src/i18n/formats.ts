@@ -27,6 +27,10 @@ export interface Formats {
   dateTime(timestamp: string): string;
 }
 
+/** A sign touches its figure, and letters stand apart from it. */
+export const toMoneyPrefix = (label: string): string =>
+  isolateText(label) + (/(^|\p{Sc})$/u.test(label) ? '' : ' ');
+
 // Intl is not used: it takes floats, and Hermes lacks NumberFormat.formatToParts on iOS.
 export function createFormats(region: RegionFormat): Formats {
   const { decimalMark: mark, groupSeparator } = region;
@@ -47,11 +51,8 @@ export function createFormats(region: RegionFormat): Formats {
     mark,
     amount,
     day,
-    money(value, currency, defaultCurrency) {
-      const label = getCurrencyLabel(currency, defaultCurrency);
-      const gap = /\p{Sc}$/u.test(label) ? '' : ' ';
-      return isolateText(label) + gap + amount(value);
-    },
+    money: (value, currency, defaultCurrency) =>
+      toMoneyPrefix(getCurrencyLabel(currency, defaultCurrency)) + amount(value),
     quantity: (milli) => formatPlainQuantity(milli, mark),
     percent: (value) => `${formatPlainPercent(value, mark)}%`,
     taxRate: (rate) => `${formatPlainTaxRate(rate, mark)}%`,

@@ -17,12 +17,28 @@ function isInert(element) {
   );
 }
 
+/** Whether the editor is taking all taps, as it does for a moment after one that moved things. */
+function isGuarded(element) {
+  const [guard] = all('tap-guard');
+  const isInside = (it) => Boolean(it) && (it === guard.parent || isInside(it.parent));
+  return Boolean(guard) && isInside(element);
+}
+
+/** A closed line has no inputs, so a seller taps it first. */
+async function openLine(id) {
+  const [, row] = /^(line-\d+)-/.exec(id) ?? [];
+  if (!row) return;
+  await until(() => expect([...all(row), ...all(id)]).not.toEqual([]));
+  if (all(row).length > 0) await app.tap(row);
+}
+
 /** Waits, as a thumb would, until the control is on, and its sheet has stopped sliding. */
 async function press(query) {
   const target = await until(() => {
     const [element] = query();
     expect(element).toBeEnabled();
     expect(isInert(element)).toBe(false);
+    expect(isGuarded(element)).toBe(false);
     return element;
   });
   await fireEvent.press(target);
@@ -39,7 +55,39 @@ export const app = {
   find,
   tap: (id) => press(() => screen.getAllByTestId(id)),
   tapNamed: (name) => press(() => screen.getAllByLabelText(name)),
+  /** The second tap lands on whatever has that id by then, unless something is in its way. */
+  async tapTwice(id) {
+    await app.tap(id);
+    const [again] = all(id);
+    if (again && !isGuarded(again)) await fireEvent.press(again);
+  },
+  async typeAfterScrolling(id, text) {
+    await openLine(id);
+    const input = await find(id);
+    await fireEvent(input, 'focus');
+    await fireEvent.scroll(await find('editor-list'), {
+      nativeEvent: { contentOffset: { y: 20_000 } },
+    });
+    await fireEvent.changeText(input, input.props.value + text);
+  },
+  /** Makes the database keep every write waiting, until the function that this returns is called. */
+  async holdWrites() {
+    const { promise, resolve } = Promise.withResolvers();
+    phone.writing = promise;
+    return () => act(async () => resolve());
+  },
+  lists: (id, texts) =>
+    until(() => {
+      expect(all(id)).toHaveLength(texts.length);
+      texts.forEach((text, at) => expect(all(id)[at]).toHaveTextContent(text));
+    }),
+  isChecked: (id) => until(() => expect(all(id)[0]).toBeChecked()),
+  hasTitle: (title) =>
+    until(() =>
+      expect(screen.container.queryAll((it) => it.props.title === title)).not.toEqual([]),
+    ),
   async type(id, text) {
+    await openLine(id);
     const input = await find(id);
     await fireEvent(input, 'focus');
     await fireEvent.changeText(input, text);

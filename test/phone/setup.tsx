@@ -3,6 +3,7 @@ import '@shopify/flash-list/jestSetup';
 import './doubles/files';
 import './doubles/images';
 import './doubles/sqlite';
+import './doubles/slowWrites';
 import { resetPhone } from './phone';
 
 // Only native code is replaced. All of the app's own code runs, src/native included.

@@ -29,7 +29,7 @@ export function FormPage<Typed extends FieldValues, Checked>(props: FormPageProp
   const { form, onSave, deletion, wide, children } = props;
   const stack = useStackNavigation();
   const confirmDelete = useConfirmDelete();
-  const task = useTask<'save' | 'delete'>();
+  const task = useTask<'save' | 'delete' | 'leave'>();
   const isDone = useRef(false);
 
   async function save(): Promise<boolean> {
@@ -47,15 +47,17 @@ export function FormPage<Typed extends FieldValues, Checked>(props: FormPageProp
     return (isDone.current = true);
   }
 
-  // The screen can still be tapped while it slides away.
-  const finishWith = (name: 'save' | 'delete', work: () => Promise<boolean>) =>
-    task.run(name, async () => !isDone.current && (await work()) && stack.goBack());
-
-  useLeaveGuard(form.formState.isDirty, {
-    hasChanges: () => !isDone.current,
+  const leave = useLeaveGuard({
+    task,
+    isEdited: form.formState.isDirty,
+    hasChanges: () => form.formState.isDirty && !isDone.current,
     canSave: () => form.trigger(),
     save,
   });
+
+  // The screen can still be tapped while it slides away.
+  const finishWith = (name: 'save' | 'delete', work: () => Promise<boolean>) =>
+    task.run(name, async () => !isDone.current && (await work()) && leave(stack.goBack));
 
   return (
     <Page wide={wide}>

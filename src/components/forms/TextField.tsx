@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentProps, type Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import type {
   StyleProp,
@@ -9,7 +9,6 @@ import type {
 } from 'react-native';
 import { createThemedStyles, usePalette } from '../../design/theme';
 import { MIN_TOUCH_SIZE, radius, space } from '../../design/tokens';
-import type { InputProps } from '../../native/views/types';
 import { AppText } from '../AppText';
 import { FieldLabel } from '../Chips';
 
@@ -38,24 +37,22 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   keypad?: keyof typeof KEYPADS;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInputInstance>;
-  /** Draws the input itself, for one that gets its value without redrawing the whole field. */
-  render?(input: InputProps): ReactNode;
+  /** For a short figure between two buttons. */
+  centered?: boolean;
 }
-
-const plainInput = (input: InputProps) => <TextInput {...input} />;
 
 interface FieldMessageProps {
   testID: string;
   text: string | undefined;
   /** For what the user is still in the middle of typing. */
-  gentle?: boolean;
+  muted?: boolean;
 }
 
-export const FieldMessage = ({ testID, text, gentle }: FieldMessageProps) =>
+export const FieldMessage = ({ testID, text, muted }: FieldMessageProps) =>
   text ? (
     <AppText
       kind="caption"
-      color={gentle ? 'textMuted' : 'error'}
+      color={muted ? 'textMuted' : 'error'}
       role="alert"
       testID={`${testID}-error`}
     >
@@ -66,25 +63,15 @@ export const FieldMessage = ({ testID, text, gentle }: FieldMessageProps) =>
 // Not Paper's TextInput, which takes about a quarter longer for each key.
 // No field has a maxLength: text past a limit gets a message, and is never cut.
 export function TextField(props: TextFieldProps) {
-  const {
-    label,
-    hideLabel,
-    error,
-    invalid,
-    hint,
-    suffix,
-    keypad,
-    style,
-    render = plainInput,
-    ...given
-  } = props;
+  const { label, hideLabel, error, invalid, hint, suffix, keypad, style, centered, ...given } =
+    props;
   const styles = useFieldStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const selectsAll = given.selectTextOnFocus ?? (keypad === 'decimal' || keypad === 'whole');
   const isInvalid = invalid ?? Boolean(error);
 
-  const input: InputProps = {
+  const input: ComponentProps<typeof TextInput> = {
     'aria-label': label,
     autoComplete: 'off',
     placeholderTextColor: palette.textMuted,
@@ -92,7 +79,7 @@ export function TextField(props: TextFieldProps) {
     ...(keypad && KEYPADS[keypad]),
     ...given,
     selectTextOnFocus: selectsAll && !IS_WEB,
-    style: [styles.text, styles.input, given.multiline && styles.tall],
+    style: [styles.text, styles.input, given.multiline && styles.tall, centered && styles.centered],
     onFocus(event) {
       // react-native-web would select a moment later, and so swallow a quick first key.
       if (selectsAll && IS_WEB) (event.target as unknown as HTMLInputElement).select();
@@ -107,9 +94,9 @@ export function TextField(props: TextFieldProps) {
 
   return (
     <View style={[styles.field, style]}>
-      {!hideLabel && <FieldLabel>{label}</FieldLabel>}
+      {!hideLabel && <FieldLabel align={centered ? 'center' : undefined}>{label}</FieldLabel>}
       <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-        {render(input)}
+        <TextInput {...input} />
         {suffix ? (
           <AppText kind="label" color="textMuted" style={styles.suffix}>
             {suffix}
@@ -153,6 +140,7 @@ export const useFieldStyles = createThemedStyles((palette) => ({
     outlineStyle: 'solid',
   },
   tall: { paddingTop: 13, paddingBottom: 13, maxHeight: 180, ...GROWS },
+  centered: { paddingHorizontal: space.xxs, textAlign: 'center' },
   suffix: { paddingRight: space.sm },
   inset: { paddingHorizontal: space.sm },
 }));

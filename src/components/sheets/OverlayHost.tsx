@@ -21,20 +21,20 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
 
   const overlays = useMemo((): Overlays => {
     let upgrade: Promise<void> | null = null;
-    const ask: Overlays['showSheet'] = (content) => {
+    const showSheet: Overlays['showSheet'] = (content) => {
       Keyboard.dismiss();
       setToast(null);
-      return stack.ask(content);
+      return stack.show(content);
     };
     return {
-      showSheet: ask,
+      showSheet,
       toast(message) {
         // The keyboard would cover it.
         Keyboard.dismiss();
         setToast(message);
       },
       openUpgrade: (reason) =>
-        (upgrade ??= ask(upgradeSheet(reason)).finally(() => (upgrade = null))),
+        (upgrade ??= showSheet(upgradeSheet(reason)).finally(() => (upgrade = null))),
     };
   }, [stack, upgradeSheet]);
 

@@ -35,9 +35,9 @@ export interface ConfirmOptions {
 }
 
 export function useConfirm(): (question: ConfirmOptions) => Promise<boolean> {
-  const { showSheet: ask } = useOverlays();
+  const { showSheet } = useOverlays();
   return async ({ title, body, action, danger, details }) =>
-    (await ask<true>((close) => (
+    (await showSheet<true>((close) => (
       <Sheet title={title} body={body}>
         {details}
         <Button

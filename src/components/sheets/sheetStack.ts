@@ -44,7 +44,7 @@ export function createSheetStack() {
       return () => void listeners.delete(listener);
     },
 
-    async ask<T>(content: SheetContent<T>): Promise<T | undefined> {
+    async show<T>(content: SheetContent<T>): Promise<T | undefined> {
       if (closing) await closing;
       const key = nextKey++;
       const answer = await new Promise<T | undefined>((close) => {

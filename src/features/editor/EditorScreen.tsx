@@ -6,84 +6,80 @@ import { HeaderButton } from '../../components/HeaderButton';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Page';
+import { TapGuard } from '../../components/TapGuard';
 import { useReceipt } from '../../context/queries';
-import type { ScreenProps } from '../../context/routes';
+import { useStackNavigation, type ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTwoColumns } from '../../design/theme';
 import type { ReceiptWithLines } from '../../domain/receipt';
 import { t } from '../../i18n';
-import { EditorContext, useEditor, useEditorValue, type OpenEditor } from './editorContext';
-import { EditorList } from './EditorList';
-import { createFocusKeeper } from './focusKeeper';
-import { recoveredForm } from './form';
+import { EditorContext, useEditor, useEditorState } from './editorContext';
+import { EditorForm } from './EditorForm';
 import { LivePage } from './LivePage';
-import { createSession } from './session';
-import { TotalsPanel } from './TotalsPanel';
-import { useEditorActions } from './useEditorActions';
+import { TotalsPanel } from './panel/TotalsPanel';
+import { createEditorStore, getValidContent } from './state/editorStore';
+import { useEditorActions, type EditorActions } from './useEditorActions';
 import { useRecovery } from './useRecovery';
 
 type EditorProps = ScreenProps<'Editor'> & { receipt: ReceiptWithLines };
 
 /** Follows what the preview does while it covers the editor: choosing a template, and saving. */
 function useFollowPreview({ navigation, route, receipt }: EditorProps) {
-  const { session } = useEditor();
+  const editor = useEditor();
   const { templateId } = route.params;
 
   useEffect(() => {
     if (!templateId) return;
-    session.set('templateId', templateId);
+    editor.setValues({ templateId });
     navigation.setParams({ templateId: undefined });
-  }, [navigation, session, templateId]);
+  }, [navigation, editor, templateId]);
 
-  useEffect(() => session.followStored(receipt), [session, receipt]);
+  useEffect(() => editor.followStored(receipt), [editor, receipt]);
 }
 
-function Form(props: EditorProps) {
+function EditorHeader({ actions }: { actions: EditorActions }) {
+  const navigation = useStackNavigation();
+  const title = useEditorState(({ parsed }) => parsed.content.number || t('common.receipt'));
+  const isValid = useEditorState((state) => getValidContent(state) !== null);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  return (
+    <HeaderButton
+      label={t('common.save')}
+      testID="save"
+      disabled={!isValid}
+      busy={actions.isSaving}
+      onPress={actions.save}
+    />
+  );
+}
+
+function EditorBody(props: EditorProps) {
   const actions = useEditorActions(props);
-  const isValid = useEditorValue(({ reading }) => reading.content !== null);
   const failure = useRecovery(props.receipt.id);
   useFollowPreview(props);
   return (
-    <>
-      <HeaderButton
-        label={t('common.save')}
-        testID="save"
-        disabled={!isValid}
-        busy={actions.isSaving}
-        onPress={actions.save}
-      />
-      <EditorList receipt={props.receipt} actions={actions} />
+    <TapGuard>
+      <EditorHeader actions={actions} />
+      <EditorForm receipt={props.receipt} actions={actions} />
       {failure && <Notice tone="error" icon="alert" text={failure} />}
       <TotalsPanel actions={actions} />
-    </>
+    </TapGuard>
   );
 }
 
 function Editor({ recovery, ...props }: EditorProps & { recovery: string | null }) {
-  const { navigation, receipt } = props;
+  const { receipt } = props;
   const { device, formats } = useServices();
   const isWide = useTwoColumns();
-  const [editor] = useState((): OpenEditor => ({
-    fields: createFocusKeeper(),
-    session: createSession({
-      receipt,
-      recovered: recovery === null ? undefined : recoveredForm(recovery),
-      mark: formats.mark,
-      newId: device.newId,
-    }),
-  }));
-  useLayoutEffect(
-    () => navigation.setOptions({ title: receipt.number }),
-    [navigation, receipt.number],
+  const [editor] = useState(() =>
+    createEditorStore({ receipt, recovery, mark: formats.mark, newId: device.newId }),
   );
 
   return (
     <EditorContext value={editor}>
       <Screen>
         <Column fill style={styles.columns}>
-          <Column fill>
-            <Form {...props} />
-          </Column>
+          <EditorBody {...props} />
           {isWide && <LivePage id={receipt.id} />}
         </Column>
       </Screen>
@@ -97,9 +93,9 @@ export function EditorScreen(props: ScreenProps<'Editor'>) {
   const receipt = useReceipt(id);
   // Only the editor's start needs it, so it is not read again after each write.
   const recovery = useQuery({ queryKey: ['recovery', id], queryFn: () => store.getRecovery(id) });
-  if (!receipt.data || recovery.data === undefined)
+  if (receipt.data?.id !== id || recovery.data === undefined)
     return <QueryFallback queries={[receipt, recovery]} />;
-  return <Editor {...props} receipt={receipt.data} recovery={recovery.data} />;
+  return <Editor key={id} {...props} receipt={receipt.data} recovery={recovery.data} />;
 }
 
 const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

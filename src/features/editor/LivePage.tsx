@@ -4,28 +4,29 @@ import { Column } from '../../components/Layout';
 import { t } from '../../i18n';
 import { PagesView } from '../../native/views/PagesView';
 import { usePages } from '../preview';
-import { useEditor, useEditorValue } from './editorContext';
+import { useEditor, useEditorState } from './editorContext';
+import { getValidContent } from './state/editorStore';
 
 const AFTER_PAUSE_MS = 250;
 
-/** The page beside the form. While a field is at fault it is the last right one, and faded. */
+/** The page beside the form. While a field has an error it is the last valid one, and faded. */
 export function LivePage({ id }: { id: string }) {
-  const { session } = useEditor();
-  const [content, setContent] = useState(session.getState().reading.content);
-  const isStale = useEditorValue(({ shown }) => shown.size > 0);
+  const editor = useEditor();
+  const [content, setContent] = useState(getValidContent(editor.getState()));
+  const isStale = useEditorState(({ shownErrors }) => shownErrors.size > 0);
   const { data: pages } = usePages(id, content ?? undefined);
 
   useEffect(() => {
     const update = debounce(
-      () => setContent((last) => session.getState().reading.content ?? last),
+      () => setContent((last) => getValidContent(editor.getState()) ?? last),
       AFTER_PAUSE_MS,
     );
-    const unsubscribe = session.subscribe(update);
+    const unsubscribe = editor.subscribe(update);
     return () => {
       unsubscribe();
       update.cancel();
     };
-  }, [session]);
+  }, [editor]);
 
   return (
     <Column fill style={{ opacity: isStale ? 0.4 : 1 }}>

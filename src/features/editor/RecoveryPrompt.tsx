@@ -11,14 +11,14 @@ import { t } from '../../i18n';
 /** Offers, once, the work that was in the editor when the app was killed. */
 export function RecoveryPrompt({ unsavedWork: work }: { unsavedWork: UnsavedWork | null }) {
   const { store } = useServices();
-  const { showSheet: ask } = useOverlays();
+  const { showSheet } = useOverlays();
   const stack = useStackNavigation();
   const task = useTask<'offer'>();
 
   const offer = useEffectEvent(() =>
     task.run('offer', async () => {
       if (!work) return;
-      const answer = await ask<'discard'>((close) => (
+      const answer = await showSheet<'discard'>((close) => (
         <Sheet title={t('editor.recoverTitle', work)} body={t('editor.recoverBody')}>
           <Button label={t('editor.recover')} testID="confirm" onPress={close} />
           <Button

@@ -1,18 +1,11 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext } from 'react';
+import { useStore } from 'zustand';
 import { useRequiredContext } from '../../context/services';
-import type { FocusKeeper } from './focusKeeper';
-import type { EditorState, Session } from './session';
+import type { EditorState, EditorStore } from './state/editorStore';
 
-export interface OpenEditor {
-  session: Session;
-  fields: FocusKeeper;
-}
+export const EditorContext = createContext<EditorStore | null>(null);
+export const useEditor = (): EditorStore => useRequiredContext(EditorContext);
 
-export const EditorContext = createContext<OpenEditor | null>(null);
-export const useEditor = (): OpenEditor => useRequiredContext(EditorContext);
-
-/** Redraws only when the picked value changes, so `pick` must not build a new object. */
-export function useEditorValue<T>(pick: (state: EditorState) => T): T {
-  const { session } = useEditor();
-  return useSyncExternalStore(session.subscribe, () => pick(session.getState()));
-}
+/** Redraws only when the selected value changes, so `select` must not build a new object. */
+export const useEditorState = <T>(select: (state: EditorState) => T): T =>
+  useStore(useEditor(), select);

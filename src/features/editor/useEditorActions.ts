@@ -3,11 +3,10 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
 import type { ReceiptContent } from '../../domain/records';
-import type { StatusTransition } from '../../domain/status';
-import { t } from '../../i18n';
-import { loadReceipt } from '../../services/pdf';
 import { useConfirmTransition } from '../receipts';
-import { useEditor, useEditorValue } from './editorContext';
+import { useEditor, useEditorState } from './editorContext';
+import { getValidContent, hasChanges } from './state/editorStore';
+import { useCustomerLookup } from './useCustomerLookup';
 
 export interface EditorActions {
   isSaving: boolean;
@@ -17,56 +16,72 @@ export interface EditorActions {
   payAndShare(): void;
 }
 
+type Action = 'save' | 'preview' | 'transition' | 'leave';
+
 export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): EditorActions {
   const { id } = route.params;
-  const deps = useServices();
-  const { session } = useEditor();
+  const { store, device } = useServices();
+  const editor = useEditor();
   const confirmTransition = useConfirmTransition();
-  const task = useTask<'save' | 'move'>();
+  const lookUpCustomer = useCustomerLookup();
+  const task = useTask<Action>();
 
-  async function commit(transitions: StatusTransition[] = []): Promise<boolean> {
-    const { reading } = session.getState();
-    if (!reading.content) return false;
-    await deps.store.saveDraft(id, reading.content, transitions);
-    session.followStored(await loadReceipt(deps, id));
-    return true;
+  /** The content as it stands once a name that was just typed has brought its details. */
+  async function getContent(): Promise<ReceiptContent | null> {
+    await lookUpCustomer();
+    return getValidContent(editor.getState());
   }
 
+  /** Says whether all that is on the screen is now stored. More may be typed during a save. */
+  async function saveDraft(): Promise<boolean> {
+    const content = await getContent();
+    if (!content) return false;
+    const { form } = editor.getState();
+    await store.saveDraft(id, content);
+    if (editor.getState().form === form) editor.markSaved();
+    return !hasChanges(editor.getState());
+  }
+
+  const leave = useLeaveGuard({
+    task,
+    isEdited: useEditorState(({ form, savedForm }) => form !== savedForm),
+    hasChanges: () => hasChanges(editor.getState()),
+    canSave: () => getValidContent(editor.getState()) !== null,
+    save: saveDraft,
+    onDiscard: editor.markSaved,
+  });
+
   // A screen that is sliding away can still be tapped.
-  const whenValid = (act: (content: ReceiptContent) => void) => () => {
-    const { content } = session.getState().reading;
-    if (content && navigation.isFocused()) act(content);
+  const action = (name: Action, work: () => Promise<unknown>) => () => {
+    if (navigation.isFocused()) task.run(name, work);
   };
 
-  const moveTo = (to: StatusTransition, transitions: StatusTransition[], action?: string) =>
-    whenValid(({ number }) =>
-      task.run('move', async () => {
-        if (!(await confirmTransition(to, number, action)) || !(await commit(transitions))) return;
-        session.markSettled();
-        deps.device.vibrateSuccess();
-        navigation.popTo('Detail', { id, shareNow: to === 'paid' });
-      }),
-    );
+  async function finalize(to: 'issued' | 'paid') {
+    const content = await getContent();
+    if (!content) return;
+    const { parsed } = editor.getState();
+    const answer = await confirmTransition(to, { ...content, ...parsed.totals }, to === 'paid');
+    if (!answer) return;
+    // What is stored is what the question named, whatever has reached the form since.
+    await store.saveDraft(id, content, to === 'paid' ? ['issued', 'paid'] : ['issued']);
+    editor.markSaved();
+    device.vibrateSuccess();
+    leave(() => navigation.popTo('Detail', { id, shareNow: answer === 'share' }));
+  }
 
-  useLeaveGuard(
-    useEditorValue((state) => state.isEdited),
-    {
-      hasChanges: session.hasChanges,
-      canSave: () => session.getState().reading.content !== null,
-      save: commit,
-      onDiscard: session.markSettled,
-    },
-  );
+  async function preview() {
+    const content = await getContent();
+    if (content) navigation.navigate('Preview', { id, unsaved: { content, editorKey: route.key } });
+  }
 
   return {
     isSaving: task.running === 'save',
-    save: whenValid(() =>
-      task.run('save', async () => (await commit()) && navigation.popTo('Detail', { id })),
+    save: action(
+      'save',
+      async () => (await saveDraft()) && leave(() => navigation.popTo('Detail', { id })),
     ),
-    preview: whenValid((content) =>
-      navigation.navigate('Preview', { id, unsaved: { content, editorKey: route.key } }),
-    ),
-    issue: moveTo('issued', ['issued']),
-    payAndShare: moveTo('paid', ['issued', 'paid'], t('editor.paidAndShare')),
+    preview: action('preview', preview),
+    issue: action('transition', () => finalize('issued')),
+    payAndShare: action('transition', () => finalize('paid')),
   };
 }

@@ -5,6 +5,7 @@ import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { t, translateError } from '../../i18n';
 import { useEditor } from './editorContext';
+import { hasChanges } from './state/editorStore';
 
 const WITHIN_MS = 350;
 
@@ -14,15 +15,15 @@ const WITHIN_MS = 350;
  */
 export function useRecovery(id: string): string | null {
   const { store } = useServices();
-  const { session } = useEditor();
+  const editor = useEditor();
   const { toast } = useOverlays();
   const [failure, setFailure] = useState<string | null>(null);
 
   useEffect(() => {
-    let { form } = session.getState();
+    let { form } = editor.getState();
     const keep = debounce(
       () => {
-        store.saveRecovery(id, session.hasChanges() ? JSON.stringify(form) : null).then(
+        store.saveRecovery(id, hasChanges(editor.getState()) ? JSON.stringify(form) : null).then(
           () => setFailure(null),
           (error) => setFailure(t('editor.recoveryFailed', { reason: translateError(error) })),
         );
@@ -30,9 +31,9 @@ export function useRecovery(id: string): string | null {
       WITHIN_MS,
       { maxWait: WITHIN_MS },
     );
-    const unsubscribe = session.subscribe(() => {
-      if (session.getState().form === form) return;
-      form = session.getState().form;
+    const unsubscribe = editor.subscribe(() => {
+      if (editor.getState().form === form) return;
+      form = editor.getState().form;
       keep();
     });
     const background = AppState.addEventListener('change', () => keep.flush());
@@ -40,13 +41,13 @@ export function useRecovery(id: string): string | null {
     return () => {
       unsubscribe();
       background.remove();
-      session.close();
+      editor.close();
       // Changes are left only if a crash took the screen down, and then they must be kept.
-      if (session.hasChanges()) return keep.flush();
+      if (hasChanges(editor.getState())) return keep.flush();
       keep.cancel();
       store.abandonEdit(id).catch((error) => toast(translateError(error)));
     };
-  }, [id, session, store, toast]);
+  }, [id, editor, store, toast]);
 
   return failure;
 }

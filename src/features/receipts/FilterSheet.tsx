@@ -64,7 +64,7 @@ interface FilterSheetProps {
 
 export function FilterSheet({ filter, onApply, close }: FilterSheetProps) {
   const { mark } = useServices().formats;
-  const { showSheet: ask } = useOverlays();
+  const { showSheet } = useOverlays();
   const gate = useProGate();
   const task = useTask<'view'>();
   const form = useZodForm(criteriaSchema(mark), toCriteriaForm(filter, mark));
@@ -78,7 +78,8 @@ export function FilterSheet({ filter, onApply, close }: FilterSheetProps) {
 
   const saveView = form.handleSubmit(async (criteria) => {
     const view = { ...criteria, query: filter.query };
-    if (await ask<true>((done) => <ViewNameSheet filter={view} close={done} />)) apply(criteria);
+    if (await showSheet<true>((done) => <ViewNameSheet filter={view} close={done} />))
+      apply(criteria);
   });
 
   return (

@@ -5,7 +5,7 @@ import { QueryFallback } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
 import { Card, Column, Row, TwoColumns } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { BottomBar, Page } from '../../components/Page';
+import { Page } from '../../components/Page';
 import { useConfirmDelete } from '../../components/sheets/Sheet';
 import { useSendFile } from '../../components/sheets/useSendFile';
 import { StatusPill } from '../../components/StatusPill';
@@ -14,60 +14,29 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useMoney } from '../../context/useMoney';
 import { useTask } from '../../context/useTask';
-import { getTransitions, needsLines, type StatusTransition } from '../../domain/status';
 import type { ReceiptWithHistory } from '../../domain/store';
 import { t } from '../../i18n';
+import { joinFields } from '../../i18n/bidi';
 import { createReceiptCsv } from '../../services/exports';
 import { useSendPdf } from '../preview';
 import { Details, History, Items } from './ReceiptFacts';
-import { isTerminal, useConfirmTransition } from './useConfirmTransition';
-
-const TRANSITION_TEST_IDS: Record<StatusTransition, string> = {
-  issued: 'status-issue',
-  paid: 'status-paid',
-  refunded: 'status-refund',
-  voided: 'status-void',
-};
+import { StatusButtons } from './StatusButtons';
+import { useNewReceipt } from './useNewReceipt';
 
 function Summary({ receipt }: { receipt: ReceiptWithHistory }) {
-  const { store, formats } = useServices();
+  const { formats } = useServices();
   const formatMoney = useMoney();
-  const confirmTransition = useConfirmTransition();
-  const task = useTask<StatusTransition>();
-  const { id, number, status, lines } = receipt;
-  const move = (to: StatusTransition) =>
-    task.run(to, async () => (await confirmTransition(to, number)) && store.changeStatus(id, to));
-
   return (
-    <Column gap="sm">
-      <Column>
-        <Row wrap style={{ justifyContent: 'space-between' }}>
-          <AppText kind="total" style={{ flexShrink: 1 }}>
-            {formatMoney(receipt.total, receipt.currency)}
-          </AppText>
-          <StatusPill status={status} testID="status" />
-        </Row>
-        <AppText color="textMuted">
-          {[formats.day(receipt.issueDate), receipt.customerSnapshot.name]
-            .filter(Boolean)
-            .join(' · ')}
+    <Column>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <AppText kind="total" style={{ flexShrink: 1 }}>
+          {formatMoney(receipt.total, receipt.currency)}
         </AppText>
-      </Column>
-      {getTransitions(status).length > 0 && (
-        <Row wrap>
-          {getTransitions(status).map((to) => (
-            <Button
-              key={to}
-              kind={isTerminal(to) ? 'danger' : 'tonal'}
-              grow={!isTerminal(to)}
-              label={t(`transition.${to}.action`)}
-              testID={TRANSITION_TEST_IDS[to]}
-              disabled={needsLines(to) && lines.length === 0}
-              onPress={() => move(to)}
-            />
-          ))}
-        </Row>
-      )}
+        <StatusPill status={receipt.status} testID="status" />
+      </Row>
+      <AppText color="textMuted">
+        {joinFields([formats.day(receipt.issueDate), receipt.customerSnapshot.name])}
+      </AppText>
     </Column>
   );
 }
@@ -82,22 +51,18 @@ function Detail({
   const { offerBusiness, send } = useSendPdf(receipt);
   const sendFile = useSendFile();
   const confirmDelete = useConfirmDelete();
-  const task = useTask<'share' | 'save' | 'csv' | 'duplicate' | 'delete'>();
+  const task = useTask<'share' | 'save' | 'print' | 'csv' | 'delete'>();
+  const createReceipt = useNewReceipt();
   const isDraft = receipt.status === 'draft';
 
-  const sendTo = (to: 'share' | 'save') =>
+  const sendTo = (to: 'share' | 'save' | 'print') =>
     task.run(to, async () => (await offerBusiness()) && send(to));
   const exportCsv = () => task.run('csv', async () => sendFile(await createReceiptCsv(deps, id)));
-  const duplicate = () =>
-    task.run('duplicate', async () => {
-      if (navigation.isFocused())
-        navigation.navigate('Editor', { id: await deps.store.duplicate(id) });
-    });
   const remove = () =>
     task.run('delete', async () => {
       if (!(await confirmDelete(number, t('detail.deleteBody')))) return;
       await deps.store.deleteDraft(id);
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     });
 
   useLayoutEffect(() => navigation.setOptions({ title: number }), [navigation, number]);
@@ -112,27 +77,41 @@ function Detail({
     if (isShareDue) shareNow();
   }, [isShareDue]);
 
-  const footer = (
-    <BottomBar>
+  const previewProps = {
+    label: t('preview.title'),
+    testID: 'preview',
+    onPress: () => navigation.navigate('Preview', { id }),
+  };
+  const sendProps = (to: 'share' | 'print') => ({
+    icon: to,
+    label: t(`preview.${to}`),
+    testID: to,
+    busy: task.running === to,
+    onPress: () => sendTo(to),
+  });
+
+  const mainActions = (
+    <Column gap="xs">
       <Row wrap>
-        <Button
-          kind="tonal"
-          grow
-          icon="preview"
-          label={t('preview.title')}
-          testID="preview"
-          onPress={() => navigation.navigate('Preview', { id })}
-        />
-        <Button
-          grow
-          icon="share"
-          label={t('preview.share')}
-          testID="share"
-          busy={task.running === 'share'}
-          onPress={() => sendTo('share')}
-        />
+        <Button grow {...sendProps('share')} />
+        {isDraft ? (
+          <Button grow kind="tonal" icon="preview" {...previewProps} />
+        ) : (
+          <>
+            <Button grow kind="tonal" {...sendProps('print')} />
+            <Button
+              grow
+              kind="tonal"
+              icon="add"
+              label={t('list.newLabel')}
+              testID="next-receipt"
+              onPress={createReceipt}
+            />
+          </>
+        )}
       </Row>
-    </BottomBar>
+      <StatusButtons receipt={receipt} />
+    </Column>
   );
 
   const actions = (
@@ -146,7 +125,12 @@ function Detail({
         onPress={() => sendTo('save')}
       />
       <ListRow icon="csv" title={t('detail.exportCsv')} testID="export-csv" onPress={exportCsv} />
-      <ListRow icon="copy" title={t('common.duplicate')} testID="duplicate" onPress={duplicate} />
+      <ListRow
+        icon="copy"
+        title={t('common.duplicate')}
+        testID="duplicate"
+        onPress={() => createReceipt(id)}
+      />
       {isDraft && (
         <ListRow
           icon="delete"
@@ -160,18 +144,23 @@ function Detail({
   );
 
   return (
-    <Page wide footer={footer}>
-      {isDraft && (
+    <Page wide>
+      {isDraft ? (
         <HeaderButton
           label={t('common.edit')}
           testID="edit"
           onPress={() => navigation.navigate('Editor', { id })}
         />
+      ) : (
+        <HeaderButton {...previewProps} />
       )}
       <TwoColumns
         first={
           <>
-            <Summary receipt={receipt} />
+            <Column gap="sm">
+              <Summary receipt={receipt} />
+              {mainActions}
+            </Column>
             <Items receipt={receipt} />
           </>
         }
@@ -180,6 +169,7 @@ function Detail({
             <Details receipt={receipt} />
             <History receipt={receipt} />
             {actions}
+            <StatusButtons receipt={receipt} terminal />
           </>
         }
       />

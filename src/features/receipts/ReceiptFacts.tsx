@@ -1,13 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, type AppTextProps } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card, Column, Group, Row } from '../../components/Layout';
-import { useTemplates } from '../../context/queries';
+import { Card, Column, Group } from '../../components/Layout';
+import { useSettings, useTemplates } from '../../context/queries';
 import { useServices } from '../../context/services';
+import { getCurrencyLabel } from '../../domain/currency';
+import { resolvePrintSettings } from '../../domain/receipt';
 import type { ReceiptWithHistory } from '../../domain/store';
-import { getTaxRate } from '../../domain/taxRate';
+import { computeTotals } from '../../domain/totals';
 import { t } from '../../i18n';
+import { joinFields } from '../../i18n/bidi';
+import { toMoneyPrefix } from '../../i18n/formats';
+import { getDiscountLabel, getTaxLabel } from '../../i18n/totalsLabels';
+import { Fact } from './Fact';
 
 interface Props {
   receipt: ReceiptWithHistory;
@@ -15,23 +20,45 @@ interface Props {
 
 const FIRST_LINES = 20;
 
-function Fact({ label, value, ...look }: { label: string; value?: string } & AppTextProps) {
-  if (!value) return null;
+function TotalsCard({ receipt }: Props) {
+  const { formats } = useServices();
+  const settings = useSettings();
+  const { taxName } = resolvePrintSettings(receipt, settings, formats.region);
+  const { taxBase, change } = computeTotals(receipt.lines, receipt);
+  const { amount } = formats;
   return (
-    <Row wrap accessible style={styles.fact}>
-      <AppText color="textMuted" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText align="right" selectable {...look} style={styles.value}>
-        {value}
-      </AppText>
-    </Row>
+    <Card>
+      <Fact label={t('totals.subtotal')} value={amount(receipt.subtotal)} testID="subtotal" />
+      <Fact
+        label={getDiscountLabel(receipt, formats)}
+        prefix={receipt.discountAmt > 0 ? '−' : ''}
+        value={amount(receipt.discountAmt)}
+        testID="discount-amount"
+      />
+      <Fact
+        label={getTaxLabel(receipt, taxBase, taxName, formats)}
+        value={amount(receipt.taxAmt)}
+        testID="tax-amount"
+      />
+      <Fact
+        label={t('totals.total')}
+        prefix={toMoneyPrefix(getCurrencyLabel(receipt.currency, settings.defaultCurrency))}
+        value={amount(receipt.total)}
+        kind="amount"
+        testID="total"
+      />
+      <Fact
+        label={t('field.cashReceived')}
+        value={receipt.cashReceived !== null && amount(receipt.cashReceived)}
+      />
+      <Fact label={t('totals.change')} value={change !== null && amount(change)} testID="change" />
+    </Card>
   );
 }
 
 export function Items({ receipt }: Props) {
-  const { amount, quantity, percent, taxRate } = useServices().formats;
-  const { lines, discountType, discountValue } = receipt;
+  const { amount, quantity } = useServices().formats;
+  const { lines } = receipt;
   const [showsAll, setShowsAll] = useState(lines.length <= FIRST_LINES);
   return (
     <Group title={t('editor.items')}>
@@ -41,7 +68,10 @@ export function Items({ receipt }: Props) {
           <Column key={index} accessible>
             <AppText kind="strong">{line.description}</AppText>
             <Fact
-              label={`${quantity(line.quantityMilli)} × ${amount(line.unitPrice)}`}
+              label={joinFields([
+                `${quantity(line.quantityMilli)} × ${amount(line.unitPrice)}`,
+                line.untaxed && t('totals.untaxed'),
+              ])}
               value={amount(line.lineTotal)}
               kind="amount"
             />
@@ -55,29 +85,7 @@ export function Items({ receipt }: Props) {
           />
         )}
       </Card>
-      <Card>
-        <Fact label={t('totals.subtotal')} value={amount(receipt.subtotal)} testID="subtotal" />
-        <Fact
-          label={
-            discountType === 'percent'
-              ? t('totals.discountAt', { rate: percent(discountValue) })
-              : t('totals.discount')
-          }
-          value={amount(receipt.discountAmt)}
-          testID="discount-amount"
-        />
-        <Fact
-          label={t('totals.taxAt', { rate: taxRate(getTaxRate(receipt)) })}
-          value={amount(receipt.taxAmt)}
-          testID="tax-amount"
-        />
-        <Fact
-          label={`${t('totals.total')} ${receipt.currency}`}
-          value={amount(receipt.total)}
-          kind="amount"
-          testID="total"
-        />
-      </Card>
+      <TotalsCard receipt={receipt} />
     </Group>
   );
 }
@@ -92,6 +100,7 @@ export function Details({ receipt }: Props) {
         <Fact label={t('field.number')} value={receipt.number} />
         <Fact label={t('field.issueDate')} value={formats.day(receipt.issueDate)} />
         <Fact label={t('field.paymentMethod')} value={receipt.paymentMethod} />
+        <Fact label={t('field.paymentReference')} value={receipt.paymentReference} />
         <Fact label={t('field.customer')} value={name} />
         <Fact label={t('field.email')} value={email} />
         <Fact label={t('field.phone')} value={phone} />
@@ -126,9 +135,3 @@ export function History({ receipt }: Props) {
     </Group>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { alignItems: 'baseline', rowGap: 0 },
-  label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
-});

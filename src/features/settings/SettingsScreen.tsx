@@ -88,7 +88,7 @@ function ReceiptSettings() {
           title={t('settings.defaults')}
           caption={[
             settings.defaultCurrency,
-            t('totals.taxAt', { rate: formats.taxRate(getDefaultTaxRate(settings)) }),
+            `${settings.taxName || t('totals.tax')} ${formats.taxRate(getDefaultTaxRate(settings))}`,
             settings.paymentMethods.join(', '),
           ]}
           testID="defaults-setting"

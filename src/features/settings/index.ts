@@ -1,2 +1,4 @@
-export { BusinessForm, DefaultsForm, NumberingForm } from './forms';
+export { BusinessForm } from './BusinessForm';
+export { DefaultsForm } from './DefaultsForm';
+export { NumberingForm } from './NumberingForm';
 export { SettingsScreen } from './SettingsScreen';

@@ -1,6 +1,12 @@
 import uniqBy from 'lodash/uniqBy';
 import * as z from 'zod/mini';
-import { currencyField, numberField, prefixField, wholeNumberField } from '../../domain/fields';
+import {
+  currencyField,
+  numberField,
+  optionalText,
+  prefixField,
+  wholeNumberField,
+} from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import type { DecimalMark } from '../../domain/parseNumber';
 import { settingsSchema } from '../../domain/records';
@@ -36,7 +42,10 @@ export const defaultsSchema = (mark: DecimalMark) =>
     z.object({
       defaultCurrency: currencyField,
       taxRate: numberField('tax', mark),
+      defaultTaxIncluded: z.boolean(),
+      taxName: optionalText(),
       paymentMethods: methodsField,
+      defaultNotes: optionalText(LIMITS.notes),
     }),
     z.transform(({ taxRate, ...rest }) => {
       const [defaultTaxBp, defaultTaxExtra] = splitTaxRate(taxRate ?? 0);

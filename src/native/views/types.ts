@@ -1,5 +1,4 @@
-import type { ComponentProps } from 'react';
-import type { StyleProp, TextInput, TextStyle, ViewStyle } from 'react-native';
+import type { StyleProp, TextStyle, ViewStyle } from 'react-native';
 import type { ReceiptPages } from '../../documents/pdf/renderReceipt';
 import type { Day } from '../../domain/day';
 
@@ -26,16 +25,4 @@ export interface PagesViewProps {
   testID: string;
   /** For web, where a frame can't be pinched. 1 fits the width. */
   zoom?: number;
-}
-
-/** Text that is kept outside React, and changes with every key. */
-export interface LiveProps {
-  subscribe(onChange: () => void): () => void;
-  read(): string;
-}
-
-export type InputProps = ComponentProps<typeof TextInput>;
-
-export interface LiveInputProps extends LiveProps {
-  input: InputProps;
 }

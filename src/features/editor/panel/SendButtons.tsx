@@ -1,13 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
-import { t } from '../../i18n';
-import { useEditorValue } from './editorContext';
-import type { EditorActions } from './useEditorActions';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { t } from '../../../i18n';
+import { useEditorState } from '../editorContext';
+import { getValidContent } from '../state/editorStore';
+import type { EditorActions } from '../useEditorActions';
 
 export function SendButtons({ actions }: { actions: EditorActions }) {
-  const isValid = useEditorValue(({ reading }) => reading.content !== null);
-  const canIssue = useEditorValue(({ reading }) => Boolean(reading.content?.lines.length));
+  const isValid = useEditorState((state) => getValidContent(state) !== null);
+  const canIssue = useEditorState((state) => Boolean(getValidContent(state)?.lines.length));
   return (
     <Row wrap>
       <Button
@@ -28,7 +29,7 @@ export function SendButtons({ actions }: { actions: EditorActions }) {
       />
       <Button
         grow
-        label={t('editor.paidAndShare')}
+        label={t('transition.paidAndShare')}
         testID="paid-and-share"
         disabled={!canIssue}
         style={styles.main}

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { AllowanceBanner } from '../../components/AllowanceBanner';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { Card } from '../../components/Layout';
+import { pageStyles } from '../../components/Page';
+import { space } from '../../design/tokens';
+import type { Receipt } from '../../domain/records';
+import { LineList } from './lines/LineList';
+import { DisclaimerLink } from './panel/DisclaimerLink';
+import { SendButtons } from './panel/SendButtons';
+import { useScreenHeight } from './panel/useScreenHeight';
+import { CustomerFields } from './sections/CustomerFields';
+import { DiscountField, TaxField } from './sections/DiscountAndTaxFields';
+import { PaymentFields } from './sections/PaymentFields';
+import { ReceiptFields } from './sections/ReceiptFields';
+import type { EditorActions } from './useEditorActions';
+
+const Sections = memo(function Sections({ receipt }: { receipt: Receipt }) {
+  return (
+    <>
+      <AllowanceBanner />
+      <LineList />
+      <Card>
+        <CustomerFields />
+        <PaymentFields />
+      </Card>
+      <Card>
+        <DiscountField />
+        <TaxField />
+      </Card>
+      <Card>
+        <ReceiptFields receipt={receipt} />
+      </Card>
+    </>
+  );
+});
+
+/** All that scrolls. On a short screen it ends with what the totals panel has no room for. */
+export function EditorForm({ receipt, actions }: { receipt: Receipt; actions: EditorActions }) {
+  const isShort = useScreenHeight() === 'short';
+  return (
+    <FormScrollView
+      testID="editor-list"
+      style={styles.fill}
+      contentStyle={[pageStyles.column, styles.content]}
+    >
+      <Sections receipt={receipt} />
+      {isShort && <SendButtons actions={actions} />}
+      {isShort && <DisclaimerLink />}
+    </FormScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.xl },
+});
