@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AllowanceBanner } from '../../components/AllowanceBanner';
 import { FormScrollView } from '../../components/forms/FormScrollView';
-import { Card } from '../../components/Layout';
+import { Card, Column } from '../../components/Layout';
 import { pageStyles } from '../../components/Page';
 import { space } from '../../design/tokens';
 import type { Receipt } from '../../domain/records';
@@ -40,19 +40,18 @@ const Sections = memo(function Sections({ receipt }: { receipt: Receipt }) {
 export function EditorForm({ receipt, actions }: { receipt: Receipt; actions: EditorActions }) {
   const isShort = useScreenHeight() === 'short';
   return (
-    <FormScrollView
-      testID="editor-list"
-      style={styles.fill}
-      contentStyle={[pageStyles.column, styles.content]}
-    >
-      <Sections receipt={receipt} />
-      {isShort && <SendButtons actions={actions} />}
-      {isShort && <DisclaimerLink />}
+    <FormScrollView testID="editor-list" style={styles.fill} contentStyle={styles.centered}>
+      <Column gap="xs" style={[pageStyles.column, styles.content]}>
+        <Sections receipt={receipt} />
+        {isShort && <SendButtons actions={actions} />}
+        {isShort && <DisclaimerLink />}
+      </Column>
     </FormScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.xl },
+  centered: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center' },
+  content: { paddingTop: space.xs, paddingBottom: space.xl },
 });

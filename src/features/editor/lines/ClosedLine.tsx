@@ -1,31 +1,34 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Button';
 import { FieldMessage } from '../../../components/forms/TextField';
 import { useBlockTaps } from '../../../components/TapGuard';
 import { useServices } from '../../../context/services';
+import { createThemedStyles } from '../../../design/theme';
 import { space } from '../../../design/tokens';
+import type { Hundredths } from '../../../domain/money';
 import { parseNumber } from '../../../domain/parseNumber';
 import { t, translateIssue } from '../../../i18n';
-import { useEditor, useEditorState } from '../editorContext';
-import type { EditorState } from '../state/editorStore';
-import { BLANK_LINE, isBlank, LINE_PARTS, parseLineInput, toInputName } from '../state/form';
+import { useEditor } from '../editorContext';
+import type { ShownError } from '../state/errors';
+import { isBlank, parseLineInput, type LineForm } from '../state/form';
 
-function findError({ shownErrors }: EditorState, id: string) {
-  if (shownErrors.size === 0) return undefined;
-  return LINE_PARTS.map((part) => shownErrors.get(toInputName(id, part))).find(Boolean);
+export interface ClosedLineProps {
+  id: string;
+  index: number;
+  line: LineForm;
+  total: Hundredths | undefined;
+  error: ShownError | undefined;
 }
 
 /** One row for a line that is not being edited. A tap opens it. */
-export const ClosedLine = memo(function ClosedLine({ id, index }: { id: string; index: number }) {
+export const ClosedLine = memo(function ClosedLine(props: ClosedLineProps) {
+  const { id, index, line, total, error } = props;
+  const styles = useStyles();
   const editor = useEditor();
   const { formats } = useServices();
   const blockTaps = useBlockTaps();
-  const line = useEditorState(({ form }) => form.lines[id] ?? BLANK_LINE);
-  const total = useEditorState(({ parsed }) => parsed.lineTotals.get(id));
-  const error = useEditorState((state) => findError(state, id));
   const testID = `line-${index + 1}`;
 
   // The figures as they were understood, or as typed if they weren't.
@@ -50,10 +53,9 @@ export const ClosedLine = memo(function ClosedLine({ id, index }: { id: string; 
         .filter(Boolean)
         .join(', ')}
       testID={testID}
-      style={styles.row}
+      style={[styles.row, index > 0 && styles.divided]}
       onPress={blockTaps(() => (error ? editor.focus(error.name) : editor.openLine(id)))}
     >
-      {index > 0 && <Divider bold style={styles.divider} />}
       <View style={styles.words}>
         <AppText
           kind="strong"
@@ -78,7 +80,7 @@ export const ClosedLine = memo(function ClosedLine({ id, index }: { id: string; 
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -89,6 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: 6,
   },
-  divider: { position: 'absolute', top: 0, left: space.sm, right: 0 },
+  divided: { borderTopWidth: 1, borderColor: palette.border },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-});
+}));

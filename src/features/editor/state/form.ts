@@ -23,8 +23,7 @@ const linesSchema = z.object({
 /** What is typed, valid or not. It is also what the recovery row holds. */
 export type EditorForm = FieldValues & z.infer<typeof linesSchema>;
 
-export const LINE_PARTS = ['description', 'quantity', 'price'] as const;
-export type LinePart = (typeof LINE_PARTS)[number];
+export type LinePart = 'description' | 'quantity' | 'price';
 export type InputName = TextFieldName | `lines.${string}.${LinePart}`;
 
 export const toInputName = (id: string, part: LinePart): InputName => `lines.${id}.${part}`;
