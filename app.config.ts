@@ -46,6 +46,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withNoDataTransfer',
+    './plugins/withErrorCodes',
   ],
 };
 

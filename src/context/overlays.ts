@@ -5,8 +5,8 @@ export type SheetContent<T> = (close: (answer?: T) => void) => ReactNode;
 
 export interface Overlays {
   /**
-   * Shows a sheet, over any that is open. The answer comes only when it has closed, because iOS
-   * shows nothing that is opened while a modal closes. It is undefined if the sheet was dismissed.
+   * Shows a sheet, over any that is open. The answer comes only when it has closed, so that what
+   * follows is not opened under it. It is undefined if the sheet was dismissed.
    */
   showSheet<T = never>(content: SheetContent<T>): Promise<T | undefined>;
   toast(message: string): void;

@@ -25,6 +25,7 @@ export type StackRoutes = {
   Business: undefined;
   Numbering: undefined;
   Defaults: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

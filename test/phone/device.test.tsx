@@ -57,24 +57,80 @@ test('the totals stay while the keyboard is up, and Next on a price starts a lin
   await app.counts('line-2-description', 1);
 });
 
-test('a field that the keyboard has covered is scrolled into view', async () => {
+describe('a field that the keyboard has covered', () => {
+  const { scrollTo } = ScrollView.prototype;
+  let spies;
+  const resize = () =>
+    fireEvent(screen.getByTestId('editor-list').parent, 'layout', {
+      nativeEvent: { layout: { height: 300 } },
+    });
+
+  beforeEach(async () => {
+    await launchApp();
+    await startDraft(app);
+    const at = (top, height) => (report) => report(0, top, 390, height);
+    spies = [
+      jest
+        .spyOn(TextInput.State, 'currentlyFocusedInput')
+        .mockReturnValue({ measureInWindow: at(600, 48) }),
+      jest.spyOn(View.prototype, 'measureInWindow').mockImplementation(at(100, 300)),
+    ];
+    await fireEvent(screen.getByTestId('editor-list').parent, 'focus');
+    scrollTo.mockClear();
+  });
+  afterEach(() => spies.forEach((spy) => spy.mockRestore()));
+
+  test('is scrolled into view', async () => {
+    await act(async () =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 340 } }),
+    );
+    // The field ends at 648, and 64 more are kept for its message. The form ends at 400.
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 312 }));
+  });
+
+  test('is followed when the form resizes, but not once the user has scrolled away', async () => {
+    await resize();
+    expect(scrollTo).toHaveBeenCalledTimes(1);
+    await fireEvent(screen.getByTestId('editor-list'), 'scrollBeginDrag');
+    await resize();
+    expect(scrollTo).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a line that is drawn with the focus takes it by autoFocus, which brings Android’s keyboard', async () => {
   await launchApp();
   await startDraft(app);
-  const at = (top, height) => (report) => report(0, top, 390, height);
-  const spies = [
-    jest
-      .spyOn(TextInput.State, 'currentlyFocusedInput')
-      .mockReturnValue({ measureInWindow: at(600, 48) }),
-    jest.spyOn(View.prototype, 'measureInWindow').mockImplementation(at(100, 300)),
-  ];
-  await fireEvent(screen.getByTestId('editor-list').parent, 'focus');
-  ScrollView.prototype.scrollTo.mockClear();
-  await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 340 } }),
-  );
-  // The field ends at 648, and 64 more are kept for its message. The form ends at 400.
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 312 }));
-  spies.forEach((spy) => spy.mockRestore());
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+  await app.tap('add-line');
+  expect((await app.find('line-2-description')).props.autoFocus).toBe(true);
+  expect(focus).not.toHaveBeenCalled();
+  await fireEvent(screen.getByTestId('line-2-description'), 'submitEditing');
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet that opens as the document picker closes is shown, and so are later ones', async () => {
+  await launchApp();
+  await app.tap('tab-settings');
+  const { text } = await app.exported('backup');
+  phone.isPickerClosing = true;
+  await app.picks('restore', text);
+  await app.tap('cancel');
+  phone.isPickerClosing = false;
+  await app.counts('cancel', 0);
+  await app.tap('delete-all');
+  await app.counts('confirm-text', 1);
+});
+
+test('closing the date picker changes nothing', async () => {
+  await launchApp();
+  await startDraft(app);
+  const { accessibilityLabel } = screen.getByTestId('issue-date').props;
+  await app.tap('issue-date');
+  if (isIos) await app.tap('issue-date');
+  else await fireEvent(await app.find('issue-date-picker'), 'dismiss');
+  await app.counts('issue-date-picker', 0);
+  expect(screen.getByTestId('issue-date')).toHaveAccessibleName(accessibilityLabel);
 });
 
 test('a failed save says why, keeps what was typed, and can be tried again', async () => {

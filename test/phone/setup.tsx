@@ -4,7 +4,7 @@ import './doubles/files';
 import './doubles/images';
 import './doubles/sqlite';
 import './doubles/slowWrites';
-import { resetPhone } from './phone';
+import { phone, resetPhone } from './phone';
 
 // Only native code is replaced. All of the app's own code runs, src/native included.
 
@@ -19,13 +19,20 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-localization', () => ({ getLocales: () => [require('./phone').phone.region] }));
 
-// iOS says when a modal has gone.
+// As on iOS: a modal that opens while a system picker is closing is never shown, and never says
+// that it has gone.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { createElement, useEffect } = require('react');
+  const { createElement, useEffect, useState } = require('react');
+  const { phone } = require('./phone');
+  const isIos = require('react-native/Libraries/Utilities/Platform').default.OS === 'ios';
   function Modal(props) {
     const { visible, onDismiss } = props;
-    useEffect(() => void (!visible && onDismiss?.()), [visible, onDismiss]);
-    return visible ? createElement('Modal', props) : null;
+    const [isRefused] = useState(isIos && Boolean(phone.isPickerClosing));
+    useEffect(
+      () => void (!visible && !isRefused && onDismiss?.()),
+      [visible, isRefused, onDismiss],
+    );
+    return visible && !isRefused ? createElement('Modal', props) : null;
   }
   return { __esModule: true, default: Modal };
 });
@@ -50,6 +57,7 @@ jest.mock('expo', () => {
 
 beforeEach(async () => {
   resetPhone();
+  Object.assign(phone, { isPickerClosing: false, writing: undefined });
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

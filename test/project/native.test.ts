@@ -79,6 +79,13 @@ describe('the projects that prebuild writes', () => {
     expect([...names(tags).difference(removed)].sort()).toEqual(['INTERNET', 'VIBRATE']);
   });
 
+  test('keep the class names from which Expo makes error codes, in a minified Android build', () => {
+    expect(read('android/app/build.gradle')).toContain('"proguard-rules.pro"');
+    expect(read('android/app/proguard-rules.pro').split('\n')).toContain(
+      '-keepnames class * extends expo.modules.kotlin.exception.CodedException',
+    );
+  });
+
   test('ask iOS for photos alone, and share no files with the Files app', () => {
     const plist = read('ios/*/Info.plist');
     expect(plist.match(/NS\w+UsageDescription/g)).toEqual(['NSPhotoLibraryUsageDescription']);

@@ -1,6 +1,7 @@
 import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlaysContext, type Overlays, type SheetContent } from '../../context/overlays';
 import { SheetModal } from './SheetModal';
 import { createSheetStack } from './sheetStack';
@@ -17,13 +18,13 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
   const [stack] = useState(createSheetStack);
   const { sheets, isOpen } = useSyncExternalStore(stack.subscribe, stack.getState);
   const [toast, setToast] = useState<string | null>(null);
+  const insets = useSafeAreaInsets();
   const top = sheets.at(-1);
 
   const overlays = useMemo((): Overlays => {
     let upgrade: Promise<void> | null = null;
     const showSheet: Overlays['showSheet'] = (content) => {
       Keyboard.dismiss();
-      setToast(null);
       return stack.show(content);
     };
     return {
@@ -38,23 +39,31 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
     };
   }, [stack, upgradeSheet]);
 
+  const snackbar = toast !== null && (
+    <Snackbar
+      key={toast}
+      visible
+      testID="toast"
+      duration={2500 + toast.length * READING_MS_PER_CHARACTER}
+      // Above the tabs and the floating button, or clear of a sheet's buttons.
+      wrapperStyle={[styles.toast, top ? { top: insets.top, bottom: 'auto' } : styles.aboveTabs]}
+      onDismiss={() => setToast(null)}
+    >
+      {toast}
+    </Snackbar>
+  );
+
   return (
     <OverlaysContext value={overlays}>
       {children}
-      {toast !== null && (
-        <Snackbar
-          key={toast}
-          visible
-          testID="toast"
-          duration={2500 + toast.length * READING_MS_PER_CHARACTER}
-          wrapperStyle={styles.toast}
-          onDismiss={() => setToast(null)}
-        >
-          {toast}
-        </Snackbar>
-      )}
+      {!top && snackbar}
       {top && (
-        <SheetModal isOpen={isOpen} onDismiss={top.dismiss} onClosed={stack.onClosed}>
+        <SheetModal
+          isOpen={isOpen}
+          onDismiss={top.dismiss}
+          onClosed={stack.onClosed}
+          toast={snackbar}
+        >
           {sheets.map((sheet) => (
             // One that is covered stays mounted, and keeps what was typed in it.
             <View key={sheet.key} style={sheet !== top && styles.covered}>
@@ -68,7 +77,7 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
 }
 
 const styles = StyleSheet.create({
-  // Above the tabs and the floating button.
-  toast: { bottom: 140, maxWidth: 560, alignSelf: 'center', pointerEvents: 'none' },
+  aboveTabs: { bottom: 140 },
+  toast: { maxWidth: 560, alignSelf: 'center', pointerEvents: 'none' },
   covered: { display: 'none' },
 });

@@ -8,65 +8,77 @@ import { t } from '../../i18n';
 import { FormScrollView } from '../forms/FormScrollView';
 
 const SLIDE_MS = 180;
+// iOS shows no native modal that opens while a picker closes, and no share sheet while one closes.
+// So there the sheet is a plain view over the screens.
+const IS_IOS = Platform.OS === 'ios';
 
 interface SheetModalProps {
   isOpen: boolean;
   onDismiss(): void;
   onClosed(): void;
+  /** Drawn over the sheet. */
+  toast: ReactNode;
   children: ReactNode;
 }
 
 /** The app's one modal. react-native-modal needs its patch, and is imported nowhere else. */
-export function SheetModal({ isOpen, onDismiss, onClosed, children }: SheetModalProps) {
+export function SheetModal({ isOpen, onDismiss, onClosed, toast, children }: SheetModalProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // The second half of a double tap must neither confirm nor dismiss what the first half opened.
   const [isSettled, setSettled] = useState(false);
 
   return (
-    <Modal
-      isVisible={isOpen}
-      aria-label={t('common.appName')}
-      style={styles.modal}
-      statusBarTranslucent
-      backdropOpacity={0.5}
-      animationInTiming={SLIDE_MS}
-      animationOutTiming={SLIDE_MS}
-      backdropTransitionInTiming={SLIDE_MS}
-      backdropTransitionOutTiming={1}
-      onModalShow={() => setSettled(true)}
-      onModalWillHide={() => setSettled(false)}
-      // On iOS the modal is still there when onModalHide fires, and would block a share sheet.
-      {...(Platform.OS === 'ios' ? { onDismiss: onClosed } : { onModalHide: onClosed })}
-      // The library's own backdrop logs an error under React 19 on web.
-      customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={styles.backdrop}
-          onPress={() => isSettled && onDismiss()}
-        />
-      }
-      onBackButtonPress={onDismiss}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.avoider, { paddingTop: top + space.xl }]}
+    <View accessibilityViewIsModal={IS_IOS} style={styles.host}>
+      <Modal
+        isVisible={isOpen}
+        aria-label={t('common.appName')}
+        style={styles.modal}
+        statusBarTranslucent
+        backdropOpacity={0.5}
+        animationInTiming={SLIDE_MS}
+        animationOutTiming={SLIDE_MS}
+        backdropTransitionInTiming={SLIDE_MS}
+        backdropTransitionOutTiming={1}
+        onModalShow={() => setSettled(true)}
+        onModalWillHide={() => setSettled(false)}
+        coverScreen={!IS_IOS}
+        onModalHide={onClosed}
+        // The library's own backdrop logs an error under React 19 on web.
+        customBackdrop={
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={styles.backdrop}
+            onPress={() => isSettled && onDismiss()}
+          />
+        }
+        onBackButtonPress={onDismiss}
       >
-        <View style={[styles.sheet, !isSettled && styles.inert]} onAccessibilityEscape={onDismiss}>
-          <FormScrollView
-            style={styles.scroller}
-            contentStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.avoider, { paddingTop: top + space.xl }]}
+        >
+          <View
+            style={[styles.sheet, !isSettled && styles.inert]}
+            onAccessibilityEscape={onDismiss}
           >
-            {children}
-          </FormScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+            <FormScrollView
+              style={styles.scroller}
+              contentStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+            >
+              {children}
+            </FormScrollView>
+          </View>
+        </KeyboardAvoidingView>
+        {toast}
+      </Modal>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: '#000000' },
   avoider: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },

@@ -115,6 +115,27 @@ function ThemeSetting() {
   );
 }
 
+function About() {
+  const stack = useStackNavigation();
+  return (
+    <Group title={t('settings.about')}>
+      <Card flush>
+        <ListRow
+          first
+          icon="privacy"
+          title={t('privacy.title')}
+          caption={[t('privacy.hint')]}
+          testID="privacy-setting"
+          onPress={() => stack.navigate('Privacy')}
+        />
+      </Card>
+      <AppText kind="caption" color="textMuted">
+        {t('disclaimer.text')}
+      </AppText>
+    </Group>
+  );
+}
+
 export const SettingsScreen = () => (
   <Page wide>
     <TwoColumns
@@ -128,11 +149,7 @@ export const SettingsScreen = () => (
       second={
         <>
           <DataSettings />
-          <Group title={t('disclaimer.heading')}>
-            <AppText kind="caption" color="textMuted">
-              {t('disclaimer.text')}
-            </AppText>
-          </Group>
+          <About />
         </>
       }
     />

@@ -2,3 +2,4 @@ export { BusinessForm } from './BusinessForm';
 export { DefaultsForm } from './DefaultsForm';
 export { NumberingForm } from './NumberingForm';
 export { SettingsScreen } from './SettingsScreen';
+export { PrivacyScreen } from './PrivacyScreen';

@@ -5,6 +5,7 @@ import { editorStrings } from './editor';
 import { errors } from './errors';
 import { exportsStrings } from './exports';
 import { previewStrings } from './preview';
+import { privacyStrings } from './privacy';
 import { proStrings } from './pro';
 import { receiptsStrings } from './receipts';
 import { settingsStrings } from './settings';
@@ -19,6 +20,7 @@ export const translation = {
   ...exportsStrings,
   ...settingsStrings,
   ...backupStrings,
+  ...privacyStrings,
   ...proStrings,
   errors,
   validation,

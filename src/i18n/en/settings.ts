@@ -21,6 +21,7 @@ export const settingsStrings = {
     defaultNotesHint: 'The notes of each new receipt start with this.',
     paymentMethods: 'Payment methods',
     paymentMethodsHint: 'One on each line.',
+    about: 'Privacy and disclaimer',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
     data: 'Your data',
