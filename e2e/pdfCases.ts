@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MAX_UNIT_PRICE } from '../src/domain/money';
 import { PAPERS } from '../src/domain/paper';
 import { LAYOUTS } from '../src/domain/records';
-import { RED_PNG } from '../test/support/images';
+import { createPng, RED_PNG } from '../test/support/images';
 import { BUSINESS, customer, line, receipt } from '../test/support/receipts';
 
 const ORDINARY = 'copper pipe fitting labour per hour valve with sealant 15 mm chrome'.split(' ');
@@ -32,7 +32,8 @@ function sampleLines(count, words, seed) {
     .map((it, at) => line([`[${at}`, ...it.words, `${at}]`].join(' '), it.price, it.milli));
 }
 
-const tall = (count, name) => Array.from({ length: count }, (_, at) => `${name}${at}.`).join('\n');
+const createTallText = (count, name) =>
+  Array.from({ length: count }, (_, at) => `${name}${at}.`).join('\n');
 const TERMS = {
   status: 'paid',
   number: '7/2026',
@@ -50,38 +51,42 @@ const KINDS = {
   tall: () => ({
     number: `7/2026${'W'.repeat(34)}`,
     paymentMethod: 'W'.repeat(200),
-    lines: [line(tall(80, 'a')), line('Q'.repeat(300)), line(tall(150, 'b'))],
-    customerSnapshot: customer('M'.repeat(200), { address: tall(99, 'c') }),
-    notes: tall(200, 'n'),
+    paymentReference: 'W'.repeat(200),
+    lines: [line(createTallText(80, 'a')), line('Q'.repeat(300)), line(createTallText(150, 'b'))],
+    customerSnapshot: customer('M'.repeat(200), { address: createTallText(99, 'c') }),
+    notes: createTallText(200, 'n'),
     style: {
-      footer: tall(99, 'f'),
-      business: { ...BUSINESS, name: 'W'.repeat(200), address: tall(99, 's') },
+      footer: createTallText(99, 'f'),
+      print: { receiptTitle: 'W'.repeat(200), taxIdLabel: 'W'.repeat(200) },
+      business: { ...BUSINESS, name: 'W'.repeat(200), address: createTallText(99, 's') },
     },
   }),
 };
 
-const WHOLE = [
-  ...[1, 16, 60, 500].map((count) => ['ordinary', count]),
-  ...[25, 120].map((count) => ['awkward', count]),
-  ['tall', 3],
-];
 const QUICK = [
   ['ordinary', 1],
   ['ordinary', 60],
   ['awkward', 25],
   ['tall', 3],
 ];
+/** These are slow to read back, so each paper has them in one layout only. */
+const LONG = [
+  ['ordinary', 500],
+  ['awkward', 120],
+];
 
-export function pdfCases(isWhole) {
+const LOGOS = [null, RED_PNG, createPng(500, 100), createPng(100, 500), createPng(512, 8)];
+
+export function listPdfCases(isWhole) {
   const looks = LAYOUTS.flatMap((layout) => PAPERS.map((paper) => ({ layout, paper })));
   return looks.flatMap((style, seed) =>
-    (isWhole ? WHOLE : QUICK).map(([kind, count]) => {
+    [...QUICK, ...(isWhole && seed % LAYOUTS.length === 0 ? LONG : [])].map(([kind, count]) => {
       const { style: more, ...change } = KINDS[kind](count, seed + count);
       return {
         name: `${style.layout} on ${style.paper}, ${count} ${kind}`,
         kind,
         shown: receipt({ ...TERMS, ...change }),
-        style: { ...style, ...more, logo: seed % 2 ? RED_PNG : null },
+        style: { ...style, ...more, logo: LOGOS[(seed + count) % LOGOS.length] },
       };
     }),
   );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createPalette } from '../documents/pdf/parts';
+import { createPalette } from '../documents/pdf/palette';
 import { getContrastRatio } from '../domain/contrast';
 import { PALETTES } from './palettes';
 

@@ -1,37 +1,52 @@
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-// Groups of digits with what phones and account numbers have between them, and any Latin code
-// that leads or interrupts them, as in an IBAN.
-const DIGIT_GROUPS =
-  /(?:\+|\(\+?)?[A-Z]*\p{Nd}+(?:(?:[ \u00a0()./+-]{1,3}|(?=[A-Z]))[A-Z]*\p{Nd}+)*/gu;
-const [LEFT_TO_RIGHT_ISOLATE, FIRST_STRONG_ISOLATE, END_ISOLATE] = ['\u2066', '\u2068', '\u2069'];
 const LEFT_TO_RIGHT_MARK = '\u200e';
+const [LEFT_TO_RIGHT_ISOLATE, RIGHT_TO_LEFT_ISOLATE, END_ISOLATE] = ['\u2066', '\u2067', '\u2069'];
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
+const FIRST_LETTER = /[\p{L}\u200f]/u;
+const ISOLATED_PARTS = /[\u2066-\u2068].*?\u2069/g;
+const ISOLATED_LINE = /^\u200e[\u2066\u2067]/;
+// Groups of digits, with what phone and account numbers have between them. A point or a comma
+// alone needs no help.
+const DIGIT_GROUPS = /\(?\+?\p{Nd}+(?:[\p{Zs}\p{Pd}()./]{1,3}\p{Nd}+)*/gu;
+const PLAIN_NUMBER = /^\(?\p{Nd}+(?:\.\p{Nd}+)*$/u;
+const ARABIC_DIGITS = /[٠-٩]+/g;
 
 export const hasRightToLeft = (text: string): boolean => RIGHT_TO_LEFT.test(text);
 
+/** After the mark, digits count as Latin letters. Arabic digits need one on each side. */
+const markDigitGroups = (run: string) =>
+  PLAIN_NUMBER.test(run)
+    ? run
+    : LEFT_TO_RIGHT_MARK +
+      run.replace(ARABIC_DIGITS, `${LEFT_TO_RIGHT_MARK}$&${LEFT_TO_RIGHT_MARK}`);
+
+// The leading mark keeps a text view that takes its direction from the first letter from turning
+// round everything else on the line.
 function isolateLine(line: string): string {
-  if (!hasRightToLeft(line)) return line;
-  // Arabic digits stay right to left between themselves, unless a mark stands at each gap.
-  const ordered = line.replace(
-    DIGIT_GROUPS,
-    (run) =>
-      LEFT_TO_RIGHT_ISOLATE +
-      run.replace(/[ \u00a0-]+(?=[٠-٩])/g, `${LEFT_TO_RIGHT_MARK}$&`) +
-      END_ISOLATE,
-  );
-  return FIRST_STRONG_ISOLATE + ordered + END_ISOLATE;
+  if (line === '' || ISOLATED_LINE.test(line)) return line;
+  const [letter = ''] = FIRST_LETTER.exec(line.replace(ISOLATED_PARTS, '')) ?? [];
+  const start = hasRightToLeft(letter) ? RIGHT_TO_LEFT_ISOLATE : LEFT_TO_RIGHT_ISOLATE;
+  const ordered = hasRightToLeft(line) ? line.replace(DIGIT_GROUPS, markDigitGroups) : line;
+  return LEFT_TO_RIGHT_MARK + start + ordered + END_ISOLATE;
 }
+
+const isolateLines = (text: string) => text.split('\n').map(isolateLine).join('\n');
 
 /**
- * Gives each line of Arabic or Hebrew its own direction, with its digit groups in the typed order,
- * so that it reorders nothing beside it. Other text is returned as it is.
+ * Gives each line the direction of its first letter, with its digit groups in the typed order, so
+ * that it reorders nothing beside it. Text with no Arabic or Hebrew is returned as it is.
  */
-export function isolateText(text: string): string {
-  const isDone = !hasRightToLeft(text) || text.includes(FIRST_STRONG_ISOLATE);
-  return isDone ? text : text.split('\n').map(isolateLine).join('\n');
-}
+export const isolateText = (text: string): string =>
+  hasRightToLeft(text) ? isolateLines(text) : text;
 
 /** Joins the fields that have a value, each with its own direction. */
-export const joinFields = (
+export function joinFields(
   fields: (string | null | undefined | false)[],
   separator = ' · ',
-): string => fields.flatMap((field) => (field ? isolateText(field) : [])).join(separator);
+): string {
+  const given = fields.flatMap((field) => field || []);
+  if (!given.some(hasRightToLeft)) return given.join(separator);
+  // With no mark between them, the fields follow the direction of the page that they are on.
+  const dropMark = (field: string) => field.replace(/^\u200e/, '');
+  return LEFT_TO_RIGHT_MARK + given.map(isolateLines).map(dropMark).join(separator);
+}

@@ -50,17 +50,21 @@ export const content = (change = {}) => ({
   ...change,
 });
 
-export const receipt = ({ status = 'issued', ...change } = {}) =>
-  applyContent({ ...createDraftBase('id', '2027-01-06T12:00:00.000Z'), status }, content(change));
+export const receipt = ({ status = 'issued', updatedAt, ...change } = {}) =>
+  applyContent(
+    { ...createDraftBase('id', updatedAt ?? '2027-01-06T12:00:00.000Z'), status },
+    content(change),
+  );
 
-export function renderPages(
+export function createSource(
   shown,
   { layout = 'classic', paper = 'a4', business = BUSINESS, logo = null, print = {}, ...style } = {},
 ) {
   const starter = STARTER_TEMPLATES.find((template) => template.layout === layout);
-  const source = { receipt: shown, business, style: { ...starter, ...style }, logo, paper };
-  return renderReceipt({
-    ...source,
+  return {
+    ...{ receipt: shown, business, style: { ...starter, ...style }, logo, paper },
     print: { ...resolvePrintSettings(shown, SETTINGS, REGION.format), ...print },
-  });
+  };
 }
+
+export const renderPages = (shown, style) => renderReceipt(createSource(shown, style));

@@ -1,12 +1,11 @@
-import escape from 'lodash/escape';
 import sum from 'lodash/sum';
-import { lineStarts, textWidth, type Font } from './wrapping';
 
 // A page is built from boxes that give both their HTML and their height, so the two can't drift
 // apart. All lengths are points of the printed page.
 
 export interface Box {
   height: number;
+  /** Starts with an element that has a `style`. */
   html: string;
   /** Two boxes, of which the first fits in `room`, or null if nothing of it does. */
   cut(room: number): [Box, Box] | null;
@@ -17,105 +16,66 @@ export type Part = (width: number) => Box;
 /** Anything falsy is left out, with its gap. */
 export type MaybePart = Part | false | null | undefined | '';
 
+/** The start is the left, except on a right-to-left page. */
+export type Align = 'start' | 'center' | 'end';
+
 /** The page's font size, which the stylesheet ties to the page's width. */
 export const EM = 10;
-export const em = (points: number): string => `${Number((points / EM).toFixed(3))}em`;
+export const toEm = (points: number): string => `${Math.round((points / EM) * 1000) / 1000}em`;
 
-export const TEXT_COLOR = '#1A1D1B';
-export const MUTED_COLOR = '#4D534F';
-export const RULE_COLOR = '#C4C9C5';
+export const createRigidBox = (height: number, html: string): Box => ({
+  height,
+  html,
+  cut: () => null,
+});
+const EMPTY_BOX = createRigidBox(0, '<div style=""></div>');
 
-export interface TextStyle extends Font {
-  color?: string;
-  align?: 'left' | 'center' | 'right';
-}
+/** An empty cell that keeps its width. */
+export const SPACER: Part = () => EMPTY_BOX;
 
-const LEADING = 1.35;
-const rigid = (height: number, html: string): Box => ({ height, html, cut: () => null });
-const NOTHING = rigid(0, '<div style=""></div>');
-
-function paragraph(content: string, { size, bold, color, align }: TextStyle, css = ''): string {
-  const look = `${bold ? 'font-weight:700;' : ''}${color ? `color:${color};` : ''}`;
-  const font = `font-size:${em(size)};line-height:${LEADING};text-align:${align ?? 'left'};`;
-  return `<p style="${font}${look}${css}">${escape(content)}</p>`;
-}
-
-/** Text that wraps, and that can go on to the next page. */
-export const text =
-  (content: string, style: TextStyle): Part =>
-  (width) => {
-    const starts = lineStarts(content, style, width);
-    const lineHeight = style.size * LEADING;
-    return {
-      height: starts.length * lineHeight,
-      html: paragraph(content, style),
-      cut(room) {
-        const at = starts[Math.floor(room / lineHeight)];
-        if (!at) return null;
-        const head = content.slice(0, at).replace(/\n$/, '');
-        return [text(head, style)(width), text(content.slice(at), style)(width)];
-      },
-    };
-  };
-
-/** One line, which shrinks if it must: a figure broken in two would be misread. */
-export const figure =
-  (content: string, style: TextStyle): Part =>
-  (width) => {
-    const size = style.size * Math.min(1, width / textWidth(content, style));
-    const html = paragraph(content, { ...style, size }, 'white-space:pre');
-    return rigid(size * LEADING, html);
-  };
-
-export const image =
-  (uri: string, alt: string, side: number): Part =>
-  () => {
-    const css = `display:block;width:${em(side)};height:${em(side)};object-fit:contain`;
-    return rigid(side, `<img style="${css}" alt="${escape(alt)}" src="${escape(uri)}">`);
-  };
-
-type Rule = [thickness: number, color: string];
+export type Border = [thickness: number, color: string, line?: 'dashed'];
 
 export interface Frame {
-  /** Top, sides and bottom. */
-  pad?: [number, number, number];
+  padding?: [top: number, sides: number, bottom: number];
   gap?: number;
   fill?: string;
-  above?: Rule;
-  below?: Rule;
-  around?: Rule;
+  border?: Border;
+  borderTop?: Border;
+  borderBottom?: Border;
   radius?: number;
   /** Further CSS, which must leave the size alone. */
   css?: string;
 }
 
 // Engines round a border up to a whole pixel, which is at most a point.
-const thickness = (rule?: Rule) => (rule ? Math.max(rule[0], 1) : 0);
-const border = (side: string, rule?: Rule) =>
-  rule ? `border${side}:${em(rule[0])} solid ${rule[1]};` : '';
+const measureBorder = (border?: Border) => (border ? Math.max(border[0], 1) : 0);
+const formatBorder = (side: string, border?: Border) =>
+  border ? `border${side}:${toEm(border[0])} ${border[2] ?? 'solid'} ${border[1]};` : '';
 
-function measureEdges({ pad = [0, 0, 0], above, below, around, fill, radius, css = '' }: Frame) {
-  const [top, sides, bottom] = pad;
+function measureFrame(frame: Frame) {
+  const { padding, gap, border, borderTop, borderBottom, fill, radius, css = '' } = frame;
+  const [top, sides, bottom] = padding ?? [0, 0, 0];
   return {
-    across: 2 * (sides + thickness(around)),
-    down: top + bottom + thickness(above) + thickness(below) + 2 * thickness(around),
+    across: 2 * (sides + measureBorder(border)),
+    down: top + bottom + sum([borderTop, borderBottom, border, border].map(measureBorder)),
     css:
-      `padding:${pad.map(em).join(' ')};` +
-      border('', around) +
-      border('-top', above) +
-      border('-bottom', below) +
+      (padding ? `padding:${padding.map(toEm).join(' ')};` : '') +
+      (gap ? `gap:${toEm(gap)};` : '') +
+      formatBorder('', border) +
+      formatBorder('-top', borderTop) +
+      formatBorder('-bottom', borderBottom) +
       (fill ? `background:${fill};` : '') +
-      (radius ? `border-radius:${em(radius)};` : '') +
+      (radius ? `border-radius:${toEm(radius)};` : '') +
       css,
   };
 }
 
-function stacked(boxes: Box[], frame: Frame): Box {
+function stackBoxes(boxes: Box[], frame: Frame): Box {
   const { gap = 0 } = frame;
-  const edges = measureEdges(frame);
+  const edges = measureFrame(frame);
   return {
     height: edges.down + sum(boxes.map((box) => box.height)) + gap * Math.max(boxes.length - 1, 0),
-    html: `<div style="display:flex;flex-direction:column;gap:${em(gap)};${edges.css}">${boxes.map((box) => box.html).join('')}</div>`,
+    html: `<div style="display:flex;flex-direction:column;${edges.css}">${boxes.map((box) => box.html).join('')}</div>`,
     cut(room) {
       let left = room - edges.down;
       for (const [index, box] of boxes.entries()) {
@@ -126,7 +86,7 @@ function stacked(boxes: Box[], frame: Frame): Box {
         const pieces = box.cut(left);
         const head = [...boxes.slice(0, index), ...(pieces ? [pieces[0]] : [])];
         const tail = [pieces?.[1] ?? box, ...boxes.slice(index + 1)];
-        return head.length ? [stacked(head, frame), stacked(tail, frame)] : null;
+        return head.length ? [stackBoxes(head, frame), stackBoxes(tail, frame)] : null;
       }
       return null;
     },
@@ -137,13 +97,12 @@ export const layOutParts = (parts: MaybePart[], width: number): Box[] =>
   parts.flatMap((part) => (part ? [part(width)] : []));
 
 /** Parts one above another. */
-export const stack =
+export const drawColumn =
   (parts: MaybePart[], frame: Frame = {}): Part =>
   (width) =>
-    stacked(layOutParts(parts, width - measureEdges(frame).across), frame);
+    stackBoxes(layOutParts(parts, width - measureFrame(frame).across), frame);
 
-function sideBySide(cells: Box[], widths: string[], down: number, css: string): Box {
-  // Every box's HTML starts with a styled element, which takes the width.
+function joinCells(cells: Box[], widths: string[], down: number, css: string): Box {
   const sized = cells.map(({ html }, at) => html.replace('style="', `style="width:${widths[at]};`));
   return {
     height: down + Math.max(0, ...cells.map((cell) => cell.height)),
@@ -152,14 +111,14 @@ function sideBySide(cells: Box[], widths: string[], down: number, css: string): 
       const left = room - down;
       const pieces = cells.map((cell) => (cell.height <= left ? [cell] : cell.cut(left)));
       if (pieces.includes(null) || pieces.every((piece) => piece?.length === 1)) return null;
-      const half = (index: number) =>
-        sideBySide(
-          pieces.map((piece) => piece?.[index] ?? NOTHING),
+      const takeHalf = (index: number) =>
+        joinCells(
+          pieces.map((piece) => piece?.[index] ?? EMPTY_BOX),
           widths,
           down,
           css,
         );
-      return [half(0), half(1)];
+      return [takeHalf(0), takeHalf(1)];
     },
   };
 }
@@ -168,26 +127,23 @@ function sideBySide(cells: Box[], widths: string[], down: number, css: string): 
 export type Cell = [part: MaybePart, width?: number];
 
 /** Parts side by side. */
-export const row =
+export const drawRow =
   (given: Cell[], frame: Frame = {}): Part =>
   (width) => {
     const { gap = 0 } = frame;
-    const edges = measureEdges(frame);
+    const edges = measureFrame(frame);
     const cells = given.flatMap(([part, fixed]) => (part ? [{ part, fixed }] : []));
     const taken = sum(cells.map(({ fixed = 0 }) => fixed)) + gap * (cells.length - 1);
     const inner = width - edges.across;
     const share = (inner - taken) / cells.filter(({ fixed }) => !fixed).length;
-    return sideBySide(
+    return joinCells(
       cells.map(({ part, fixed }) => part(fixed ?? share)),
-      cells.map(({ fixed }) => `${((100 * (fixed ?? share)) / inner).toFixed(3)}%`),
+      cells.map(({ fixed }) => `${Math.floor((1e5 * (fixed ?? share)) / inner) / 1000}%`),
       edges.down,
-      `display:flex;gap:${em(gap)};align-items:flex-start;${edges.css}`,
+      `display:flex;align-items:flex-start;${edges.css}`,
     );
   };
 
-/** An empty cell that keeps its width. */
-export const blank: Part = () => NOTHING;
-
-/** A part of a given width, set to one side or in the middle. */
-export const placed = (part: Part, width: number, side: 'left' | 'center' | 'right'): Part =>
-  row([[side !== 'left' && blank], [part, width], [side !== 'right' && blank]]);
+/** A cell's part, set to one side or in the middle. */
+export const alignCell = (cell: Cell, align: Align): MaybePart =>
+  cell[0] && drawRow([[align !== 'start' && SPACER], cell, [align !== 'end' && SPACER]]);

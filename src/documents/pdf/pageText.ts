@@ -1,99 +1,145 @@
+import compact from 'lodash/compact';
+import { getCurrencyLabel } from '../../domain/currency';
+import { toDay } from '../../domain/day';
+import { formatPlainPercent, formatPlainTaxRate } from '../../domain/money';
 import type { ReceiptWithLines } from '../../domain/receipt';
-import type { Business } from '../../domain/records';
+import type { Business, PrintSettings } from '../../domain/records';
 import { getTaxRate } from '../../domain/taxRate';
-import type { Formats } from '../../i18n/formats';
-
-export interface PageLabels {
-  receipt: string;
-  date: string;
-  paymentMethod: string;
-  customer: string;
-  seller: string;
-  description: string;
-  quantity: string;
-  unitPrice: string;
-  amount: string;
-  subtotal: string;
-  total: string;
-  notes: string;
-  logo: string;
-  taxId(id: string): string;
-  discount(rate: string | null): string;
-  tax(rate: string): string;
-  page(number: number, count: number): string;
-  stamps: Record<'draft' | 'paid' | 'refunded' | 'voided', string>;
-}
+import { computeTotals } from '../../domain/totals';
+import { joinFields } from '../../i18n/bidi';
+import { createPrintLocale, type PrintLocale } from '../../i18n/print';
 
 export interface Fact {
   label: string;
   value: string;
 }
 
-/** Every word and figure of a receipt's page, which all three layouts share. */
-export interface PageText {
-  labels: PageLabels;
-  number: string;
-  title: string;
-  /** A warning is for a receipt that proves no sale. An Issued one has no stamp. */
-  stamp: { word: string; isWarning: boolean } | null;
-  businessName: string;
-  businessDetails: string[];
-  customerName: string;
-  customerDetails: string[];
-  facts: Fact[];
-  lines: { description: string; quantity: string; unitPrice: string; amount: string }[];
-  sums: Fact[];
-  total: string;
-  notes: string;
+export interface PageLine {
+  description: string;
+  quantity: string;
+  unitPrice: string;
+  amount: string;
+}
+
+export interface Party {
+  name: string;
+  details: string[];
+}
+
+/** Every word and figure of a receipt's page, which all layouts share. */
+export type PageText = ReturnType<typeof createPageText>;
+
+const UNTAXED_MARK = '*';
+
+const createFact = (label: string, value: string | false) => (value ? { label, value } : null);
+
+const hasUntaxedLines = (receipt: ReceiptWithLines) =>
+  getTaxRate(receipt) > 0 && receipt.lines.some((line) => line.untaxed);
+
+function formatTaxId(taxId: string, { taxIdLabel: label, t }: PrintLocale): string {
+  // "VAT no." needs no colon after it.
+  return taxId && joinFields([/[.:：#]$/.test(label) ? label : t('label', { label }), taxId], ' ');
+}
+
+function createSums(receipt: ReceiptWithLines, locale: PrintLocale) {
+  const { strings, t, taxName: name } = locale;
+  const { amount, mark } = locale.formats;
+  const { taxIncluded, cashReceived } = receipt;
+  const { taxBase, change } = computeTotals(receipt.lines, receipt);
+  const rate = getTaxRate(receipt);
+
+  const [onAll, onPart] = taxIncluded
+    ? (['includedTax', 'includedTaxIn'] as const)
+    : (['tax', 'taxOn'] as const);
+  const taxValues = { name, rate: formatPlainTaxRate(rate, mark), base: amount(taxBase) };
+  const tax = createFact(
+    t(hasUntaxedLines(receipt) ? onPart : onAll, taxValues),
+    rate > 0 && amount(receipt.taxAmt),
+  );
+  const discount = createFact(
+    receipt.discountType === 'percent'
+      ? t('discountAt', { rate: formatPlainPercent(receipt.discountValue, mark) })
+      : strings.discount,
+    receipt.discountAmt > 0 && `−${amount(receipt.discountAmt)}`,
+  );
+  const isAdjusted = discount !== null || receipt.subtotal !== receipt.total;
+
+  return {
+    aboveTotal: compact([
+      createFact(strings.subtotal, isAdjusted && amount(receipt.subtotal)),
+      discount,
+      !taxIncluded && tax,
+    ]),
+    total: { label: strings.total, value: locale.formatMoney(receipt.total, receipt.currency) },
+    belowTotal: compact([
+      taxIncluded && tax,
+      createFact(strings.cashReceived, cashReceived !== null && amount(cashReceived)),
+      createFact(strings.change, change !== null && amount(change)),
+    ]),
+  };
+}
+
+function createPaymentFacts(receipt: ReceiptWithLines, locale: PrintLocale): Fact[] {
+  const { status } = receipt;
+  const { strings } = locale;
+  // Nothing changes a receipt after either of these, so its last change is the one.
+  const ended =
+    (status === 'refunded' || status === 'voided') &&
+    createFact(strings[`${status}On`], locale.formatDay(toDay(new Date(receipt.updatedAt))));
+  return compact([
+    ended,
+    createFact(strings.paymentMethod, locale.translateMethod(receipt.paymentMethod)),
+    createFact(strings.paymentReference, receipt.paymentReference),
+  ]);
 }
 
 export function createPageText(
   receipt: ReceiptWithLines,
   business: Business,
-  labels: PageLabels,
-  formats: Formats,
-): PageText {
-  const { status, customerSnapshot: customer } = receipt;
-  const discountRate =
-    receipt.discountType === 'percent' ? formats.percent(receipt.discountValue) : null;
-  const hasValue = ({ value }: Fact) => value !== '';
+  footer: string,
+  print: PrintSettings,
+) {
+  const locale = createPrintLocale(print);
+  const { strings, formats, t } = locale;
+  const { status, currency, customerSnapshot: customer } = receipt;
+  const isMarked = hasUntaxedLines(receipt);
+  const hasSymbol = getCurrencyLabel(currency, print.defaultCurrency) !== currency;
+
+  const lines = receipt.lines.map((line): PageLine => ({
+    description: line.description + (isMarked && line.untaxed ? `\u00a0${UNTAXED_MARK}` : ''),
+    quantity: formats.quantity(line.quantityMilli),
+    unitPrice: formats.amount(line.unitPrice),
+    amount: formats.amount(line.lineTotal),
+  }));
 
   return {
-    labels,
+    language: locale.language,
+    direction: locale.direction,
+    labels: strings,
+    title: locale.title,
     number: receipt.number,
-    title: `${labels.receipt} ${receipt.number}`,
-    stamp:
-      status === 'issued' ? null : { word: labels.stamps[status], isWarning: status !== 'paid' },
-    businessName: business.name,
-    businessDetails: [
-      business.address,
-      business.contact,
-      business.taxId && labels.taxId(business.taxId),
-    ].filter(Boolean),
-    customerName: customer.name,
-    customerDetails: [customer.address, customer.email, customer.phone].filter(Boolean),
-    facts: [
-      { label: labels.date, value: formats.day(receipt.issueDate) },
-      { label: labels.paymentMethod, value: receipt.paymentMethod },
-    ].filter(hasValue),
-    lines: receipt.lines.map((line) => ({
-      description: line.description,
-      quantity: formats.quantity(line.quantityMilli),
-      unitPrice: formats.amount(line.unitPrice),
-      amount: formats.amount(line.lineTotal),
-    })),
-    sums: [
-      { label: labels.subtotal, value: formats.amount(receipt.subtotal) },
-      {
-        label: labels.discount(discountRate),
-        value: receipt.discountValue ? `−${formats.amount(receipt.discountAmt)}` : '',
-      },
-      {
-        label: labels.tax(formats.taxRate(getTaxRate(receipt))),
-        value: getTaxRate(receipt) ? formats.amount(receipt.taxAmt) : '',
-      },
-    ].filter(hasValue),
-    total: formats.money(receipt.total, receipt.currency, ''),
+    titleWithNumber: joinFields([locale.title, receipt.number], ' '),
+    date: locale.formatDay(receipt.issueDate),
+    seller: {
+      name: business.name,
+      details: compact([business.address, business.contact, formatTaxId(business.taxId, locale)]),
+    },
+    customer: {
+      name: customer.name,
+      details: compact([customer.address, customer.email, customer.phone]),
+    },
+    lines,
+    ...createSums(receipt, locale),
+    finePrint: compact([
+      isMarked && `${UNTAXED_MARK} ${strings.untaxed}`,
+      // Many currencies share a symbol.
+      hasSymbol && t('currency', { code: currency }),
+    ]),
+    status,
+    statusName: strings.status[status].toUpperCase(),
+    payment: createPaymentFacts(receipt, locale),
     notes: receipt.notes,
+    footer: locale.translateFooter(footer),
+    formatPageNumber: (number: number, last: number) => t('page', { number, last }),
   };
 }

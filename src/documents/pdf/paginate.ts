@@ -6,20 +6,20 @@ export interface Flow {
   opening: Box[];
   columnHeads: Box;
   rows: Box[];
-  totals: Box;
+  summary: Box;
   closing: Box[];
   /** Starts every page but the first. */
   runningHead: Box;
 }
 
-export const sumHeights = (boxes: Box[]): number => sumBy(boxes, (box) => box.height);
+const sumHeights = (boxes: Box[]): number => sumBy(boxes, (box) => box.height);
 
 /**
  * Deals the boxes onto pages of `capacity` points. WebKit can't do this for us: it neither repeats
  * column heads nor counts pages, and it cuts rows in two.
  */
 export function paginate(flow: Flow, capacity: number): Box[][] {
-  const { columnHeads, runningHead, rows, totals, closing } = flow;
+  const { columnHeads, runningHead, rows, summary, closing } = flow;
   let page: Box[] = [];
   const pages = [page];
   let room = capacity;
@@ -28,7 +28,7 @@ export function paginate(flow: Flow, capacity: number): Box[][] {
     page.push(box);
     room -= box.height;
   };
-  const turn = () => {
+  const turnPage = () => {
     pages.push((page = []));
     room = capacity;
     put(runningHead);
@@ -52,16 +52,26 @@ export function paginate(flow: Flow, capacity: number): Box[][] {
         [...lead, ...pieces.slice(0, 1)].forEach(put);
         box = pieces[1];
       }
-      if (box) turn();
+      if (box) turnPage();
     }
   }
 
   // Short notes and the footer stay with the totals, so that they don't make a page of their own.
   const ending =
-    sumHeights(closing) < capacity / 4 ? sumHeights([totals, ...closing]) : totals.height;
+    sumHeights(closing) < capacity / 4 ? sumHeights([summary, ...closing]) : summary.height;
 
   for (const box of flow.opening) place(box, null, 0);
   rows.forEach((box, index) => place(box, columnHeads, index === rows.length - 1 ? ending : 0));
-  for (const box of [totals, ...closing]) place(box, null, 0);
+  for (const box of [summary, ...closing]) place(box, null, 0);
   return pages;
+}
+
+/** One page as long as its content or, past the longest page, the fewest equal ones. */
+export function paginateRoll(flow: Flow, longest: number): { pages: Box[][]; capacity: number } {
+  const fewest = paginate(flow, longest);
+  for (let capacity = sumHeights(fewest.flat()) / fewest.length; ; capacity += 40) {
+    if (capacity >= longest) return { pages: fewest, capacity: longest };
+    const pages = fewest.length === 1 ? fewest : paginate(flow, capacity);
+    if (pages.length === fewest.length) return { pages, capacity };
+  }
 }

@@ -1,31 +1,36 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import { colorField } from '../../domain/fields';
 import { PAPER_KINDS, type Paper } from '../../domain/paper';
 import type { ReceiptWithLines } from '../../domain/receipt';
 import type { Business, Layout, PrintSettings, TemplateStyle } from '../../domain/records';
-import { createFormats } from '../../i18n/formats';
-import { pageLabels } from '../../i18n/pageLabels';
 import { createFileName } from '../fileName';
-import { figure, layOutParts, MUTED_COLOR, stack, text, type Box, type Frame } from './boxes';
-import { classic } from './classic';
-import { compact } from './compact';
-import { renderHtml, screenLength, SURE_SHARE, type PageSize } from './html';
-import { modern } from './modern';
-import { createPageText } from './pageText';
-import { paginate, sumHeights, type Flow } from './paginate';
-import { caption, createPalette, titleRow, type LayoutInput, type LayoutParts } from './parts';
+import { drawColumn, drawRow, layOutParts } from './boxes';
+import { getScreenLength, renderHtml, SURE_SHARE, type PageSize, type PrintedPage } from './html';
+import { drawClassic } from './layouts/classic';
+import { drawCompact } from './layouts/compact';
+import { drawModern } from './layouts/modern';
+import { drawRoll } from './layouts/roll';
+import type { DrawLayout } from './layouts/types';
+import { createLogo, createSharedLogoRules } from './logo';
+import { createPageText, type PageText } from './pageText';
+import { paginate, paginateRoll, type Flow } from './paginate';
+import { createPalette } from './palette';
+import { drawFigure, drawText } from './textBoxes';
 
-const LAYOUT_BUILDERS: Record<Layout, (brief: LayoutInput) => LayoutParts> = {
-  classic,
-  compact,
-  modern,
+const SHEET_LAYOUTS: Record<Layout, DrawLayout> = {
+  classic: drawClassic,
+  compact: drawCompact,
+  modern: drawModern,
 };
 
-// Whole points, because Android takes no fractions. 14,400 is the longest page that PDF readers open.
+// Whole points, because Android takes no fractions. 14,400 is the longest page that PDF readers
+// open. Between a roll's margins lies what its printer can reach: 72 mm of 80, and 48 mm of 58.
 export const PAGE_SIZES: Record<Paper, PageSize> = {
   a4: { width: 595, height: 842, margin: 42 },
   letter: { width: 612, height: 792, margin: 42 },
   roll: { width: 227, height: 14_400, margin: 12 },
-  roll58: { width: 164, height: 14_400, margin: 12 },
+  roll58: { width: 164, height: 14_400, margin: 14 },
 };
 
 export interface PageSource {
@@ -50,87 +55,81 @@ export interface ReceiptPages {
   screenHeight: number;
 }
 
-function buildFlow(brief: LayoutInput, style: TemplateStyle, width: number): Flow {
-  const { words, isRoll } = brief;
-  const { size, opening, columnHeads, rows, totals } = LAYOUT_BUILDERS[style.layout](brief);
-  const pad: Frame['pad'] = [isRoll ? 10 : 18, 0, 0];
+/** The status is repeated, so that no page of a voided receipt can pass for a valid one. */
+const drawPageFoot = (text: PageText, number: number, last: number) =>
+  drawRow(
+    [
+      [drawFigure(text.statusName, { size: 8, bold: true })],
+      [drawFigure(text.formatPageNumber(number, last), { size: 8, align: 'end' })],
+    ],
+    { padding: [6, 0, 0], css: 'margin-top:auto' },
+  );
 
-  const notes =
-    words.notes &&
-    stack([caption(words.labels.notes, size), text(words.notes, { size })], { gap: 2, pad });
-  const footer =
-    style.footer &&
-    stack([text(style.footer, { size, color: MUTED_COLOR, align: 'center' })], {
-      pad,
-      css: 'flex-grow:1;justify-content:flex-end',
-    });
-
-  return {
-    opening: layOutParts(opening, width),
-    columnHeads: columnHeads(width),
-    rows: layOutParts(rows, width),
-    totals: totals(width),
-    closing: layOutParts([notes, footer], width),
-    runningHead: titleRow(words, 11, { pad: [0, 0, 10] })(width),
-  };
-}
-
-/** One page as long as its content or, past the longest page, the same number of equal ones. */
-function paginateRoll(flow: Flow, longest: number): { pages: Box[][]; capacity: number } {
-  const fewest = paginate(flow, longest);
-  for (let capacity = sumHeights(fewest.flat()) / fewest.length; ; capacity += 40) {
-    if (capacity >= longest) return { pages: fewest, capacity: longest };
-    const pages = fewest.length === 1 ? fewest : paginate(flow, capacity);
-    if (pages.length === fewest.length) return { pages, capacity };
-  }
-}
-
-function layOutPages({ receipt, business, style, logo, paper, print }: PageSource) {
-  const labels = pageLabels;
-  const formats = createFormats(print.format);
+function layOutReceipt(source: PageSource, sharedLogoIndex?: number) {
+  const { receipt, business, style, logo, paper, print } = source;
   const isRoll = PAPER_KINDS[paper] === 'roll';
   const size = PAGE_SIZES[paper];
   const width = size.width - 2 * size.margin;
-  const words = createPageText(receipt, business, labels, formats);
-  const accent = createPalette(colorField.parse(style.accentColor));
-  const logoUri = logo && `data:image/png;base64,${logo}`;
-  const flow = buildFlow({ words, accent, logoUri, isRoll }, style, width);
+  const text = createPageText(receipt, business, style.footer, print);
+  const input = {
+    text,
+    palette: createPalette(colorField.parse(style.accentColor)),
+    logo: logo ? createLogo(logo, text.labels.logo, sharedLogoIndex) : null,
+  };
+  const parts = isRoll ? drawRoll(input, style.layout) : SHEET_LAYOUTS[style.layout](input);
+  const runningTitle = drawText(text.titleWithNumber, { size: 11, bold: true });
+  const flow: Flow = {
+    opening: layOutParts(parts.opening, width),
+    columnHeads: parts.columnHeads(width),
+    rows: layOutParts(parts.rows, width),
+    summary: parts.summary(width),
+    closing: layOutParts(parts.closing, width),
+    runningHead: drawColumn([runningTitle], { padding: [0, 0, 10] })(width),
+  };
 
-  const pageLine = (number: number, count: number) =>
-    stack([figure(labels.page(number, count), { size: 8, color: MUTED_COLOR, align: 'center' })], {
-      pad: [6, 0, 0],
-      css: 'margin-top:auto',
-    })(width);
-  const frame = 2 * size.margin + pageLine(1, 1).height;
-  const full = size.height * SURE_SHARE - frame;
+  // A single page has no foot.
+  const inside = size.height * SURE_SHARE - 2 * size.margin;
+  const footHeight = paginate(flow, inside).length > 1 ? drawPageFoot(text, 1, 1)(width).height : 0;
+  const full = inside - footHeight;
   const { pages, capacity } = isRoll
     ? paginateRoll(flow, full)
     : { pages: paginate(flow, full), capacity: full };
-  // A page that is wider than it is high would be turned on its side.
-  const height = Math.max(Math.round((capacity + frame) / SURE_SHARE), size.width + 1);
+  const needed = Math.round((capacity + footHeight + 2 * size.margin) / SURE_SHARE);
 
-  const numbered = pages.map((page, index) => [...page, pageLine(index + 1, pages.length)]);
-  return { pages: numbered, size: { ...size, height }, title: words.title };
-}
-
-function toDocument(
-  { pages, size, title }: ReturnType<typeof layOutPages>,
-  fileName: string,
-): ReceiptPages {
   return {
-    html: renderHtml(title, pages, size),
-    title,
-    fileName,
-    width: size.width,
-    height: size.height,
-    screenWidth: screenLength(size.width),
-    screenHeight: screenLength(size.height, pages.length),
+    text,
+    // A page that is wider than it is high would be turned on its side.
+    size: { ...size, height: Math.max(needed, size.width + 1) },
+    pages: pages.map((boxes, index): PrintedPage => ({
+      boxes: footHeight ? [...boxes, drawPageFoot(text, index + 1, pages.length)(width)] : boxes,
+      language: text.language,
+      direction: text.direction,
+      color: parts.textColor,
+    })),
   };
 }
 
+const createDocument = (
+  names: Pick<ReceiptPages, 'title' | 'fileName'>,
+  pages: PrintedPage[],
+  size: PageSize,
+  css?: string,
+): ReceiptPages => ({
+  ...names,
+  html: renderHtml(names.title, pages, size, css),
+  width: size.width,
+  height: size.height,
+  screenWidth: getScreenLength(size.width),
+  screenHeight: getScreenLength(size.height, pages.length),
+});
+
 /** The receipt as HTML that is already broken into pages. The preview and the PDF are both this. */
-export const renderReceipt = (source: PageSource): ReceiptPages =>
-  toDocument(layOutPages(source), createFileName(pageLabels.receipt, source.receipt.number, 'pdf'));
+export function renderReceipt(source: PageSource): ReceiptPages {
+  const { text, pages, size } = layOutReceipt(source);
+  const title = `${text.title} ${text.number}`;
+  const fileName = createFileName(text.title, text.number, 'pdf');
+  return createDocument({ title, fileName }, pages, size);
+}
 
 /** Several receipts in one document, each from a new sheet. A roll has no one page size. */
 export function renderReceipts(
@@ -138,9 +137,10 @@ export function renderReceipts(
   paper: 'a4' | 'letter',
   fileName: string,
 ): ReceiptPages {
-  const pages = sources.flatMap((source) => layOutPages({ ...source, paper }).pages);
-  return toDocument(
-    { pages, size: PAGE_SIZES[paper], title: fileName.replace(/\.pdf$/, '') },
-    fileName,
+  const logos = uniq(compact(sources.map(({ logo }) => logo)));
+  const pages = sources.flatMap(
+    (source) => layOutReceipt({ ...source, paper }, logos.indexOf(source.logo ?? '')).pages,
   );
+  const names = { title: fileName.replace(/\.pdf$/, ''), fileName };
+  return createDocument(names, pages, PAGE_SIZES[paper], createSharedLogoRules(logos));
 }

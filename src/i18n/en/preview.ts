@@ -1,13 +1,4 @@
 export const previewStrings = {
-  page: {
-    receipt: 'Receipt',
-    date: 'Date',
-    seller: 'From',
-    quantity: 'Qty',
-    amount: 'Amount',
-    taxId: 'Tax ID: {{id}}',
-    pageOf: 'Page {{number}} of {{last}}',
-  },
   preview: {
     title: 'Preview',
     share: 'Share',
