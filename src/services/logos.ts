@@ -28,10 +28,11 @@ export async function saveTemplate(
   deps: Dependencies,
   template: Omit<TemplateContent, 'logoPath'>,
   png: string | null,
+  useNext = false,
 ): Promise<void> {
   const logoPath = png && (await deps.device.hasher.hashBase64(png));
   await withLogos(deps, png && logoPath ? { [logoPath]: png } : {}, () =>
-    deps.store.saveTemplate({ ...template, logoPath }),
+    deps.store.saveTemplate({ ...template, logoPath }, useNext),
   );
 }
 

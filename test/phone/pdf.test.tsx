@@ -10,18 +10,38 @@ import { coded, phone } from './phone';
 const filesIn = (folder) => [...phone.files.keys()].filter((uri) => uri.startsWith(folder));
 const isIdle = (id) => until(() => expect(screen.getByTestId(id)).not.toBeBusy());
 
-async function openPreview() {
+const readDrafts = () =>
+  phone.database
+    .prepare(
+      'SELECT number FROM receipts WHERE id NOT IN (SELECT receiptId FROM provisionalDrafts)',
+    )
+    .all();
+
+async function openPreview({ isNamed = true } = {}) {
   await launchApp();
   await app.tap('new-receipt');
   await fillSale(app);
   await app.type('receipt-number', '7/2026');
   await app.tap('preview');
+  if (isNamed) {
+    await app.tap('add-business');
+    await app.type('business-name', 'Harbour Tea');
+    await app.tap('business-save');
+    await app.counts('business-save', 0);
+    await until(() =>
+      expect(screen.getByTestId('pdf-frame').props.source.html).toContain('Harbour'),
+    );
+  }
   return (await app.find('pdf-frame')).props;
 }
 
 test('Share prints the previewed pages with these exact options, and names the file', async () => {
   const frame = await openPreview();
-  expect(frame).toMatchObject({ javaScriptEnabled: false, textZoom: 100 });
+  expect(frame).toMatchObject({
+    javaScriptEnabled: false,
+    textZoom: 100,
+    nestedScrollEnabled: true,
+  });
   expect(await app.printed('share')).toContain('7/2026');
   expect(printToFileAsync.mock.calls).toEqual([
     [{ html: frame.source.html, width: 612, height: 792, textZoom: 100 }],
@@ -45,6 +65,53 @@ test('Share prints the previewed pages with these exact options, and names the f
   await app.restart();
   await app.sees('receipt-row', /7\/2026/);
   expect(filesIn('file:///cache')).toEqual([]);
+});
+
+test('Share asks for a missing business name, and a cancel saves and shares nothing', async () => {
+  await openPreview({ isNamed: false });
+  await app.tap('share');
+  await app.find('business-name');
+  const [sheet] = screen.container.queryAll((it) => it.type === 'Modal');
+  await act(async () => sheet.props.onRequestClose());
+  await isIdle('share');
+  expect([readDrafts(), phone.shared]).toEqual([[], []]);
+
+  await app.tap('share');
+  await app.type('business-name', 'Harbour Tea');
+  expect(await app.printed('business-save')).toContain('Harbour Tea');
+  expect(readDrafts()).toEqual([{ number: '7/2026' }]);
+});
+
+test('a Draft with no items is neither shared nor saved', async () => {
+  await launchApp();
+  await app.tap('new-receipt');
+  await app.tap('preview');
+  await app.tap('share');
+  await app.sees('toast', 'Add at least one item first.');
+  expect([readDrafts(), phone.shared]).toEqual([[], []]);
+});
+
+test('the preview is drawn again after the system ends its process', async () => {
+  await openPreview();
+  const ended = screen.getByTestId('pdf-frame');
+  const event = isIos ? 'onContentProcessDidTerminate' : 'onRenderProcessGone';
+  await act(async () => ended.props[event]?.({ nativeEvent: { didCrash: false } }));
+  // Android can't use a web view again once its process has gone.
+  expect(screen.getByTestId('pdf-frame') === ended).toBe(false);
+  expect(screen.getByTestId('pdf-frame').props.source.html).toContain('24.84');
+});
+
+test('taps on a paper and a template all count, however close together', async () => {
+  await openPreview();
+  const chips = [
+    ...['paper-a4', 'paper-roll58'].map((id) => screen.getByTestId(id)),
+    screen.getByLabelText('Modern'),
+  ];
+  await act(async () => {
+    for (const chip of chips) chip.props.onClick({ nativeEvent: {} });
+  });
+  await until(() => expect(screen.getByTestId('paper-roll58')).toBeChecked());
+  expect(screen.getByLabelText('Modern')).toBeChecked();
 });
 
 if (isIos) {
@@ -123,7 +190,7 @@ test('"Paid and share" asks, takes the business name, and shares a paid receipt'
   await app.tap('paid-and-share');
   await app.tap('confirm');
   await app.type('business-name', 'Harbour Tea');
-  expect(await app.printed('business-save')).toMatch(/Harbour Tea.*PAID.*USD 24\.84/s);
+  expect(await app.printed('business-save')).toMatch(/Harbour Tea.*PAID.*\$24\.84/s);
   await app.sees('status-history', /Draft → Issued.*Issued → Paid/);
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });

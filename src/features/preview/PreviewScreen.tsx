@@ -1,12 +1,14 @@
 import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Button, IconButton, Touchable } from '../../components/Button';
-import { ChipGroup } from '../../components/Chips';
+import { ChipGroup, ChipRow } from '../../components/Chips';
 import { QueryFallback } from '../../components/EmptyState';
-import { Column, Row } from '../../components/Layout';
+import { Card, Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { BottomBar, pageStyles, Screen } from '../../components/Page';
+import { BottomBar, Screen } from '../../components/Page';
+import { useOverlays } from '../../context/overlays';
 import { useReceipt, useSettings } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
@@ -14,11 +16,11 @@ import { useTask } from '../../context/useTask';
 import { space } from '../../design/tokens';
 import { PAPERS } from '../../domain/paper';
 import type { ReceiptWithLines } from '../../domain/receipt';
-import { t } from '../../i18n';
+import { t, translateError } from '../../i18n';
 import { PagesView } from '../../native/views/PagesView';
 import { TemplateChoices } from './TemplateChoices';
 import { usePages } from './usePages';
-import { useSendPdf } from './useSendPdf';
+import { useSendPdf, type SendTarget } from './useSendPdf';
 
 const PAPER_CHOICES = PAPERS.map((value) => ({
   value,
@@ -29,7 +31,7 @@ const MAX_ZOOM = 3;
 
 /** For web. On a phone, a pinch zooms. */
 function ZoomButtons({ zoom, onZoom }: { zoom: number; onZoom(zoom: number): void }) {
-  const button = (icon: 'zoomIn' | 'zoomOut', to: number) => (
+  const renderButton = (icon: 'zoomIn' | 'zoomOut', to: number) => (
     <IconButton
       icon={icon}
       label={t(`preview.${icon}`)}
@@ -38,82 +40,78 @@ function ZoomButtons({ zoom, onZoom }: { zoom: number; onZoom(zoom: number): voi
     />
   );
   return (
-    <Row style={styles.zoom}>
-      {button('zoomOut', zoom - 0.5)}
-      {button('zoomIn', zoom + 0.5)}
-    </Row>
+    <Card flush style={styles.zoom}>
+      {renderButton('zoomOut', zoom - 0.5)}
+      {renderButton('zoomIn', zoom + 0.5)}
+    </Card>
   );
 }
 
 type PreviewProps = ScreenProps<'Preview'> & { receipt: ReceiptWithLines };
 
-function Preview({ navigation, route, receipt }: PreviewProps) {
+/** The papers and, for a Draft, the templates, in one strip that leaves the screen to the page. */
+function Choices({ navigation, route, receipt }: PreviewProps) {
   const { id, unsaved } = route.params;
   const { store } = useServices();
+  const { toast } = useOverlays();
   const { paper } = useSettings();
-  const pages = usePages(id, unsaved?.content);
-  const { lacksBusiness, offerBusiness, send } = useSendPdf(receipt);
-  const [zoom, setZoom] = useState(1);
-  const choosing = useTask<'choose'>();
-  const sending = useTask<'share' | 'save' | 'print'>();
+  // Not `useTask`, which would drop a tap that comes while the last one is being stored.
+  const showFailure = (error: unknown) => toast(translateError(error));
 
   function chooseTemplate(templateId: string) {
     if (!unsaved) {
-      choosing.run('choose', () => store.chooseTemplate(id, templateId));
+      store.chooseTemplate(id, templateId).catch(showFailure);
       return;
     }
     navigation.setParams({ unsaved: { ...unsaved, content: { ...unsaved.content, templateId } } });
     navigation.dispatch({ ...CommonActions.setParams({ templateId }), source: unsaved.editorKey });
   }
 
-  const sender = (to: 'share' | 'save' | 'print') => ({
+  return (
+    <ChipRow scrolls>
+      <Row gap="sm" style={styles.choices}>
+        <ChipGroup
+          label={t('preview.paper')}
+          hideLabel
+          options={PAPER_CHOICES}
+          value={paper}
+          onSelect={(chosen) => void store.updateSettings({ paper: chosen }).catch(showFailure)}
+        />
+        {receipt.status === 'draft' && (
+          <>
+            <Divider style={styles.divider} />
+            <TemplateChoices
+              hideLabel
+              value={(unsaved?.content ?? receipt).templateId}
+              stored={receipt.templateId}
+              onChoose={chooseTemplate}
+            />
+          </>
+        )}
+      </Row>
+    </ChipRow>
+  );
+}
+
+function Preview(props: PreviewProps) {
+  const { id, unsaved } = props.route.params;
+  const pages = usePages(id, unsaved?.content);
+  const { lacksBusiness, askForBusiness, send } = useSendPdf(props.receipt);
+  const [zoom, setZoom] = useState(1);
+  const task = useTask<SendTarget | 'business'>();
+
+  const getSendProps = (to: SendTarget) => ({
     label: t(`preview.${to}`),
     testID: to === 'save' ? 'save-to-files' : to,
-    busy: sending.running === to,
+    busy: task.running === to,
     grow: true,
-    onPress: () =>
-      sending.run(to, async () => {
-        // Saved first, so that a number which has left the phone is never given out again.
-        if (unsaved) await store.saveDraft(id, unsaved.content);
-        await send(to);
-      }),
+    onPress: () => task.run(to, () => send(to, unsaved?.content)),
   });
 
   return (
     <Screen>
-      <Column style={[pageStyles.column, styles.options]}>
-        <Row>
-          <Column fill>
-            <ChipGroup
-              label={t('preview.paper')}
-              hideLabel
-              scrolls
-              options={PAPER_CHOICES}
-              value={paper}
-              onSelect={(chosen) =>
-                choosing.run('choose', () => store.updateSettings({ paper: chosen }))
-              }
-            />
-          </Column>
-          {Platform.OS === 'web' && <ZoomButtons zoom={zoom} onZoom={setZoom} />}
-        </Row>
-        {receipt.status === 'draft' && (
-          <TemplateChoices
-            inStrip
-            value={(unsaved?.content ?? receipt).templateId}
-            stored={receipt.templateId}
-            onChoose={chooseTemplate}
-          />
-        )}
-        {lacksBusiness && (
-          <Touchable
-            label={t('preview.addBusiness')}
-            testID="add-business"
-            onPress={() => choosing.run('choose', offerBusiness)}
-          >
-            <Notice tone="warning" icon="add" text={t('preview.addBusiness')} />
-          </Touchable>
-        )}
+      <Column style={styles.strip}>
+        <Choices {...props} />
       </Column>
       <Column fill>
         {pages.data ? (
@@ -121,12 +119,23 @@ function Preview({ navigation, route, receipt }: PreviewProps) {
         ) : (
           <QueryFallback queries={[pages]} />
         )}
+        {Platform.OS === 'web' && <ZoomButtons zoom={zoom} onZoom={setZoom} />}
       </Column>
       <BottomBar>
+        {lacksBusiness && (
+          <Touchable
+            label={t('preview.addBusiness')}
+            testID="add-business"
+            style={styles.notice}
+            onPress={() => task.run('business', askForBusiness)}
+          >
+            <Notice tone="warning" icon="add" text={t('preview.addBusiness')} />
+          </Touchable>
+        )}
         <Row wrap>
-          <Button kind="tonal" {...sender('print')} />
-          <Button kind="tonal" {...sender('save')} />
-          <Button icon="share" {...sender('share')} />
+          <Button kind="tonal" {...getSendProps('print')} />
+          <Button kind="tonal" {...getSendProps('save')} />
+          <Button icon="share" {...getSendProps('share')} />
         </Row>
       </BottomBar>
     </Screen>
@@ -143,6 +152,9 @@ export function PreviewScreen(props: ScreenProps<'Preview'>) {
 }
 
 const styles = StyleSheet.create({
-  options: { paddingVertical: space.xxs },
-  zoom: { gap: 0, marginRight: -space.sm },
+  strip: { maxWidth: '100%', alignSelf: 'center' },
+  choices: { paddingHorizontal: space.md, paddingVertical: 2 },
+  divider: { width: 1, height: space.xl },
+  notice: { marginVertical: -space.xxs },
+  zoom: { position: 'absolute', right: space.sm, bottom: space.xs, flexDirection: 'row' },
 });

@@ -7,11 +7,11 @@ interface TemplateChoicesProps {
   value: string;
   /** The Draft's stored template, which it may keep even without Pro. */
   stored: string;
-  inStrip?: boolean;
+  hideLabel?: boolean;
   onChoose(id: string): void;
 }
 
-export function TemplateChoices({ value, stored, inStrip, onChoose }: TemplateChoicesProps) {
+export function TemplateChoices({ value, stored, hideLabel, onChoose }: TemplateChoicesProps) {
   const { isPro } = useSettings();
   const { openUpgrade } = useOverlays();
   const choices = (useTemplates().data ?? []).map(({ id, name, builtIn }) => ({
@@ -23,8 +23,7 @@ export function TemplateChoices({ value, stored, inStrip, onChoose }: TemplateCh
   return (
     <ChipGroup
       label={t('field.template')}
-      hideLabel={inStrip}
-      scrolls={inStrip}
+      hideLabel={hideLabel}
       options={choices}
       value={value}
       onSelect={(id) => (isLocked(id) ? void openUpgrade() : onChoose(id))}

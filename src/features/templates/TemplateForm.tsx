@@ -6,25 +6,27 @@ import { FormPage } from '../../components/forms/FormPage';
 import { FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Column, TwoColumns } from '../../components/Layout';
 import { useOverlays } from '../../context/overlays';
+import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
+import { PAPER_KINDS } from '../../domain/paper';
 import { LAYOUTS, templateSchema, type Template } from '../../domain/records';
+import { isSameName } from '../../domain/text';
+import { encodeIssue } from '../../domain/validation';
 import { t } from '../../i18n';
 import { deleteTemplate, saveTemplate } from '../../services/logos';
+import { ColorSwatches } from './ColorSwatches';
 import { LogoField } from './LogoField';
 import { SamplePage } from './SamplePage';
 
 const { name, layout, accentColor, footer } = templateSchema.shape;
-const schema = z.object({ name, layout, accentColor, footer, logo: z.nullable(z.string()) });
+
+function createSchema(takenNames: string[]) {
+  const isFree = (typed: string) => !takenNames.some((taken) => isSameName(taken, typed));
+  const freeName = name.check(z.refine(isFree, encodeIssue('nameTaken')));
+  return z.object({ name: freeName, layout, accentColor, footer, logo: z.nullable(z.string()) });
+}
 
 const LAYOUT_CHOICES = LAYOUTS.map((value) => ({ value, label: t(`templates.layouts.${value}`) }));
-const SWATCHES = [
-  { value: '#006C4C', label: t('templates.swatches.green') },
-  { value: '#1F3A5F', label: t('templates.swatches.navy') },
-  { value: '#A4262C', label: t('templates.swatches.red') },
-  { value: '#F36C00', label: t('templates.swatches.orange') },
-  { value: '#5B3A9B', label: t('templates.swatches.purple') },
-  { value: '#33393F', label: t('templates.swatches.black') },
-];
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 
 interface TemplateFormProps {
@@ -32,12 +34,21 @@ interface TemplateFormProps {
   logo: string | null;
   /** Saves a new template, and leaves `start` alone. */
   isNew: boolean;
+  /** Opened from the logo setting, so a template with a logo is used from the next receipt on. */
+  isForLogo?: boolean;
+  /** The names of all templates. */
+  names: string[];
 }
 
-export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
+export function TemplateForm({ start, logo, isNew, isForLogo, names }: TemplateFormProps) {
   const deps = useServices();
   const { toast } = useOverlays();
+  const { paper } = useSettings();
   const [id] = useState(() => (isNew ? deps.device.newId() : start.id));
+  // The names as they were when the form opened, so that saving doesn't put its own name in use.
+  const [schema] = useState(() =>
+    createSchema(names.filter((it) => isNew || !isSameName(it, start.name))),
+  );
   const form = useZodForm(schema, { ...start, logo });
   const { control, setValue } = form;
   const typed = useWatch({ control });
@@ -60,19 +71,17 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
         onSelect={(chosen) => setValue('layout', chosen, CHANGED)}
       />
       <Column gap="xxs">
+        <ColorSwatches
+          value={color}
+          onSelect={(chosen) => setValue('accentColor', chosen, CHANGED)}
+        />
         <FormTextField
           control={control}
           name="accentColor"
-          label={t('templates.accent')}
+          label={t('templates.accentCode')}
+          hint={PAPER_KINDS[paper] === 'roll' ? t('templates.rollHint') : undefined}
           testID="template-accent"
           keypad="code"
-        />
-        <ChipGroup
-          label={t('templates.commonColors')}
-          hideLabel
-          options={SWATCHES}
-          value={color ?? ''}
-          onSelect={(chosen) => setValue('accentColor', chosen, CHANGED)}
         />
       </Column>
       <FormTextField
@@ -90,8 +99,9 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
       wide
       form={form}
       onSave={async ({ logo: png, ...template }) => {
-        await saveTemplate(deps, { ...template, id }, png);
-        if (isNew) toast(t('templates.created', { name: template.name }));
+        const isUsedNext = isNew || (isForLogo && png !== null);
+        await saveTemplate(deps, { ...template, id }, png, isUsedNext);
+        if (isUsedNext) toast(t('templates.created', { name: template.name }));
       }}
       deletion={
         isNew
@@ -99,6 +109,7 @@ export function TemplateForm({ start, logo, isNew }: TemplateFormProps) {
           : {
               name: start.name,
               body: t('templates.deleteBody'),
+              check: () => deps.store.checkTemplateDeletion(id),
               run: () => deleteTemplate(deps, id),
             }
       }

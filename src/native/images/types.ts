@@ -6,5 +6,12 @@ export interface LogoFiles {
   keepOnly(names: readonly string[]): Promise<void>;
 }
 
-/** Gives a square PNG in base64, or null if the user cancels. */
-export type PickLogo = () => Promise<string | null>;
+/** PNGs in base64. */
+export interface PickedLogo {
+  whole: string;
+  /** The middle of a picture that is not square. */
+  square: string | null;
+}
+
+/** Gives null if the user cancels. */
+export type PickLogo = () => Promise<PickedLogo | null>;

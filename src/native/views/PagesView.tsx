@@ -1,13 +1,17 @@
+import { useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { PREVIEW_BACKGROUND } from '../../documents/pdf/html';
-import { MAX_FIT, type PagesViewProps } from './types';
+import { MAX_FIT, type PagesViewProps } from './pagesViewProps';
 
 /** The HTML's viewport makes the page fit the width, and a pinch zooms it. */
-export function PagesView({ pages, label, testID }: PagesViewProps) {
+export function PagesView({ pages, label, testID, isStatic = false }: PagesViewProps) {
+  // The system can end a web view's process at any time. It then stays blank, and is replaced.
+  const [restarts, restart] = useReducer((count: number) => count + 1, 0);
   return (
-    <View style={styles.desk}>
+    <View style={[styles.desk, isStatic && styles.untouchable]}>
       <WebView
+        key={restarts}
         testID={testID}
         accessibilityLabel={label}
         source={{ html: pages.html }}
@@ -19,9 +23,13 @@ export function PagesView({ pages, label, testID }: PagesViewProps) {
         cacheEnabled={false}
         textZoom={100}
         minimumFontSize={1}
-        nestedScrollEnabled
+        nestedScrollEnabled={!isStatic}
+        scrollEnabled={!isStatic}
+        showsVerticalScrollIndicator={!isStatic}
         setBuiltInZoomControls
         setDisplayZoomControls={false}
+        onContentProcessDidTerminate={restart}
+        onRenderProcessGone={restart}
       />
     </View>
   );
@@ -29,5 +37,6 @@ export function PagesView({ pages, label, testID }: PagesViewProps) {
 
 const styles = StyleSheet.create({
   desk: { flex: 1, backgroundColor: PREVIEW_BACKGROUND },
+  untouchable: { pointerEvents: 'none' },
   frame: { width: '100%', alignSelf: 'center' },
 });

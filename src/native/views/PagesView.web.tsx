@@ -1,8 +1,22 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { PREVIEW_BACKGROUND } from '../../documents/pdf/html';
-import { MAX_FIT, type PagesViewProps } from './types';
+import { MAX_FIT, type PagesViewProps } from './pagesViewProps';
 
-export function PagesView({ pages, label, testID, zoom = 1 }: PagesViewProps) {
+// The padding lets the last page scroll clear of the zoom buttons.
+const DESK = {
+  flex: '1 1 0',
+  overflow: 'auto scroll',
+  paddingBottom: 56,
+  background: PREVIEW_BACKGROUND,
+};
+const STATIC_DESK = {
+  ...DESK,
+  overflow: 'hidden',
+  paddingBottom: 0,
+  pointerEvents: 'none',
+} as const;
+
+export function PagesView({ pages, label, testID, isStatic, zoom = 1 }: PagesViewProps) {
   const desk = useRef<HTMLDivElement>(null);
   const [room, setRoom] = useState(0);
 
@@ -20,8 +34,8 @@ export function PagesView({ pages, label, testID, zoom = 1 }: PagesViewProps) {
       ref={desk}
       role="group"
       aria-label={label}
-      tabIndex={0}
-      style={{ flex: '1 1 0', overflow: 'auto scroll', background: PREVIEW_BACKGROUND }}
+      tabIndex={isStatic ? undefined : 0}
+      style={isStatic ? STATIC_DESK : DESK}
     >
       <div
         style={{ width: width * scale, height: height * scale, margin: 'auto', overflow: 'clip' }}
@@ -29,6 +43,7 @@ export function PagesView({ pages, label, testID, zoom = 1 }: PagesViewProps) {
         <iframe
           data-testid={testID}
           title={label}
+          tabIndex={isStatic ? -1 : undefined}
           sandbox="allow-same-origin"
           srcDoc={pages.html}
           style={{ width, height, border: 0, transform: `scale(${scale})`, transformOrigin: '0 0' }}

@@ -1,7 +1,18 @@
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(async () => {
-    const { pickedImage } = require('../phone').phone;
-    if (!pickedImage) return { canceled: true, assets: null };
+    const { coded, phone } = require('../phone');
+    if (!phone.pickedImage) return { canceled: true, assets: null };
+    if (phone.pickedImage.isDenied) {
+      // Neither picker checks a permission. Android's lets the system's refusal through, and iOS's
+      // only fails to read the file.
+      throw require('react-native').Platform.OS === 'ios'
+        ? coded('ERR_FAILED_TO_READ_IMAGE', 'Failed to read picked image')
+        : coded(
+            'ERR_UNEXPECTED',
+            "Call to function 'ExponentImagePicker.launchImageLibraryAsync' has been rejected.\n" +
+              '→ Caused by: java.lang.SecurityException: Permission Denial: opening provider',
+          );
+    }
     const uri = require('./fileSystem').cached('ImagePicker', 'photo');
     return { canceled: false, assets: [{ uri, width: 0, height: 0 }] };
   }),
@@ -9,26 +20,42 @@ jest.mock('expo-image-picker', () => ({
 
 jest.mock('expo-image-manipulator', () => {
   const { phone } = require('../phone');
-  const context = (size) => ({
-    crop({ originX, originY, width, height }) {
-      if (originX + width > size.width || originY + height > size.height) {
+  const { createPng } = require('../../support/images');
+
+  const createContext = ({ width, height }) => ({
+    crop(area) {
+      if (area.originX + area.width > width || area.originY + area.height > height) {
         throw new Error('Invalid crop options have been passed');
       }
-      return context({ width, height });
+      return createContext(area);
     },
-    resize: context,
+    resize(size) {
+      if (!(size.width >= 1 && size.height >= 1)) throw new Error('width and height must be > 0');
+      return createContext(size);
+    },
     renderAsync: async () => ({
-      ...size,
+      width,
+      height,
       async saveAsync({ format = 'jpeg', base64 }) {
-        phone.savedImage = { ...size, format };
-        return { base64: base64 ? phone.pickedImage.png : undefined };
+        const saved = format === 'png' ? createPng(width, height) : '/9j/';
+        return { base64: base64 ? saved : undefined };
       },
     }),
   });
+
+  /** A file is decoded whole, unless it is given bounds. */
+  function decode({ maxWidth = Infinity, maxHeight = Infinity } = {}) {
+    const { width, height } = phone.pickedImage;
+    const scale = Math.min(1, maxWidth / width, maxHeight / height);
+    const shrink = (length) => Math.max(1, Math.round(length * scale));
+    return (phone.decodedImage = { width: shrink(width), height: shrink(height) });
+  }
+
   return {
     SaveFormat: { PNG: 'png' },
     ImageManipulator: {
-      manipulate: (source) => context(typeof source === 'string' ? phone.pickedImage : source),
+      manipulate: (source, bounds) =>
+        createContext(typeof source === 'string' ? decode(bounds) : source),
     },
   };
 });
