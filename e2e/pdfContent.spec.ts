@@ -3,6 +3,7 @@ import { renderReceipts } from '../src/documents/pdf/renderReceipt';
 import { PAPERS } from '../src/domain/paper';
 import { LAYOUTS } from '../src/domain/records';
 import { splitTaxRate } from '../src/domain/taxRate';
+import { isolateText, joinFields } from '../src/i18n/bidi';
 import { createPng } from '../test/support/images';
 import { readPdf } from '../test/support/pdf';
 import { listVisualLines, readDots, readMarks } from '../test/support/pdfMarks';
@@ -130,6 +131,23 @@ for (const engine of ENGINES) {
     const pdf = await readPdf(await print(engine, pages));
     for (const text of typed) expect(squeeze(pdf.text)).toContain(squeeze(text));
     if (engine === 'Chromium') expect(pdf.title).toBe('Receipt 7/2026');
+  });
+
+  test(`${engine}: isolated text keeps its order in a text view such as the screens have`, async ({
+    print,
+  }) => {
+    const { shown, business } = RIGHT_TO_LEFT;
+    const views = [
+      joinFields(['שרה', business.contact, 'R-0001', '050 123 4567 נייד']),
+      isolateText(`${business.address}\n${shown.notes}`),
+    ].map((text) => `<div dir="auto" style="white-space:pre-wrap">${text}</div>`);
+    const html = `<!doctype html><meta charset="utf-8">${views.join('')}`;
+    const [page] = await readMarks(await print(engine, { html, width: 595, height: 842 }));
+    const seen = listVisualLines(page);
+    expect(seen[0]).toBe('הרש·+971501234567·R-0001·דיינ0501234567');
+    for (const digits of ['123456789012', '045550123', '(02)4441100', '٠٥٠١٢٣٤٥٦٧']) {
+      expect(seen.join('\n')).toContain(digits);
+    }
   });
 
   for (const layout of LAYOUTS) {

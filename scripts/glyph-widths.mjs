@@ -112,6 +112,7 @@ const ligatures = Object.fromEntries([
   ...measureLigatures('Tamil', 0.1, (it) =>
     listCharacters(0xbbf, 0xbc2).map((sign) => [it + sign]),
   ),
+  ...measureLigatures('Kannada', 0.2, (it) => [...'\u0cbe\u0cbf\u0cc6'].map((sign) => [it + sign])),
   ...measureLigatures('Malayalam', 0.4, (it, all) => all.map((next) => [`${it}\u0d4d${next}`])),
   ...Object.entries(VIRAMAS).flatMap(([script, virama]) =>
     measureLigatures(script, 0.2, (it, all) => [

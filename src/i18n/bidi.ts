@@ -1,5 +1,6 @@
 const LEFT_TO_RIGHT_MARK = '\u200e';
-const [LEFT_TO_RIGHT_ISOLATE, RIGHT_TO_LEFT_ISOLATE, END_ISOLATE] = ['\u2066', '\u2067', '\u2069'];
+const START_ISOLATE = { ltr: '\u2066', rtl: '\u2067' };
+const END_ISOLATE = '\u2069';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 const FIRST_LETTER = /[\p{L}\u200f]/u;
@@ -20,15 +21,24 @@ const markDigitGroups = (run: string) =>
     : LEFT_TO_RIGHT_MARK +
       run.replace(ARABIC_DIGITS, `${LEFT_TO_RIGHT_MARK}$&${LEFT_TO_RIGHT_MARK}`);
 
+/** The line, with marks that keep its groups of digits in the typed order. */
+export const orderDigits = (line: string): string =>
+  hasRightToLeft(line) ? line.replace(DIGIT_GROUPS, markDigitGroups) : line;
+
+/** A line reads as its first letter does. */
+export function findDirection(line: string): 'ltr' | 'rtl' {
+  const [letter = ''] = FIRST_LETTER.exec(line.replace(ISOLATED_PARTS, '')) ?? [];
+  return hasRightToLeft(letter) ? 'rtl' : 'ltr';
+}
+
+export const isIsolated = (line: string): boolean => ISOLATED_LINE.test(line);
+
 // The leading mark keeps a text view that takes its direction from the first letter from turning
 // round everything else on the line.
-function isolateLine(line: string): string {
-  if (line === '' || ISOLATED_LINE.test(line)) return line;
-  const [letter = ''] = FIRST_LETTER.exec(line.replace(ISOLATED_PARTS, '')) ?? [];
-  const start = hasRightToLeft(letter) ? RIGHT_TO_LEFT_ISOLATE : LEFT_TO_RIGHT_ISOLATE;
-  const ordered = hasRightToLeft(line) ? line.replace(DIGIT_GROUPS, markDigitGroups) : line;
-  return LEFT_TO_RIGHT_MARK + start + ordered + END_ISOLATE;
-}
+const isolateLine = (line: string) =>
+  line === '' || isIsolated(line)
+    ? line
+    : LEFT_TO_RIGHT_MARK + START_ISOLATE[findDirection(line)] + orderDigits(line) + END_ISOLATE;
 
 const isolateLines = (text: string) => text.split('\n').map(isolateLine).join('\n');
 

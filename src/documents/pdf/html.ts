@@ -34,7 +34,7 @@ export const getScreenLength = (points: number, sheets = 1): number =>
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:";
 // The Noto fonts keep Linux from falling back on one that was not measured, or has half a script.
 const FONTS =
-  "Helvetica,Roboto,Arial,'Noto Sans','Noto Sans Arabic','Noto Sans Hebrew','Noto Sans Tamil',sans-serif";
+  "Helvetica,Roboto,'Noto Sans Arabic','Noto Sans Hebrew','Noto Sans Tamil',Arial,'Noto Sans',sans-serif";
 
 // Every length is in ems, and the em is a share of the page's width (cqw). WebKit and Chromium
 // print a pixel at different sizes, and this makes their pages alike all the same. The margins are

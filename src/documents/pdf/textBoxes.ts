@@ -1,5 +1,6 @@
 import escape from 'lodash/escape';
-import { hasRightToLeft, isolateText, joinFields } from '../../i18n/bidi';
+import { findDirection, hasRightToLeft, isIsolated, isolateText } from '../../i18n/bidi';
+import { joinFields, orderDigits } from '../../i18n/bidi';
 import { createRigidBox, toEm, type Align, type Part } from './boxes';
 import { measureText, type Font } from './glyphWidths';
 import { findLineStarts } from './lineBreaks';
@@ -14,14 +15,26 @@ export const LINE_HEIGHT = 1.35;
 // CSS's own `start` would follow each text's direction, and not the page's.
 const TEXT_ALIGN = { start: 'var(--start)', center: 'center', end: 'var(--end)' };
 
+/**
+ * Text of one direction sets that of its paragraph, which prints faster than isolating it. Lines
+ * and joined fields are isolated, and follow each other as the page does.
+ */
+function directText(text: string): { content: string; direction: string } {
+  if (!hasRightToLeft(text)) return { content: text, direction: 'ltr' };
+  return text.includes('\n') || isIsolated(text)
+    ? { content: isolateText(text), direction: 'inherit' }
+    : { content: orderDigits(text), direction: findDirection(text) };
+}
+
 function renderParagraph(text: string, style: TextStyle, more = ''): string {
   const { size, bold, color, align = 'start' } = style;
+  const { content, direction } = directText(text);
   const css =
     `font-size:${toEm(size)};text-align:${TEXT_ALIGN[align]};` +
     (bold ? 'font-weight:700;' : '') +
     (color ? `color:${color};` : '') +
-    (hasRightToLeft(text) ? '' : 'direction:ltr;');
-  return `<p style="${css}${more}">${escape(isolateText(text))}</p>`;
+    `direction:${direction};`;
+  return `<p style="${css}${more}">${escape(content)}</p>`;
 }
 
 /** Text that wraps, and that can go on to the next page. */
