@@ -5,8 +5,8 @@
 import { openSync } from 'fontkit';
 import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
-import { globSync, writeFileSync } from 'node:fs';
-import { format, resolveConfig } from 'prettier';
+import { globSync } from 'node:fs';
+import { writeSource } from './writeSource.mjs';
 
 const TARGET = 'src/documents/pdf/glyphTable.ts';
 const FOLDERS = process.argv.length > 2 ? process.argv.slice(2) : ['/usr/share/fonts'];
@@ -141,4 +141,4 @@ export const JOINED_ARABIC: GlyphBlock = ${createEntry(ARABIC, true)};
 // prettier-ignore
 export const LIGATURE_SAVINGS: Partial<Record<string, number>> = ${JSON.stringify(ligatures)};
 `;
-writeFileSync(TARGET, await format(source, { ...(await resolveConfig(TARGET)), filepath: TARGET }));
+await writeSource(TARGET, source);

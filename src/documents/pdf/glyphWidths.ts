@@ -30,7 +30,7 @@ const decodeTables = memoize((weight: 'regular' | 'bold') => {
 
 /** What the keys of `LIGATURE_SAVINGS` look like. */
 const LIGATURES =
-  /[க-ஹ][\u0bbf-\u0bc2]|[ಕ-ಹ][\u0cbe\u0cbf\u0cc6]|[ക-ഹ]\u0d4d[ക-ഹ]|(?<!ರ)[\u0c4d\u0ccd\u1039\u17d2]\p{L}/gu;
+  /[க-ஹ][\u0bbf-\u0bc2]|[ಕ-ಹ][\u0cbe\u0cbf\u0cc6]|[ക-ഹ]\u0d4d[ക-ഹ]|(?<!ರ)[\u0c4d\u0ccd\u1039\u17d2][\u0c15-\u17a2]/g;
 const JOINING_LETTER = /[\u064b-\u0652]*[\u0622-\u064a\u0671-\u0673\u0679-\u06d3]/y;
 
 function isJoined(text: string, index: number): boolean {

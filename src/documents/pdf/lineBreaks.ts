@@ -7,7 +7,8 @@ const CJK_BREAK =
   /[ぁ-ゖァ-ヺー一-鿿、。，](?![ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ])(?=[ぁ-ゖァ-ヺ一-鿿])/;
 const WORDS = new RegExp(`\\n|[^ \\n]*?${CJK_BREAK.source}|[^ \\n]+ ?| `, 'g');
 /** A letter with its marks, and in Indian scripts with the consonants that a virama ties to it. */
-const CLUSTERS = /\P{M}(?:[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u17d2]\p{L}|\p{M})*|\p{M}+/gu;
+const CLUSTERS =
+  /[^](?:[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u17d2][\u0915-\u17a2]|\p{M})*/gu;
 const LETTERS_ONLY = /^[\p{L}\p{N}\p{M}]+[.,]? ?$/u;
 /** Thai, Lao, Burmese and Khmer, whose words an engine finds with a dictionary. */
 const UNSPACED = /^[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]+[.,]? ?$/;

@@ -15,7 +15,7 @@ export const toPngUri = (png: string): string => `data:image/png;base64,${png}`;
 
 /** A PNG gives its width and height from its 17th byte on. A damaged one counts as square. */
 function readRatio(png: string): number {
-  if (png.length < 32) return 1;
+  if (png.length <= 32) return 1;
   const header = new DataView(toByteArray(png.slice(0, 32)).buffer);
   return Math.max(header.getUint32(16), 1) / Math.max(header.getUint32(20), 1);
 }

@@ -1,9 +1,7 @@
-import { ar as dateLocale } from 'date-fns/locale/ar';
 import type { PrintLanguage } from './types';
 
 export const ar: PrintLanguage = {
   name: 'العربية',
-  dateLocale,
   direction: 'rtl',
   // \u200f makes a line right to left, whatever it starts with.
   strings: {

@@ -1,9 +1,7 @@
-import { de as dateLocale } from 'date-fns/locale/de';
 import type { PrintLanguage } from './types';
 
 export const de: PrintLanguage = {
   name: 'Deutsch',
-  dateLocale,
   strings: {
     receipt: 'Quittung',
     seller: 'Von',

@@ -1,9 +1,7 @@
-import { es as dateLocale } from 'date-fns/locale/es';
 import type { PrintLanguage } from './types';
 
 export const es: PrintLanguage = {
   name: 'Español',
-  dateLocale,
   strings: {
     receipt: 'Recibo',
     seller: 'Emisor',

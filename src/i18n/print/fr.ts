@@ -1,9 +1,7 @@
-import { fr as dateLocale } from 'date-fns/locale/fr';
 import type { PrintLanguage } from './types';
 
 export const fr: PrintLanguage = {
   name: 'Français',
-  dateLocale,
   strings: {
     receipt: 'Reçu',
     seller: 'Émetteur',

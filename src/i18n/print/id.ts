@@ -1,9 +1,7 @@
-import { id as dateLocale } from 'date-fns/locale/id';
 import type { PrintLanguage } from './types';
 
 export const id: PrintLanguage = {
   name: 'Bahasa Indonesia',
-  dateLocale,
   strings: {
     receipt: 'Kuitansi',
     seller: 'Dari',

@@ -1,6 +1,8 @@
+import { format } from 'date-fns/format';
 import { expect, test } from 'vitest';
 import { createPrintLocale, getDefaultWording } from '.';
 import { REGION } from '../../../test/support/receipts';
+import { toDay } from '../../domain/day';
 import { STARTER_FOOTER } from '../../domain/defaults';
 import { LANGUAGES } from '../../domain/languages';
 
@@ -34,6 +36,17 @@ test.each([
 ])('a day in %s is %s', (language, day) => {
   expect(createLocale(language).formatDay('2027-03-06')).toBe(day);
 });
+
+test.each(LANGUAGES.filter((language) => language !== 'en'))(
+  'every day of a year is written in %s as date-fns writes it',
+  async (language) => {
+    const { default: locale } = await import(/* @vite-ignore */ `date-fns/locale/${language}`);
+    const days = Array.from({ length: 366 }, (_, at) => new Date(2028, 0, 1 + at, 12));
+    expect(days.map(toDay).map(createLocale(language).formatDay)).toEqual(
+      days.map((day) => format(day, 'PPP', { locale })),
+    );
+  },
+);
 
 test.each([
   ['en', 'GBP', '£1,234.50'],

@@ -1,10 +1,9 @@
-import { format } from 'date-fns/format';
 import { createInstance } from 'i18next';
 import findKey from 'lodash/findKey';
 import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 import { getCurrencyLabel } from '../../domain/currency';
-import { toLocalNoon, type Day } from '../../domain/day';
+import { splitDay, type Day } from '../../domain/day';
 import { STARTER_FOOTER, STARTER_METHODS } from '../../domain/defaults';
 import type { Language } from '../../domain/languages';
 import type { Hundredths } from '../../domain/money';
@@ -13,6 +12,7 @@ import { isSameName } from '../../domain/text';
 import { isolateText } from '../bidi';
 import { createFormats } from '../formats';
 import { ar } from './ar';
+import { DATE_PATTERNS } from './dates';
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';
@@ -57,7 +57,7 @@ export type PrintLocale = ReturnType<typeof createPrintLocale>;
 /** The words of one page, and how it writes dates and money. */
 export function createPrintLocale(print: PrintSettings) {
   const { language } = print;
-  const { strings, dateLocale, direction = 'ltr' } = PRINT_LANGUAGES[language];
+  const { strings, direction = 'ltr' } = PRINT_LANGUAGES[language];
   const formats = createFormats(print.format);
   const defaults = getDefaultWording(language);
 
@@ -74,14 +74,18 @@ export function createPrintLocale(print: PrintSettings) {
     taxName: print.taxName || defaults.taxName,
     taxIdLabel: print.taxIdLabel || defaults.taxIdLabel,
 
-    formatDay: (day: Day) =>
-      dateLocale ? format(toLocalNoon(day), 'PPP', { locale: dateLocale }) : formats.day(day),
+    formatDay(day: Day) {
+      if (language === 'en') return formats.day(day);
+      const [year, monthIndex, date] = splitDay(day);
+      const pattern = DATE_PATTERNS[language].split('|')[monthIndex] ?? '';
+      return pattern.replace('%d', String(date)).replace('%y', String(year));
+    },
 
     formatMoney(value: Hundredths, currency: string) {
       const label = getCurrencyLabel(currency, print.defaultCurrency);
       const values = { symbol: isolateText(label), amount: formats.amount(value) };
       // A sign may touch the digits, as in $5. Letters may not.
-      return t('money', values, currency).replace(/([\p{L}\u2069]|\D\.)(?=\d)/u, '$1 ');
+      return t('money', values, currency).replace(/^\D*[^\d \u200f\p{Sc}](?=\d)/u, '$& ');
     },
 
     /** The starters are stored in English. What the seller wrote is printed as it is. */

@@ -1,9 +1,7 @@
-import { it as dateLocale } from 'date-fns/locale/it';
 import type { PrintLanguage } from './types';
 
 export const it: PrintLanguage = {
   name: 'Italiano',
-  dateLocale,
   strings: {
     receipt: 'Ricevuta',
     seller: 'Emittente',

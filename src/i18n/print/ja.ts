@@ -1,9 +1,7 @@
-import { ja as dateLocale } from 'date-fns/locale/ja';
 import type { PrintLanguage } from './types';
 
 export const ja: PrintLanguage = {
   name: '日本語',
-  dateLocale,
   strings: {
     receipt: '領収書',
     seller: '発行者',

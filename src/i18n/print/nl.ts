@@ -1,9 +1,7 @@
-import { nl as dateLocale } from 'date-fns/locale/nl';
 import type { PrintLanguage } from './types';
 
 export const nl: PrintLanguage = {
   name: 'Nederlands',
-  dateLocale,
   strings: {
     receipt: 'Kwitantie',
     seller: 'Van',

@@ -1,9 +1,7 @@
-import { pt as dateLocale } from 'date-fns/locale/pt';
 import type { PrintLanguage } from './types';
 
 export const pt: PrintLanguage = {
   name: 'Português',
-  dateLocale,
   strings: {
     receipt: 'Recibo',
     seller: 'Emitente',

@@ -1,4 +1,3 @@
-import type { Locale } from 'date-fns/locale';
 import type { STARTER_METHODS } from '../../domain/defaults';
 import type { en } from './en';
 
@@ -9,8 +8,7 @@ export type PrintStrings = Omit<typeof en.strings, 'methods'> & {
 export interface PrintLanguage {
   /** In the language itself. */
   name: string;
-  /** English has none, because its dates follow the device's region. */
-  dateLocale?: Locale;
+
   direction?: 'rtl';
   /** A currency that is written otherwise than `money` says has a key such as `money_EUR`. */
   strings: PrintStrings & Record<`money_${string}`, string>;
