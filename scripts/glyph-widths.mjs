@@ -41,7 +41,7 @@ const BLOCKS = [
 
 const UNKNOWN = 255;
 const JOINER = '\u200d';
-const FEATURES = { kern: false, liga: false, clig: false, tnum: true };
+const FEATURES = { kern: false, liga: false, clig: false };
 
 function openFont(family, weight) {
   const name =

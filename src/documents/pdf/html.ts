@@ -39,12 +39,13 @@ const FONTS =
 // Every length is in ems, and the em is a share of the page's width (cqw). WebKit and Chromium
 // print a pixel at different sizes, and this makes their pages alike all the same. The margins are
 // padding, so neither platform's own way of setting them is needed. No box is as high as the page,
-// which would bring a blank one after it. A ligature would hide "Office" from a search.
+// which would bring a blank one after it. A ligature would hide "Office" from a search, and
+// `tabular-nums` would hide the 6 and 8 of Roboto, whose digits are of one width already.
 function createStylesheet({ width, height, margin }: PageSize): string {
   return `@page{size:${width}pt ${height}pt;margin:0}
 *{box-sizing:border-box;margin:0;flex:none}
 html{-webkit-text-size-adjust:none;text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}
-body{font-family:${FONTS};font-variant-numeric:tabular-nums;font-variant-ligatures:no-common-ligatures;font-kerning:none;line-height:${LINE_HEIGHT}}
+body{font-family:${FONTS};font-variant-ligatures:no-common-ligatures;font-kerning:none;line-height:${LINE_HEIGHT}}
 p{white-space:break-spaces;overflow-wrap:anywhere;tab-size:4}
 section{container-type:inline-size;--start:left;--end:right}
 section[dir=rtl]{--start:right;--end:left}
