@@ -127,9 +127,15 @@ for (const engine of ENGINES) {
 
   test(`${engine}: text is printed as typed, and can be searched for`, async ({ print }) => {
     const typed = ['Pipe <15mm> & "tee"', '抹茶', '₹ 50', 'Office fitting, flat waffle'];
-    const pages = renderPages(receipt({ number: '7/2026', lines: typed.map((it) => line(it)) }));
-    const pdf = await readPdf(await print(engine, pages));
+    const pages = renderPages(receipt({ number: '7/2026', lines: typed.map((it) => line(it)) }), {
+      footer: '',
+    });
+    const bytes = await print(engine, pages);
+    const pdf = await readPdf(bytes);
     for (const text of typed) expect(squeeze(pdf.text)).toContain(squeeze(text));
+    // pdf.js spells a ligature out, as not every reader does, so the glyphs are counted.
+    const [{ glyphs }] = await readMarks(bytes);
+    expect(glyphs.filter(({ text }) => text === 'f')).toHaveLength(6);
     if (engine === 'Chromium') expect(pdf.title).toBe('Receipt 7/2026');
   });
 

@@ -72,8 +72,7 @@ export async function withPdf(bytes, read) {
 
 async function readPage(page) {
   const [, , width, height] = page.view;
-  // Left to itself, pdf.js would spell ligatures out, and hide them.
-  const { items } = await page.getTextContent({ disableNormalization: true });
+  const { items } = await page.getTextContent();
   const pieces = items
     .filter(({ str }) => str.trim())
     .map(({ str, transform: [, , , size, x, y], width: length }) => ({

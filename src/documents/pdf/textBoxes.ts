@@ -43,9 +43,11 @@ export const drawText =
   (width) => {
     const starts = findLineStarts(text, style, width);
     const lineHeight = style.size * LINE_HEIGHT;
+    // A kept space at the end of a line would push it off the middle or the end.
+    const spaces = (style.align ?? 'start') === 'start' ? '' : 'white-space:pre-line';
     return {
       height: starts.length * lineHeight,
-      html: renderParagraph(text, style),
+      html: renderParagraph(text, style, spaces),
       cut(room) {
         const at = starts[Math.floor(room / lineHeight)];
         if (!at) return null;
