@@ -130,7 +130,9 @@ for (const engine of ENGINES) {
     const pages = renderPages(receipt({ number: '7/2026', lines: typed.map((it) => line(it)) }), {
       footer: '',
     });
-    const bytes = await print(engine, pages);
+    // Phones' fonts have ligatures, as Noto Sans does. Debian's stand-in for Helvetica has none.
+    const html = pages.html.replace('Helvetica', "'Noto Sans'");
+    const bytes = await print(engine, { ...pages, html });
     const pdf = await readPdf(bytes);
     for (const text of typed) expect(squeeze(pdf.text)).toContain(squeeze(text));
     // pdf.js spells a ligature out, as not every reader does, so the glyphs are counted.
