@@ -71,8 +71,8 @@ test('Share asks for a missing business name, and a cancel saves and shares noth
   await openPreview({ isNamed: false });
   await app.tap('share');
   await app.find('business-name');
-  const [sheet] = screen.container.queryAll((it) => it.type === 'Modal');
-  await act(async () => sheet.props.onRequestClose());
+  const [sheet] = screen.container.queryAll((it) => Boolean(it.props.onAccessibilityEscape));
+  await act(async () => sheet.props.onAccessibilityEscape());
   await isIdle('share');
   expect([readDrafts(), phone.shared]).toEqual([[], []]);
 
