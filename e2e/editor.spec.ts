@@ -246,6 +246,6 @@ test.describe('on a wide screen', () => {
   test('the page is shown live beside the form', async ({ app }) => {
     await app.tap('new-receipt');
     await fillSale(app);
-    await expect(app.find('live-frame').contentFrame().getByText('USD 24.84')).toBeVisible();
+    await expect(app.find('live-frame').contentFrame().getByText('$24.84')).toBeVisible();
   });
 });

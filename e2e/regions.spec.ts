@@ -54,3 +54,42 @@ test.describe('in New York', () => {
     await app.holds('issue-date', '2026-06-30');
   });
 });
+
+/** In the page: where each of these pieces of an element's text starts, from the left. */
+function findLefts(element, pieces) {
+  const node = document.createTreeWalker(element, NodeFilter.SHOW_TEXT).nextNode();
+  return pieces.map((piece) => {
+    const range = new Range();
+    range.setStart(node, node.data.indexOf(piece));
+    range.setEnd(node, node.data.indexOf(piece) + piece.length);
+    return range.getBoundingClientRect().left;
+  });
+}
+
+test('digit groups keep their order on the screens, beside Arabic and Hebrew', async ({ app }) => {
+  const expectInOrder = async (...pieces) => {
+    const text = app.page
+      .getByText(new RegExp(pieces.join('.*').replace('+', '\\+')))
+      .filter({ visible: true })
+      .last();
+    const lefts = await text.evaluate(findLefts, pieces);
+    expect(lefts).toEqual([...lefts].sort((a, b) => a - b));
+  };
+  await startDraft(app, 'ليلى');
+  await app.type('line-1-description', 'כבל 12 34 56');
+  await app.tap('add-line');
+  await expectInOrder('12', '34', '56');
+  await app.tap('customer-details');
+  await app.type('customer-email', 'دبي');
+  await app.type('customer-phone', '+971 50 123 4567');
+  await app.type('customer-address', 'טלפון: 04 555 0199');
+  await app.type('notes', 'للتحويل:\n1234 5678 9012');
+  await app.tap('save-customer');
+  await app.tap('save');
+  await app.sees('status', 'Draft');
+  await expectInOrder('04', '555', '0199');
+  await expectInOrder('1234', '5678', '9012');
+  await app.back();
+  await app.tap('tab-customers');
+  await expectInOrder('+971', '50', '123', '4567');
+});

@@ -37,10 +37,9 @@ test('a wide logo is offered whole or square, and is on the next receipt', async
   await app.picks('choose-logo', 'not a picture', 'logo.png', 'image/png');
   await app.sees('logo-error', /could not be read/);
   await pickWideLogo(app);
-  await expect.poll(() => readLogo(app, 'sample-frame')).toEqual(WHOLE);
-  await app.tap('logo-square');
   await expect.poll(() => readLogo(app, 'sample-frame')).toEqual(SQUARE);
   await app.tap('logo-whole');
+  await expect.poll(() => readLogo(app, 'sample-frame')).toEqual(WHOLE);
   await app.type('template-name', 'Brand');
   await app.type('template-accent', 'ff0');
   await app.type('template-footer', 'See you soon');

@@ -228,7 +228,7 @@ export const ACCEPTANCE = {
     await app.tap('preview');
     await app.counts('pdf-frame', 1);
     const printed = await app.printed('share');
-    for (const figure of ['R-0001', '25.50', '2.55', '1.89', 'USD 24.84']) {
+    for (const figure of ['R-0001', '25.50', '2.55', '1.89', '$24.84', 'USD']) {
       expect(printed).toContain(figure);
     }
   },

@@ -20,7 +20,6 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -78,7 +77,6 @@ const ICONS = {
   search: Search,
   settings: Settings2,
   share: Share2,
-  tax: Percent,
   template: LayoutTemplate,
   up: ArrowUp,
   zoomIn: ZoomIn,

@@ -25,6 +25,7 @@ export type StackRoutes = {
   Business: undefined;
   Numbering: undefined;
   Defaults: undefined;
+  Wording: undefined;
   Privacy: undefined;
 };
 

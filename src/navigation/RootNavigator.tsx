@@ -11,7 +11,13 @@ import { EditorScreen, RecoveryPrompt } from '../features/editor';
 import { ExportScreen } from '../features/export';
 import { PreviewScreen } from '../features/preview';
 import { ReceiptDetail } from '../features/receipts';
-import { BusinessForm, DefaultsForm, NumberingForm, PrivacyScreen } from '../features/settings';
+import {
+  BusinessForm,
+  DefaultsForm,
+  NumberingForm,
+  PrivacyScreen,
+  WordingForm,
+} from '../features/settings';
 import { TemplateScreen } from '../features/templates';
 import { t } from '../i18n';
 import { getHeaderOptions } from './headerOptions';
@@ -108,6 +114,11 @@ export function RootNavigator({ unsavedWork }: { unsavedWork: UnsavedWork | null
           name="Defaults"
           getComponent={() => DefaultsForm}
           options={{ title: t('settings.defaults') }}
+        />
+        <Stack.Screen
+          name="Wording"
+          getComponent={() => WordingForm}
+          options={{ title: t('settings.wording') }}
         />
         <Stack.Screen
           name="Privacy"

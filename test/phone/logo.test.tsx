@@ -55,7 +55,9 @@ test('a logo is a PNG in a file, which is backed up, wiped and restored', async 
   await openLogoForm();
   phone.pickedImage = { width: 801, height: 3000 };
   await app.tap('choose-logo');
-  expect(await app.find('logo-whole')).toBeChecked();
+  expect(await app.find('logo-square')).toBeChecked();
+  await app.tap('logo-whole');
+  expect(screen.getByTestId('logo-whole')).toBeChecked();
   await app.tap('logo-square');
   expect(screen.getByTestId('logo-square')).toBeChecked();
   await app.tap('save');

@@ -24,6 +24,9 @@ export function useZodForm<Typed extends FieldValues, Checked>(
   });
 }
 
+/** For `setValue`, so that a choice counts as typing does. */
+export const MARK_CHANGED = { shouldDirty: true, shouldValidate: true };
+
 interface FieldBinding<Typed extends FieldValues, Checked> {
   control: Control<Typed, unknown, Checked>;
   name: Path<Typed>;

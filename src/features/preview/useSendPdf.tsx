@@ -42,5 +42,5 @@ export function useSendPdf(receipt: Receipt) {
     if (delivery === 'saved') toast(t('preview.saved', { name }));
   }
 
-  return { lacksBusiness, askForBusiness, offerBusiness, send };
+  return { lacksBusiness, askForBusiness, send };
 }

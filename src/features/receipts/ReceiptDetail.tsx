@@ -48,15 +48,14 @@ function Detail({
 }: ScreenProps<'Detail'> & { receipt: ReceiptWithHistory }) {
   const { id, number } = receipt;
   const deps = useServices();
-  const { offerBusiness, send } = useSendPdf(receipt);
+  const { send } = useSendPdf(receipt);
   const sendFile = useSendFile();
   const confirmDelete = useConfirmDelete();
   const task = useTask<'share' | 'save' | 'print' | 'csv' | 'delete'>();
   const createReceipt = useNewReceipt();
   const isDraft = receipt.status === 'draft';
 
-  const sendTo = (to: 'share' | 'save' | 'print') =>
-    task.run(to, async () => (await offerBusiness()) && send(to));
+  const sendTo = (to: 'share' | 'save' | 'print') => task.run(to, () => send(to));
   const exportCsv = () => task.run('csv', async () => sendFile(await createReceiptCsv(deps, id)));
   const remove = () =>
     task.run('delete', async () => {

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '../../components/Chips';
 import { FormPage } from '../../components/forms/FormPage';
-import { FormTextField, useZodForm } from '../../components/forms/hookForm';
+import { FormTextField, MARK_CHANGED, useZodForm } from '../../components/forms/hookForm';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { Column } from '../../components/Layout';
 import { useSettings } from '../../context/queries';
@@ -9,10 +9,10 @@ import { useServices } from '../../context/services';
 import { formatPlainTaxRate } from '../../domain/money';
 import { getDefaultTaxRate } from '../../domain/taxRate';
 import { t } from '../../i18n';
+import { getDefaultWording } from '../../i18n/print';
 import { defaultsSchema } from './schemas';
 
 const COMMON_TAX_NAMES = ['VAT', 'GST', 'HST', 'Sales tax'];
-const CHANGED = { shouldDirty: true, shouldValidate: true };
 
 /** What each new receipt starts with. */
 export function DefaultsForm() {
@@ -49,7 +49,7 @@ export function DefaultsForm() {
           label={t('field.taxIncluded', { taxName: t('field.taxInSentence') })}
           testID="default-tax-included"
           value={isIncluded}
-          onChange={(value) => setValue('defaultTaxIncluded', value, CHANGED)}
+          onChange={(value) => setValue('defaultTaxIncluded', value, MARK_CHANGED)}
         />
       </Column>
       <Column gap="xxs">
@@ -57,13 +57,13 @@ export function DefaultsForm() {
           control={control}
           name="taxName"
           label={t('settings.taxName')}
-          placeholder={t('totals.tax')}
+          placeholder={getDefaultWording(settings.language).taxName}
           testID="tax-name"
           autoCorrect={false}
         />
         <ChipRow>
           {COMMON_TAX_NAMES.map((name) => (
-            <Chip key={name} label={name} onPress={() => setValue('taxName', name, CHANGED)} />
+            <Chip key={name} label={name} onPress={() => setValue('taxName', name, MARK_CHANGED)} />
           ))}
         </ChipRow>
       </Column>

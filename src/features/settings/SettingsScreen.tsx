@@ -13,6 +13,7 @@ import { useTask } from '../../context/useTask';
 import { THEMES } from '../../domain/records';
 import { getDefaultTaxRate } from '../../domain/taxRate';
 import { t } from '../../i18n';
+import { LANGUAGE_NAMES } from '../../i18n/print';
 import { DataSettings } from '../backup';
 import { usePurchase } from '../upgrade';
 import { useNextNumber } from './useNextNumber';
@@ -93,6 +94,13 @@ function ReceiptSettings() {
           ]}
           testID="defaults-setting"
           onPress={() => stack.navigate('Defaults')}
+        />
+        <ListRow
+          icon="language"
+          title={t('settings.wording')}
+          caption={[LANGUAGE_NAMES[settings.language], settings.receiptTitle, settings.taxIdLabel]}
+          testID="wording-setting"
+          onPress={() => stack.navigate('Wording')}
         />
       </Card>
     </Group>

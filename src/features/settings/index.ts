@@ -3,3 +3,4 @@ export { DefaultsForm } from './DefaultsForm';
 export { NumberingForm } from './NumberingForm';
 export { SettingsScreen } from './SettingsScreen';
 export { PrivacyScreen } from './PrivacyScreen';
+export { WordingForm } from './WordingForm';

@@ -14,7 +14,7 @@ import { isAppError } from '../../domain/errors';
 import { t, translateError } from '../../i18n';
 import type { PickedLogo } from '../../native/images/types';
 
-const SHAPES = ['whole', 'square'] as const;
+const SHAPES = ['square', 'whole'] as const;
 type Shape = (typeof SHAPES)[number];
 
 interface LogoFieldProps {
@@ -72,10 +72,10 @@ export function LogoField({ png, onChange }: LogoFieldProps) {
   const [picked, setPicked] = useState<PickedLogo | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
 
-  // Nothing is cut off unless the user chooses the square.
+  // The specification's square is the default. The whole picture is shown beside it, a tap away.
   function takeLogo(logo: PickedLogo | null) {
     setPicked(logo);
-    onChange(logo?.whole ?? null);
+    onChange(logo?.square ?? logo?.whole ?? null);
   }
 
   const pick = () =>

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { ChipGroup } from '../../components/Chips';
 import { FormPage } from '../../components/forms/FormPage';
-import { FormTextField, useZodForm } from '../../components/forms/hookForm';
+import { FormTextField, MARK_CHANGED, useZodForm } from '../../components/forms/hookForm';
 import { Column, TwoColumns } from '../../components/Layout';
 import { useOverlays } from '../../context/overlays';
 import { useSettings } from '../../context/queries';
@@ -27,7 +27,6 @@ function createSchema(takenNames: string[]) {
 }
 
 const LAYOUT_CHOICES = LAYOUTS.map((value) => ({ value, label: t(`templates.layouts.${value}`) }));
-const CHANGED = { shouldDirty: true, shouldValidate: true };
 
 interface TemplateFormProps {
   start: Template;
@@ -63,17 +62,17 @@ export function TemplateForm({ start, logo, isNew, isForLogo, names }: TemplateF
   const fields = (
     <>
       <FormTextField control={control} name="name" label={t('field.name')} testID="template-name" />
-      <LogoField png={style.logo} onChange={(png) => setValue('logo', png, CHANGED)} />
+      <LogoField png={style.logo} onChange={(png) => setValue('logo', png, MARK_CHANGED)} />
       <ChipGroup
         label={t('templates.layout')}
         options={LAYOUT_CHOICES}
         value={style.layout}
-        onSelect={(chosen) => setValue('layout', chosen, CHANGED)}
+        onSelect={(chosen) => setValue('layout', chosen, MARK_CHANGED)}
       />
       <Column gap="xxs">
         <ColorSwatches
           value={color}
-          onSelect={(chosen) => setValue('accentColor', chosen, CHANGED)}
+          onSelect={(chosen) => setValue('accentColor', chosen, MARK_CHANGED)}
         />
         <FormTextField
           control={control}

@@ -31,6 +31,7 @@ export const editorStrings = {
     otherMethod: 'Other',
     otherMethodHint: 'Such as Check',
     referenceHint: 'Such as a check’s number',
+    printedIn: 'Printed in {{language}}',
     namedTaxRate: '{{taxName}} rate',
     numberShared: 'A Draft with this number was shared before, so a customer may have it already.',
     discountGuessed: 'Taken as a percentage. Tap {{currency}} if it is an amount.',

@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, Text } from 'react-native';
 import { isDay, toDay, toLocalNoon } from '../../domain/day';
-import type { DayInputProps } from './types';
+import type { DayInputProps } from './dayInputProps';
 
 /** Opens a dialog on Android, and a calendar in place on iOS. */
 export function DayInput({ value, shown, label, testID, onChange, ...look }: DayInputProps) {

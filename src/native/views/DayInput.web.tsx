@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { DayInputProps } from './types';
+import type { DayInputProps } from './dayInputProps';
 
 export function DayInput({ value, label, testID, style, textStyle, onChange }: DayInputProps) {
   const { color, fontSize } = StyleSheet.flatten(textStyle) ?? {};

@@ -14,6 +14,7 @@ import { useEditor, useEditorState } from '../editorContext';
 import { EditorField, EditorInput, InputError } from '../EditorInput';
 import { FIELDS } from '../state/fields';
 import { getCurrency } from '../state/form';
+import { LanguageChip } from './LanguageChip';
 
 function NumberField({ id }: { id: string }) {
   const editor = useEditor();
@@ -109,11 +110,15 @@ export function ReceiptFields({ receipt }: { receipt: Receipt }) {
         <IssueDateField />
       </Row>
       <CurrencyField />
-      <TemplateChoices
-        value={templateId}
-        stored={receipt.templateId}
-        onChoose={(id) => editor.setValues({ templateId: id })}
-      />
+      <Column gap="xxs">
+        {' '}
+        <TemplateChoices
+          value={templateId}
+          stored={receipt.templateId}
+          onChoose={(id) => editor.setValues({ templateId: id })}
+        />
+        <LanguageChip />
+      </Column>
       <EditorField name="notes" testID="notes" multiline />
     </>
   );
