@@ -1,99 +1,108 @@
-import groupBy from 'lodash/groupBy';
-import sumBy from 'lodash/sumBy';
-import type { BulkStore, OnProgress } from '../domain/bulkStore';
-import { createDefaultSettings, STARTER_TEMPLATES, type RegionDefaults } from '../domain/defaults';
-import type { AllRecords } from '../domain/records';
-import type { Sql } from '../native/database/types';
+import type { BulkStore, CurrentRecords, RecentChanges } from '../domain/bulkStore';
+import type { RecordCounts } from '../domain/bulkStore';
+import { requireRecord, wrapErrors } from '../domain/errors';
+import type { DatabaseFiles, Sql } from '../native/database/types';
 import { readSettings, type StoreContext } from './common';
-import { SCHEMA_VERSION } from './migrations';
-import { fillPrintSnapshots } from './printSnapshots';
-import { countRows } from './table';
-import { customersTable, lineItemsTable, receiptsTable, savedViewsTable } from './tables';
-import { settingsTable, statusEventsTable, templatesTable } from './tables';
+import { claimSpareFile, findLiveFile, promoteFile, removeAllFiles } from './databaseFiles';
+import { openLiveDatabase, type LastKnown } from './liveDatabase';
+import { readSnapshot } from './snapshot';
+import { fillDatabase, finishDatabase } from './staging';
+import { countRows, selectValues } from './table';
 
-// Children come before their parents.
-const TABLES = [
-  'recovery',
-  'sentNumbers',
-  'provisionalDrafts',
-  'statusEvents',
-  'lineItems',
-  'receipts',
-  'savedViews',
-  'templates',
-  'customers',
-  'settings',
-];
+const IDS_PER_PAGE = 5000;
 
-export const createInitialRecords = (region: RegionDefaults): AllRecords => ({
-  settings: createDefaultSettings(region, SCHEMA_VERSION),
-  customers: [],
-  templates: [...STARTER_TEMPLATES],
-  receipts: [],
-  lineItems: [],
-  statusEvents: [],
-  savedViews: [],
+const countRecords = async (sql: Sql): Promise<RecordCounts> => ({
+  receipts: await countRows(sql, 'receipts'),
+  customers: await countRows(sql, 'customers'),
+  templates: await countRows(sql, 'templates WHERE NOT archived'),
 });
 
-export async function insertAll(sql: Sql, records: AllRecords, onProgress?: OnProgress) {
-  const { receipts, lineItems, statusEvents } = records;
-  const total = sumBy([receipts, lineItems, statusEvents], (rows) => rows.length);
-  let done = 0;
-  const onRows = (count: number) => onProgress?.((done += count) / total);
-  const linesByReceipt = groupBy(lineItems, (line) => line.receiptId);
-
-  await settingsTable.insert(sql, [records.settings]);
-  await customersTable.insert(sql, records.customers);
-  await templatesTable.insert(sql, records.templates);
-  await savedViewsTable.insert(sql, records.savedViews);
-  await receiptsTable.insert(
-    sql,
-    receipts.map((receipt) => ({ ...receipt, lines: linesByReceipt[receipt.id] ?? [] })),
-    onRows,
+async function compareRecords(live: Sql, staged: Sql): Promise<CurrentRecords> {
+  const counts = await countRecords(live);
+  let receiptsLost = 0;
+  for (let offset = 0; offset < counts.receipts; offset += IDS_PER_PAGE) {
+    const ids = await selectValues<string>(
+      live,
+      `SELECT json_group_array(id) AS value
+       FROM (SELECT id FROM receipts ORDER BY id LIMIT ? OFFSET ?)`,
+      [IDS_PER_PAGE, offset],
+    );
+    const missing = 'json_each(?) WHERE value NOT IN (SELECT id FROM receipts)';
+    receiptsLost += await countRows(staged, missing, ids);
+  }
+  const [lastChangeAt = null] = await selectValues<string | null>(
+    live,
+    'SELECT max(updatedAt) AS value FROM receipts',
   );
-  await lineItemsTable.insert(sql, lineItems, onRows);
-  await statusEventsTable.insert(sql, statusEvents, onRows);
+  return { counts, lastChangeAt, receiptsLost };
 }
 
-export function createBulkMethods({ db, region }: StoreContext) {
-  const replaceAll: BulkStore['replaceAll'] = (records, onProgress) =>
-    db.write(async (sql) => {
-      const { isPro } = await readSettings(sql);
-      await sql.exec(TABLES.map((table) => `DELETE FROM ${table};`).join(''));
-      const settings = { ...records.settings, isPro, schemaVersion: SCHEMA_VERSION };
-      await insertAll(sql, { ...records, settings }, onProgress);
-      await fillPrintSnapshots(sql, region.format);
-    });
+export function createBulkMethods(
+  { db, region }: StoreContext,
+  files: DatabaseFiles,
+  readLastKnown: () => Promise<LastKnown>,
+): BulkStore {
+  async function readIsPro(): Promise<boolean> {
+    try {
+      return (await readSettings(await files.open(await findLiveFile(files)))).isPro;
+    } catch {
+      return (await readLastKnown()).isPro;
+    }
+  }
+
+  const removeUnlessLive = (name: string) =>
+    db
+      .exclusive(async () => {
+        if ((await findLiveFile(files)) !== name) await files.remove(name);
+      })
+      .catch(() => undefined);
 
   return {
-    replaceAll,
-    eraseAll: () => replaceAll(createInitialRecords(region)),
-    // VACUUM fails inside a transaction, and beside a statement that is under way.
-    compact: () => db.exclusive((sql) => sql.exec('VACUUM')),
+    readSnapshot: (work) => readSnapshot(db, files, work),
 
-    countRecords: () =>
-      db.read(async (sql) => ({
-        receipts: await countRows(sql, 'receipts'),
-        customers: await countRows(sql, 'customers'),
-        templates: await countRows(sql, 'templates'),
-      })),
-
-    readAll: (onProgress) =>
-      db.read(async (sql) => {
-        const order = 'ORDER BY seq';
-        const receipts = await receiptsTable.select(sql, order);
-        onProgress?.(0.3);
-        const lineItems = await lineItemsTable.select(sql, order);
-        onProgress?.(0.8);
+    async stageRecords(source) {
+      const name = await db.exclusive(() => claimSpareFile(files));
+      return wrapErrors('writeFailed', async () => {
+        const sql = await files.open(name);
+        await fillDatabase(sql, source, region.format);
         return {
-          settings: await readSettings(sql),
-          customers: await customersTable.select(sql, order),
-          templates: await templatesTable.select(sql, order),
-          receipts,
-          lineItems,
-          statusEvents: await statusEventsTable.select(sql, order),
-          savedViews: await savedViewsTable.select(sql, order),
+          counts: await countRecords(sql),
+          compare: () => db.read((live) => compareRecords(live, sql)).catch(() => null),
+          discard: () => removeUnlessLive(name),
+          commit: () =>
+            db.replace(
+              async () => {
+                await finishDatabase(sql, await readIsPro());
+                await promoteFile(files, name);
+              },
+              () => openLiveDatabase(files, region, readLastKnown),
+            ),
         };
+      }).catch(async (error: unknown) => {
+        await removeUnlessLive(name);
+        throw error;
+      });
+    },
+
+    eraseAll() {
+      let isPro = false;
+      return db.replace(
+        async () => {
+          isPro = await readIsPro();
+          await removeAllFiles(files);
+        },
+        () => openLiveDatabase(files, region, () => Promise.resolve({ isPro, hasReceipts: false })),
+      );
+    },
+
+    countChanges: (since, limit) =>
+      db.read(async (sql) => {
+        const [changes] = await sql.all<RecentChanges>(
+          `SELECT count(*) AS receipts, min(updatedAt) AS firstAt
+           FROM (SELECT updatedAt FROM receipts WHERE updatedAt > ? ORDER BY updatedAt LIMIT ?)`,
+          [since ?? '', limit],
+        );
+        return requireRecord(changes);
       }),
-  } satisfies BulkStore;
+  };
 }

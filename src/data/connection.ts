@@ -1,4 +1,4 @@
-import { wrapErrors, type AppErrorCode } from '../domain/errors';
+import { wrapErrors } from '../domain/errors';
 import type { Sql } from '../native/database/types';
 
 type Work<T> = (sql: Sql) => Promise<T>;
@@ -10,8 +10,10 @@ export interface Connection {
   write<T>(work: Work<T>): Promise<T>;
   /** A transaction that changes nothing a screen shows. */
   writeSilently<T>(work: Work<T>): Promise<T>;
-  /** Runs with nothing beside it, and in no transaction. */
-  exclusive<T>(work: Work<T>): Promise<T>;
+  /** Runs with nothing beside it, even if the database did not open. */
+  exclusive<T>(work: () => Promise<T>): Promise<T>;
+  /** Changes the files alone, then goes on with the database that `reopen` finds among them. */
+  replace(change: () => Promise<void>, reopen: () => Promise<Sql>): Promise<void>;
 }
 
 // expo-sqlite's own transaction helpers roll each other back when they overlap.
@@ -39,22 +41,20 @@ export function createConnection(opening: Promise<Sql>, onChange: () => unknown)
   let lastWrite = settled(opening);
   let allWork = lastWrite;
 
-  const after = <T>(turn: Promise<unknown>, work: Work<T>, failure: AppErrorCode) =>
-    wrapErrors(failure, () => turn.then(() => opening).then(work));
-
   function read<T>(work: Work<T>) {
-    const result = after(lastWrite, work, 'readFailed');
+    const result = wrapErrors('readFailed', () => lastWrite.then(() => opening).then(work));
     allWork = settled(allWork, result);
     return result;
   }
 
-  function exclusive<T>(work: Work<T>) {
-    const result = after(allWork, work, 'writeFailed');
+  function exclusive<T>(work: () => Promise<T>) {
+    const result = wrapErrors('writeFailed', () => allWork.then(work));
     allWork = lastWrite = settled(result);
     return result;
   }
 
-  const writeSilently = <T>(work: Work<T>) => exclusive((sql) => inTransaction(sql, work));
+  const writeSilently = <T>(work: Work<T>) =>
+    exclusive(async () => inTransaction(await opening, work));
 
   return {
     read,
@@ -64,6 +64,10 @@ export function createConnection(opening: Promise<Sql>, onChange: () => unknown)
       const result = await writeSilently(work);
       await onChange();
       return result;
+    },
+    async replace(change, reopen) {
+      await exclusive(() => change().finally(() => settled((opening = reopen()))));
+      await onChange();
     },
   };
 }

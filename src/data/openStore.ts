@@ -1,12 +1,10 @@
-import { wrapErrors } from '../domain/errors';
 import type { Store } from '../domain/store';
-import type { Sql } from '../native/database/types';
-import { createBulkMethods, createInitialRecords, insertAll } from './bulk';
+import type { DatabaseFiles } from '../native/database/types';
+import { createBulkMethods } from './bulk';
 import type { StoreEnvironment } from './common';
 import { createConnection } from './connection';
 import { createCustomerMethods } from './customers';
-import { migrate } from './migrations';
-import { fillPrintSnapshots } from './printSnapshots';
+import { openLiveDatabase, type LastKnown } from './liveDatabase';
 import { createReceiptQueryMethods } from './receiptQueries';
 import { createReceiptWriteMethods } from './receiptWrites';
 import { createRecoveryMethods } from './recovery';
@@ -15,32 +13,14 @@ import { createSettingsMethods } from './settings';
 import { createSuggestionMethods } from './suggestions';
 import { createTemplateMethods } from './templates';
 
-// secure_delete overwrites what is deleted. The cache is 64 MB at most, and grows only with use.
-const PRAGMAS = `
-  PRAGMA synchronous = FULL;
-  PRAGMA secure_delete = ON;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -64000;`;
-
-/**
- * A database that can't be read, or is newer, is left as it is,
- * and every call is then refused.
- */
+/** If the database does not open, every call is refused but those that restore or erase. */
 export function openStore(
-  database: Promise<Sql>,
-  environment: StoreEnvironment,
+  files: DatabaseFiles,
+  environment: StoreEnvironment & { readLastKnown(): Promise<LastKnown> },
   onChange: () => unknown = () => undefined,
 ): Store {
-  const opening = wrapErrors('databaseUnreadable', async () => {
-    const sql = await database;
-    await sql.exec(PRAGMAS);
-    await migrate(sql, async (from) => {
-      if (from === 0) await insertAll(sql, createInitialRecords(environment.region));
-      else await fillPrintSnapshots(sql, environment.region.format);
-    });
-    return sql;
-  });
-
+  const { region, readLastKnown } = environment;
+  const opening = openLiveDatabase(files, region, readLastKnown);
   const context = { ...environment, db: createConnection(opening, onChange) };
   return {
     ...createSettingsMethods(context),
@@ -51,6 +31,6 @@ export function openStore(
     ...createCustomerMethods(context),
     ...createTemplateMethods(context),
     ...createSavedViewMethods(context),
-    ...createBulkMethods(context),
+    ...createBulkMethods(context, files, readLastKnown),
   };
 }

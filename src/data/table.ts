@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import type * as z from 'zod/mini';
 import type { Sql, SqlValue } from '../native/database/types';
 
@@ -13,12 +12,16 @@ interface TableSpec<Row, Written> {
 export interface Table<Row, Written = Row> {
   /** `clause` is all that follows `FROM table`. */
   select(sql: Sql, clause: string, params?: SqlValue[]): Promise<Row[]>;
-  insert(sql: Sql, rows: readonly Written[], onRows?: (count: number) => void): Promise<void>;
+  /** All rows in the order of writing, a page at a time. */
+  selectPages(sql: Sql): AsyncIterable<Row[]>;
+  /** If a row breaks a constraint, those before it stay until the transaction ends. */
+  insert(sql: Sql, rows: readonly Written[]): Promise<void>;
   /** Updates in place if the key exists, so that nothing cascades. */
   put(sql: Sql, row: Written, key?: string): Promise<void>;
 }
 
-const ROWS_PER_INSERT = 2000;
+// A page takes some tens of milliseconds to check where there is no JIT.
+const VALUES_PER_PAGE = 8000;
 const quoted = (column: string) => `"${column}"`;
 
 /** A field's type, inside any `nullable` or default. */
@@ -42,8 +45,8 @@ export function defineTable<Row extends object, Written extends Row = Row>(
     return type === 'object' || type === 'array' ? `json("${field}")` : quoted(field);
   };
   const record = `json_object(${fields.map((field) => `'${field}', ${asJson(field)}`).join()})`;
-  const insertion = `INSERT INTO ${name} (${columns.join()})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true`;
+  const insertion = `INTO ${name} (${columns.join()})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM jsonb_each(?) WHERE true`;
 
   const encode = (rows: readonly Written[]) =>
     JSON.stringify(
@@ -61,17 +64,27 @@ export function defineTable<Row extends object, Written extends Row = Row>(
       );
       return rows.map((row) => JSON.parse(row.record) as Row);
     },
-    async insert(sql, rows, onRows) {
-      for (const part of chunk(rows, ROWS_PER_INSERT)) {
-        await sql.all(insertion, [encode(part)]);
-        onRows?.(part.length);
+    async *selectPages(sql) {
+      const size = Math.ceil(VALUES_PER_PAGE / Math.max(fields.length, 4));
+      for (let after = 0; ;) {
+        const [page] = await sql.all<{ records: string; last: number | null }>(
+          `SELECT json_group_array(${record} ORDER BY place) AS records, max(place) AS last
+           FROM (SELECT rowid AS place, * FROM ${name} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
+          [after, size],
+        );
+        if (page?.last == null) return;
+        after = page.last;
+        yield JSON.parse(page.records) as Row[];
       }
+    },
+    async insert(sql, rows) {
+      if (rows.length > 0) await sql.all(`INSERT OR FAIL ${insertion}`, [encode(rows)]);
     },
     async put(sql, row, key = 'id') {
       const updates = columns
         .filter((column) => column !== quoted(key))
         .map((column) => `${column} = excluded.${column}`);
-      await sql.all(`${insertion} ON CONFLICT (${key}) DO UPDATE SET ${updates.join()}`, [
+      await sql.all(`INSERT ${insertion} ON CONFLICT (${key}) DO UPDATE SET ${updates.join()}`, [
         encode([row]),
       ]);
     },

@@ -1,9 +1,9 @@
 import { toNumberKey } from '../domain/numbering';
 import * as records from '../domain/records';
 import type { Customer, LineItem, Receipt, SavedView } from '../domain/records';
-import type { Settings, StatusEvent, Template } from '../domain/records';
+import type { SentNumber, Settings, StatusEvent, Template } from '../domain/records';
 import { toPhoneKey, toSearchKey } from '../domain/text';
-import { defineTable } from './table';
+import { defineTable, type Table } from './table';
 
 // Joined by line breaks, which no query holds, so that a match never spans two parts.
 const toSearchText = (parts: (string | null)[]) =>
@@ -56,3 +56,19 @@ export const savedViewsTable = defineTable<SavedView>({
   name: 'savedViews',
   shape: records.savedViewSchema.shape,
 });
+
+export const sentNumbersTable = defineTable<SentNumber>({
+  name: 'sentNumbers',
+  shape: records.sentNumberSchema.shape,
+});
+
+export const LIST_TABLES: { [Name in records.ListName]: Table<records.RecordTypes[Name], never> } =
+  {
+    customers: customersTable,
+    templates: templatesTable,
+    savedViews: savedViewsTable,
+    sentNumbers: sentNumbersTable,
+    lineItems: lineItemsTable,
+    statusEvents: statusEventsTable,
+    receipts: receiptsTable,
+  };

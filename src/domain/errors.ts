@@ -21,13 +21,17 @@ export type AppErrorCode =
   | 'fileFailed'
   | 'leftovers'
   | 'databaseNewer'
+  | 'databaseDamaged'
+  | 'databaseMissing'
   | 'databaseUnreadable'
   | 'openElsewhere'
   | 'printFailed'
   | 'printTimeout'
   | 'shareFailed'
   | 'busy'
+  | 'stopped'
   | 'nothingToExport'
+  | 'tooManyForPdf'
   | 'photosDenied'
   | 'imageUnreadable'
   | 'backupTooLarge'
@@ -71,15 +75,21 @@ export const isAppError = (error: unknown, code: AppErrorCode): boolean =>
 export const getErrorMessage = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 
-const NO_SPACE = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
+/** Causes that have a message of their own, whatever the action was. */
+const KNOWN_CAUSES: [RegExp, AppErrorCode][] = [
+  [/disk is full|SQLITE_FULL|ENOSPC|no space|enough space|quota/i, 'diskFull'],
+  [/image is malformed|malformed database|not a database/i, 'databaseDamaged'],
+];
 
-/** Turns a system error into an `AppError` with this code, or `diskFull` if that is its cause. */
+export const findKnownCause = (error: unknown): AppErrorCode | undefined =>
+  KNOWN_CAUSES.find(([pattern]) => pattern.test(getErrorMessage(error)))?.[1];
+
+/** Turns a system error into an `AppError` with the code of its cause, or else with this one. */
 export async function wrapErrors<T>(code: AppErrorCode, work: () => T | Promise<T>): Promise<T> {
   try {
     return await work();
   } catch (error) {
     if (error instanceof AppError) throw error;
-    const message = getErrorMessage(error);
-    throw new AppError(NO_SPACE.test(message) ? 'diskFull' : code, message, error);
+    throw new AppError(findKnownCause(error) ?? code, getErrorMessage(error), error);
   }
 }

@@ -11,6 +11,7 @@ export const LIMITS = {
   padding: 12,
   nextNumber: 999_999_999,
   paymentMethods: 20,
-  backupBytes: 200_000_000,
+  backupBytes: 500_000_000,
+  receiptsInOnePdf: 500,
   logoPixels: 512,
 } as const;

@@ -217,13 +217,29 @@ export const settingsSchema = z.extend(wordingSchema, {
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const allRecordsSchema = z.object({
-  settings: settingsSchema,
-  customers: z.array(customerSchema),
-  templates: z.array(templateSchema),
-  receipts: z.array(receiptSchema),
-  lineItems: z.array(lineItemSchema),
-  statusEvents: z.array(statusEventSchema),
-  savedViews: z.array(savedViewSchema),
-});
-export type AllRecords = z.infer<typeof allRecordsSchema>;
+/** The number of a Draft whose PDF has left the device. It is never generated again. */
+export const sentNumberSchema = z.object({ numberKey: z.string().check(z.minLength(1)) });
+export type SentNumber = z.infer<typeof sentNumberSchema>;
+
+/** Every kind of record that a backup holds a list of. */
+export interface RecordTypes {
+  customers: Customer;
+  templates: Template;
+  savedViews: SavedView;
+  sentNumbers: SentNumber;
+  lineItems: LineItem;
+  statusEvents: StatusEvent;
+  receipts: Receipt;
+}
+export type ListName = keyof RecordTypes;
+
+export const RECORD_SCHEMAS: { [Name in ListName]: z.ZodMiniType<RecordTypes[Name]> } = {
+  customers: customerSchema,
+  templates: templateSchema,
+  savedViews: savedViewSchema,
+  sentNumbers: sentNumberSchema,
+  lineItems: lineItemSchema,
+  statusEvents: statusEventSchema,
+  receipts: receiptSchema,
+};
+export const LIST_NAMES = Object.keys(RECORD_SCHEMAS) as ListName[];

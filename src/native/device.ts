@@ -2,10 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AppState } from 'react-native';
 import { createBilling } from './billing/createBilling';
-import { openDatabase } from './database/openDatabase';
+import { createDatabaseFiles } from './database/createDatabaseFiles';
 import { fileSharer } from './files/fileSharer';
 import { hasher } from './files/hasher';
 import { pickFile } from './files/pickFile';
+import { createTempFile } from './files/tempFile';
 import { logoFiles } from './images/logoFiles';
 import { pickLogo } from './images/pickLogo';
 import { preferences } from './system/preferences';
@@ -19,7 +20,8 @@ export const createDevice = (): Device => ({
   logos: logoFiles,
   hasher,
   preferences,
-  openDatabase,
+  databases: createDatabaseFiles(),
+  createTempFile,
   pickFile,
   pickLogo,
   newId: randomUUID,

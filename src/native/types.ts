@@ -1,7 +1,8 @@
 import type { Hasher } from '../documents/backup/format';
 import type { Billing } from '../domain/billing';
+import type { TempFile } from '../domain/files';
 import type { Region } from '../i18n/region';
-import type { Sql } from './database/types';
+import type { DatabaseFiles } from './database/types';
 import type { FileSharer, PickedFile } from './files/types';
 import type { LogoFiles, PickLogo } from './images/types';
 import type { PreferenceStore } from './system/types';
@@ -15,7 +16,8 @@ export interface Device {
   hasher: Hasher;
   billing: Billing;
   preferences: PreferenceStore;
-  openDatabase(): Promise<Sql>;
+  databases: DatabaseFiles;
+  createTempFile(): Promise<TempFile>;
   pickFile(): Promise<PickedFile | null>;
   pickLogo: PickLogo;
   newId(): string;

@@ -1,6 +1,17 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { createTestDeps, hasher, noop, toPickedFile, uuid } from '../../test/support/dependencies';
+import {
+  createBackupText as backUp,
+  createTestDeps,
+  hasher,
+  noop,
+} from '../../test/support/dependencies';
+import {
+  readText,
+  restoreText as restore,
+  toPickedFile,
+  uuid,
+} from '../../test/support/dependencies';
 import { BLUE_PNG, RED_PNG } from '../../test/support/images';
 import { line, SALE } from '../../test/support/receipts';
 import { BRAND, createStockedDeps, LENA } from '../../test/support/shop';
@@ -11,14 +22,11 @@ import { translateError } from '../i18n';
 import { checkBackup, createBackup, restoreBackup } from './backup';
 import { deleteTemplate, saveTemplate } from './logos';
 
-const backUp = async (deps) => (await createBackup(deps, noop)).text;
-const restore = async (deps, text) =>
-  restoreBackup(deps, await checkBackup(deps, toPickedFile(text), noop), noop);
 const everything = async (deps) => [await deps.store.readAll(), Object.fromEntries(deps.logoFiles)];
 
-async function expectRoundTrip(deps, rewrite = (text) => text) {
+async function expectRoundTrip(deps, rewrite = (text) => text, mostPerRead) {
   const fresh = await createTestDeps({ isPro: true });
-  await restore(fresh, rewrite(await backUp(deps)));
+  await restore(fresh, rewrite(await backUp(deps)), mostPerRead);
   expect(await everything(fresh)).toEqual(await everything(deps));
 }
 
@@ -43,9 +51,9 @@ async function altered(change) {
 }
 
 test('the file has the documented form', async () => {
-  const { name, text } = await createBackup(shop, noop);
-  const file = JSON.parse(text);
-  expect(name).toMatch(/^Receipt-backup-2027-01-06-\d{4}\.json$/);
+  const made = await createBackup(shop, noop);
+  const file = JSON.parse(await readText(made));
+  expect(made.name).toMatch(/^Receipt-backup-2027-01-06-\d{4}\.json$/);
   expect(file).toMatchObject({
     format: 'receipt-backup',
     version: 2,
@@ -73,7 +81,89 @@ test.each([
     (text) => `${JSON.stringify(JSON.parse(text), null, 2)}\n`.replaceAll('\n', '\r\n'),
   ],
   ['with escapes for accents', (text) => text.replaceAll('é', '\\u00e9')],
-])('a backup restores %s', (_, rewrite) => expectRoundTrip(shop, rewrite));
+])('a backup restores %s', async (_, rewrite) => {
+  const deps = await createStockedDeps();
+  await deps.store.retireNumber('R-0009');
+  // A byte-order mark in the middle of a text is a character like any other.
+  await deps.edit(deps.draft, { notes: 'a\ufeffb “{[,]}” \\' });
+  // Wherever the pieces of the file happen to end.
+  for (const mostPerRead of [1, 2, 3, 7, 64, 501, Infinity]) {
+    await expectRoundTrip(deps, rewrite, mostPerRead);
+  }
+});
+
+test('lists of many pages keep their order, whichever list comes first', async () => {
+  const deps = await createTestDeps({ isPro: true });
+  const lines = Array.from({ length: 500 }, (_, at) => line(`Item’s ${at}`, at));
+  for (let made = 0; made < 6; made++) await deps.sell({ lines }, ['paid']);
+  await expectRoundTrip(deps, (text) => JSON.stringify(JSON.parse(text), reversedKeys, 1));
+});
+
+test('a restored receipt is found by its items', async () => {
+  const deps = await createTestDeps();
+  await restore(deps, good);
+  expect(await deps.numbers({ query: 'sealant lena' })).toEqual(['R-0001']);
+});
+
+test('the number of a Draft that was shared and deleted is not given out after a restore', async () => {
+  const deps = await createTestDeps();
+  const id = await deps.sell(SALE);
+  await deps.store.retireNumber('R-0001');
+  await deps.store.deleteDraft(id);
+  await deps.store.updateSettings({ nextNumber: 1 });
+  const fresh = await createTestDeps();
+  await restore(fresh, await backUp(deps));
+  await fresh.store.createDraft();
+  expect(await fresh.numbers()).toEqual(['R-0002']);
+});
+
+test('a sale goes through in the middle of a backup, which holds the records of its start', async () => {
+  const deps = await createStockedDeps();
+  const before = JSON.parse(await backUp(deps)).data;
+  const { read } = deps.device.logos;
+  deps.device.logos.read = async (name) => {
+    await deps.store.deleteTemplate(BRAND.id);
+    await deps.sell(SALE, ['paid']);
+    return read(name);
+  };
+  expect(JSON.parse(await backUp(deps)).data).toEqual(before);
+  expect(await deps.numbers()).toHaveLength(5);
+});
+
+test('with no room for a copy of the database, a backup is still made', async () => {
+  const deps = await createStockedDeps();
+  deps.hooks.beforeStep = (step) => {
+    if (step.startsWith('copy')) throw new Error('database or disk is full');
+  };
+  await expectRoundTrip(deps);
+});
+
+test('the question can say what a restore would cost, and declining leaves nothing behind', async () => {
+  const deps = await createStockedDeps();
+  const text = await backUp(deps);
+  await deps.store.deleteDraft(deps.draft);
+  await deps.store.deleteTemplate(BRAND.id);
+  const { records } = await checkBackup(deps, toPickedFile(text), noop);
+  await deps.sell(SALE);
+  const last = await deps.store.getReceipt(await deps.sell(SALE));
+  expect(records.counts).toEqual({ receipts: 4, customers: 1, templates: 4 });
+  expect(await records.compare()).toEqual({
+    counts: { receipts: 5, customers: 1, templates: 3 },
+    lastChangeAt: last.updatedAt,
+    receiptsLost: 2,
+  });
+  await records.discard();
+  expect(deps.folder.list()).toEqual(['sales-receipt.db']);
+});
+
+test('an archived template is in the file, and is not counted for the user', async () => {
+  const deps = await createStockedDeps();
+  await deleteTemplate(deps, BRAND.id);
+  const text = await backUp(deps);
+  expect(JSON.parse(text).counts.templates).toBe(4);
+  expect((await checkBackup(deps, toPickedFile(text), noop)).records.counts.templates).toBe(3);
+  await expectRoundTrip(deps);
+});
 
 test('a backup restores after a customer that a receipt and a view use was deleted', async () => {
   const deps = await createStockedDeps();
@@ -138,12 +228,64 @@ describe('a bad file', () => {
     expect(await everything(shop)).toEqual(before);
   });
 
+  test.each([
+    ['cash below the total', 'backupTotals', (data) => (data.receipts[0].cashReceived = 1)],
+    ['tax said to be included', 'backupTotals', (data) => (data.receipts[0].taxIncluded = true)],
+    ['a line said to be untaxed', 'backupTotals', (data) => (data.lineItems[0].untaxed = true)],
+    [
+      'a Draft with print settings',
+      'backupHistory',
+      ({ receipts }) => (receipts[3].printSnapshot = receipts[0].printSnapshot),
+    ],
+    ['an archived starter', 'backupRecord', (data) => (data.templates[0].archived = true)],
+    ['two lines in one place', 'backupDuplicate', (data) => (data.lineItems[1].position = 1)],
+    ['an id twice', 'backupDuplicate', (data) => data.customers.push(data.customers[0])],
+    ['a step out of Voided', 'backupRecord', (data) => (data.statusEvents[1].from = 'voided')],
+  ])('with %s is refused', async (_, code, change) => {
+    await expect(restore(shop, await altered(change))).rejects.toMatchObject({ code });
+    expect(shop.folder.list()).toEqual(['sales-receipt.db']);
+  });
+
+  test('names the number that it has twice', async () => {
+    const error = await restore(shop, await BAD.backupDuplicate()).catch((thrown) => thrown);
+    expect(translateError(error)).toContain('(r-0001)');
+  });
+
+  test('that is cut off just after any bracket is called cut off', async () => {
+    for (const { index } of good.slice(0, -1).matchAll(/[{}[\]]/g)) {
+      const cut = good.slice(0, index + 1);
+      await expect(restore(shop, cut)).rejects.toMatchObject({ code: 'backupCutOff' });
+    }
+  });
+
   test('over the size limit is not read', async () => {
-    const file = { size: 200_000_001, text: vi.fn() };
+    const file = { size: 500_000_001, read: vi.fn() };
     expect(translateError(await checkBackup(shop, file, noop).catch((it) => it))).toContain(
-      '200 MB',
+      '500 MB',
     );
-    expect(file.text).not.toHaveBeenCalled();
+    expect(file.read).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['[', '{"a":[1,2]},', 'backupFormat'],
+    ['{"data":{"rows":[', '"text",', 'backupFormat'],
+    ['{"note":"', 'long ', 'backupFormat'],
+    ['{"format":"receipt-backup","version":3,"data":{"more":[', '{"a":1},', 'backupNewer'],
+    ['', 'a,b\r\n', 'backupNotJson'],
+    ['', 'x', 'backupNotJson'],
+  ])('of 400 MB that goes %s%s… is refused from its start', async (head, unit, code) => {
+    const start = toPickedFile(head + unit.repeat(5e6 / unit.length));
+    // Reading past these 5 MB would fail in another way.
+    const file = { ...start, size: 400e6 };
+    await expect(checkBackup(shop, file, noop)).rejects.toMatchObject({ code });
+  });
+
+  test('with 300,000 empty records is refused at the first', async () => {
+    const text = await altered((data) => {
+      Object.assign(data, { receipts: Array(300_000).fill({}), lineItems: [], statusEvents: [] });
+    });
+    const error = await restore(shop, text).catch((thrown) => thrown);
+    expect(translateError(error)).toContain('receipts[0].number');
   });
 
   /** Either a clear refusal, or records that the Store takes and can back up again. */
@@ -151,7 +293,7 @@ describe('a bad file', () => {
     const deps = await createTestDeps({ isPro: true });
     const backup = await checkBackup(deps, toPickedFile(text), noop).catch((error) => error);
     if (backup instanceof Error) return void expect(backup.code).toMatch(/^backup/);
-    await restoreBackup(deps, backup, noop);
+    await restoreBackup(deps, backup);
     await expectRoundTrip(deps);
   }
 
@@ -237,6 +379,9 @@ test('whatever a run of user actions leaves backs up and restores to identical r
     (deps, { words, n }) =>
       saveTemplate(deps, { ...BRAND, footer: words }, [RED_PNG, BLUE_PNG, null][n % 3]),
     (deps) => deleteTemplate(deps, BRAND.id),
+    (deps, { words }) => deps.store.retireNumber(`x${words}`),
+    (deps, { id, n }) =>
+      id && deps.edit(id, { taxIncluded: n % 2 > 0, taxRateExtra: n % 100, cashReceived: n }),
     (deps, { words }) =>
       deps.store.saveView(words, { ...EMPTY_FILTER, query: words, customerId: uuid(800) }),
     (deps, { words, n }) =>

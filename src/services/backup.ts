@@ -1,72 +1,86 @@
-import {
-  listLogoNames,
-  listTemplateStyles,
-  writeBackup,
-  type Backup,
-} from '../documents/backup/format';
 import { readBackup } from '../documents/backup/readBackup';
+import { writeBackup } from '../documents/backup/writeBackup';
 import { createFileName } from '../documents/fileName';
-import type { OnProgress } from '../domain/bulkStore';
+import type { OnProgress, StagedRecords } from '../domain/bulkStore';
 import { padTwoDigits, toDay } from '../domain/day';
 import { AppError, wrapErrors } from '../domain/errors';
+import { fillTempFile, type ReadableFile } from '../domain/files';
 import { LIMITS } from '../domain/limits';
-import type { AllRecords } from '../domain/records';
 import { t } from '../i18n';
-import type { PickedFile, TextFile } from '../native/files/types';
-import { sleep, type Dependencies } from './dependencies';
+import type { TextFile } from '../native/files/types';
+import type { Dependencies } from './dependencies';
 import { withLogos } from './logos';
 
-/** Reports one stretch of a job, and lets the screen draw. */
-const scaleProgress = (onProgress: OnProgress, from: number, to: number) => (fraction: number) => {
-  onProgress(from + (to - from) * fraction);
-  return sleep(0);
-};
+export interface BackupFile extends TextFile {
+  createdAt: string;
+}
 
-function checkSize(bytes: number): void {
-  if (bytes > LIMITS.backupBytes) {
+/** A backup that has passed every check. Its records must be restored or discarded. */
+export interface CheckedBackup {
+  createdAt: string;
+  records: StagedRecords;
+  /** Each logo's PNG in base64, under its name. */
+  logos: Record<string, string>;
+}
+
+function checkSize({ size }: ReadableFile): void {
+  if (size > LIMITS.backupBytes) {
     throw new AppError('backupTooLarge', String(LIMITS.backupBytes / 1e6));
   }
 }
 
-/** A logo whose file is lost or damaged is left out: it must not cost the user the whole backup. */
-async function collectLogos({ device }: Dependencies, data: AllRecords): Promise<Backup['logos']> {
-  const logos: Backup['logos'] = {};
-  for (const name of listLogoNames(data)) {
-    const png = await device.logos.read(name);
-    if (png && (await device.hasher.hashBase64(png)) === name) logos[name] = png;
-  }
-  for (const style of listTemplateStyles(data)) {
-    if (style.logoPath && !logos[style.logoPath]) style.logoPath = null;
-  }
-  return logos;
-}
-
-/** Makes a backup file, and puts it through the checks of a restore. */
-export async function createBackup(deps: Dependencies, onProgress: OnProgress): Promise<TextFile> {
-  const { hasher } = deps.device;
-  const now = deps.now();
-  const data = await deps.store.readAll((fraction) => onProgress(fraction / 2));
-  const logos = await collectLogos(deps, data);
-  const text = await writeBackup({ createdAt: now.toISOString(), data, logos }, hasher);
-  try {
-    checkSize(new TextEncoder().encode(text).length);
-    await readBackup(text, hasher, scaleProgress(onProgress, 0.6, 1));
-  } catch (error) {
-    throw error instanceof AppError ? new AppError('backupNotMade', '', error) : error;
-  }
-  const stamp = `${toDay(now)}-${padTwoDigits(now.getHours())}${padTwoDigits(now.getMinutes())}`;
-  return { name: createFileName(t('backup.fileName'), stamp, 'json'), kind: 'json', text };
-}
-
-export async function checkBackup(deps: Dependencies, file: PickedFile, onProgress: OnProgress) {
-  checkSize(file.size);
-  const text = await wrapErrors('backupUnreadable', () => file.text());
-  return readBackup(text, deps.device.hasher, scaleProgress(onProgress, 0, 1));
-}
-
-export const restoreBackup = (
+export async function createBackup(
   deps: Dependencies,
-  backup: Backup,
   onProgress: OnProgress,
-): Promise<void> =>
-  withLogos(deps, backup.logos, () => deps.store.replaceAll(backup.data, onProgress));
+): Promise<BackupFile> {
+  const { store, device } = deps;
+  const now = deps.now();
+  const createdAt = now.toISOString();
+  const content = await fillTempFile(await device.createTempFile(), async (file) => {
+    await store.readSnapshot((snapshot) => {
+      const source = { createdAt, snapshot, readLogo: device.logos.read };
+      return writeBackup(source, file, device.hasher, onProgress);
+    });
+    checkSize(file);
+  }).catch((error: unknown) => {
+    const isRefusal = error instanceof AppError && error.code.startsWith('backup');
+    throw isRefusal ? new AppError('backupNotMade', '', error) : error;
+  });
+  const stamp = `${toDay(now)}-${padTwoDigits(now.getHours())}${padTwoDigits(now.getMinutes())}`;
+  const name = createFileName(t('backup.fileName'), stamp, 'json');
+  return { name, kind: 'json', content, createdAt };
+}
+
+/** Runs every check, and leaves the records in a file beside the live one, which is not touched. */
+export async function checkBackup(
+  { store, device }: Dependencies,
+  file: ReadableFile,
+  onProgress: OnProgress,
+): Promise<CheckedBackup> {
+  checkSize(file);
+  const scratch = await device.createTempFile();
+  let records: StagedRecords | undefined;
+  try {
+    return await wrapErrors('backupUnreadable', async () => {
+      const backup = await readBackup(file, scratch, device.hasher, onProgress);
+      records = await store.stageRecords(backup);
+      return { createdAt: backup.createdAt, records, logos: await backup.finish() };
+    });
+  } catch (error) {
+    await records?.discard();
+    throw error;
+  } finally {
+    scratch.delete();
+  }
+}
+
+/** Notes that a backup of this time holds the records. Failing to costs only an early reminder. */
+export const recordBackup = ({ device }: Dependencies, createdAt: string): Promise<void> =>
+  device.preferences.write({ lastBackupAt: createdAt }).catch(() => undefined);
+
+export async function restoreBackup(deps: Dependencies, backup: CheckedBackup): Promise<void> {
+  await withLogos(deps, backup.logos, backup.records.commit);
+  // The clock of the device that made it may have been ahead.
+  const now = deps.now().toISOString();
+  await recordBackup(deps, backup.createdAt < now ? backup.createdAt : now);
+}

@@ -1,11 +1,10 @@
 import { AppError, getErrorMessage } from '../domain/errors';
 import type { Dependencies } from './dependencies';
 
-/** The records go in one transaction. Each file is then tried, whatever became of the others. */
+/** The records go at once, with their file. Each other file is then tried, whatever became of the others. */
 export async function deleteAllData({ store, device }: Dependencies): Promise<void> {
   await store.eraseAll();
   const results = await Promise.allSettled([
-    store.compact(),
     device.logos.keepOnly([]),
     device.sharer.clear(),
     device.preferences.clear(),

@@ -1,58 +1,80 @@
-import { formatCsv } from '../documents/csv';
+import { formatCsvHeader, formatCsvRows, type CsvRows } from '../documents/csv';
 import { createFileName } from '../documents/fileName';
+import type { OnProgress } from '../domain/bulkStore';
 import { toDay } from '../domain/day';
-import { AppError } from '../domain/errors';
-import type { ReceiptWithLines } from '../domain/receipt';
+import { AppError, requireRecord } from '../domain/errors';
+import { encodeText, fillTempFile } from '../domain/files';
 import type { ReceiptFilter } from '../domain/records';
+import type { ReceiptWithHistory } from '../domain/store';
 import { t } from '../i18n';
 import type { TextFile } from '../native/files/types';
-import { sleep, type Dependencies } from './dependencies';
-import { loadReceipt, sendPdf } from './pdf';
+import type { Dependencies } from './dependencies';
 
-// A share sheet covers the screen, so this is the user's chance to tap Stop.
-const BETWEEN_FILES_MS = 800;
+// A page of ordinary receipts takes some tens of milliseconds where there is no JIT.
+const RECEIPTS_PER_PAGE = 200;
 
-export async function createReceiptCsv(deps: Dependencies, id: string): Promise<TextFile> {
-  const receipt = await loadReceipt(deps, id);
-  const name = createFileName(t('common.receipt'), receipt.number, 'csv');
-  return { name, kind: 'csv', text: formatCsv([receipt]) };
+type Pages = AsyncIterable<ReceiptWithHistory[]> | ReceiptWithHistory[][];
+
+/** Refuses an export that is not allowed or would be empty, and gives its size. */
+export async function countExport({ store }: Dependencies, filter: ReceiptFilter): Promise<number> {
+  if (!(await store.getSettings()).isPro) throw new AppError('proOnly');
+  const total = await store.countReceipts(filter);
+  if (total === 0) throw new AppError('nothingToExport');
+  return total;
 }
 
-async function readBatch(
+export async function* readReceiptPages(
   { store }: Dependencies,
   filter: ReceiptFilter,
-): Promise<ReceiptWithLines[]> {
-  if (!(await store.getSettings()).isPro) throw new AppError('proOnly');
-  const receipts = await store.readReceipts(filter, -1);
-  if (receipts.length === 0) throw new AppError('nothingToExport');
-  return receipts;
+  size = RECEIPTS_PER_PAGE,
+): AsyncIterable<ReceiptWithHistory[]> {
+  let page = await store.readReceipts(filter, size);
+  while (page.length === size) {
+    yield page;
+    page = await store.readReceipts(filter, size, page[size - 1]);
+  }
+  yield page;
 }
 
-export async function createBatchCsv(deps: Dependencies, filter: ReceiptFilter): Promise<TextFile> {
+export function createExportName(deps: Dependencies, filter: ReceiptFilter, extension: string) {
   const label = filter.from && filter.to ? `${filter.from} ${filter.to}` : toDay(deps.now());
-  const name = createFileName(t('exports.fileName'), label, 'csv');
-  return { name, kind: 'csv', text: formatCsv(await readBatch(deps, filter)) };
+  return createFileName(t('exports.fileName'), label, extension);
 }
 
-export interface BatchProgress {
-  current: number;
-  total: number;
+async function writeCsv(
+  { store, device }: Dependencies,
+  name: string,
+  pages: Pages,
+  rows: CsvRows,
+  onPage?: (size: number) => void,
+): Promise<TextFile> {
+  const { taxName } = await store.getSettings();
+  const content = await fillTempFile(await device.createTempFile(), async (file) => {
+    await file.append(encodeText(formatCsvHeader(rows)));
+    for await (const page of pages) {
+      await file.append(encodeText(page.map((it) => formatCsvRows(it, rows, taxName)).join('')));
+      onPage?.(page.length);
+    }
+  });
+  return { name, kind: 'csv', content };
 }
 
-/** Shares each PDF in turn, and says how far it got. */
-export async function sharePdfs(
+export async function createReceiptCsv(deps: Dependencies, id: string): Promise<TextFile> {
+  const receipt = requireRecord(await deps.store.getReceipt(id));
+  const name = createFileName(t('common.receipt'), receipt.number, 'csv');
+  return writeCsv(deps, name, [[receipt]], 'items');
+}
+
+export async function createBatchCsv(
   deps: Dependencies,
   filter: ReceiptFilter,
-  onProgress: (progress: BatchProgress) => void,
-  stop: AbortSignal,
-): Promise<BatchProgress> {
-  const receipts = await readBatch(deps, filter);
-  const total = receipts.length;
-  for (const [done, receipt] of receipts.entries()) {
-    onProgress({ current: done + 1, total });
-    if (done > 0) await sleep(BETWEEN_FILES_MS);
-    if (stop.aborted) return { current: done, total };
-    await sendPdf(deps, receipt, 'share');
-  }
-  return { current: total, total };
+  rows: CsvRows,
+  onProgress: OnProgress,
+): Promise<TextFile> {
+  const total = await countExport(deps, filter);
+  let done = 0;
+  const name = createExportName(deps, filter, 'csv');
+  return writeCsv(deps, name, readReceiptPages(deps, filter), rows, (size) =>
+    onProgress(Math.min((done += size) / total, 1)),
+  );
 }

@@ -6,10 +6,14 @@ import type { Dependencies } from './dependencies';
 import { sweepLogos } from './logos';
 import { withShareLock } from './shareLock';
 
+// The app that a file was shared with may go on uploading it long after the share sheet closes.
+const SHARED_FILES_KEPT_MS = 24 * 3_600_000;
+
 export function createDependencies(device: Device, onChange: () => unknown): Dependencies {
   const region = getRegionDefaults(device.region);
   const now = () => new Date();
-  const store = openStore(device.openDatabase(), { now, newId: device.newId, region }, onChange);
+  const environment = { now, newId: device.newId, region, readLastKnown: device.preferences.read };
+  const store = openStore(device.databases, environment, onChange);
   return {
     store,
     now,
@@ -20,4 +24,7 @@ export function createDependencies(device: Device, onChange: () => unknown): Dep
 
 /** Removes what earlier runs left behind. Whatever fails is tried again at the next launch. */
 export const removeLeftoverFiles = (deps: Dependencies): Promise<unknown> =>
-  Promise.allSettled([deps.device.sharer.clear(), sweepLogos(deps)]);
+  Promise.allSettled([
+    deps.device.sharer.clear(new Date(deps.now().getTime() - SHARED_FILES_KEPT_MS)),
+    sweepLogos(deps),
+  ]);

@@ -15,7 +15,12 @@ export function withShareLock(sharer: FileSharer): FileSharer {
   }
   return {
     ...sharer,
-    sendText: (file, to) => runLocked(() => sharer.sendText(file, to)),
+    async sendText(file, to) {
+      const result = await runLocked(() => sharer.sendText(file, to));
+      file.onSent?.(result);
+      return result;
+    },
+    pickFolder: () => runLocked(sharer.pickFolder),
     sendPages: (pages, to) => runLocked(() => sharer.sendPages(pages, to)),
   };
 }

@@ -1,17 +1,24 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useSettings } from '../context/queries';
+import { useSettings, useStoreQuery } from '../context/queries';
 import { useServices } from '../context/services';
 import { removeLeftoverFiles } from '../services/launch';
 
 /** What goes on behind the screens once the database is open. */
 export function BackgroundTasks() {
   const services = useServices();
-  const { theme } = useSettings();
+  const { theme, isPro } = useSettings();
   const { preferences } = services.device;
+  const { data: hasReceipts } = useStoreQuery(
+    ['hasReceipts'],
+    async (store) => (await store.countChanges(null, 1)).receipts > 0,
+  );
 
-  // The web page's background and the failure screen need the theme without the database.
-  useEffect(() => void preferences.write({ theme }).catch(console.warn), [preferences, theme]);
+  // These are needed where the database is not open yet, or is damaged or gone.
+  useEffect(() => {
+    const known = hasReceipts === undefined ? {} : { hasReceipts };
+    preferences.write({ theme, isPro, ...known }).catch(console.warn);
+  }, [preferences, theme, isPro, hasReceipts]);
 
   // The store is asked about Pro at launch, on each return to the app, and when it calls.
   useEffect(() => {

@@ -6,7 +6,7 @@ test('starting over keeps the Store, and a double tap on "Try again" reopens it 
   const openDatabase = vi.fn().mockRejectedValue(new Error('I/O error'));
   const start = createLauncher({
     region: US,
-    openDatabase,
+    databases: { open: openDatabase },
     sharer: {},
     preferences: { read: vi.fn() },
   });

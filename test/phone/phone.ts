@@ -1,15 +1,22 @@
-import { DatabaseSync } from 'node:sqlite';
 import { US } from '../support/receipts';
+import { createDatabaseFolder } from '../support/sqlite';
 import { createStoreDouble } from '../support/storeDouble';
 
 /** The state of the phone that the doubles of Expo's modules share, and what they were asked. */
-export const phone = {};
+export const phone = {
+  /** The live database, which a restore or a wipe replaces. */
+  get database() {
+    return phone.databases.getLive();
+  },
+};
 
 export function resetPhone() {
   Object.assign(phone, {
-    database: new DatabaseSync(':memory:'),
+    databases: createDatabaseFolder(),
+    openDatabases: new Set(),
     opening: Promise.resolve(),
     files: new Map(),
+    modified: new Map(),
     folders: new Set(['file:///cache', 'file:///documents']),
     region: US,
     store: createStoreDouble(),
@@ -18,8 +25,11 @@ export function resetPhone() {
     pickedText: null,
     pickedImage: null,
     pickedFolder: 'content://tree/receipts',
+    foldersPicked: 0,
     beforeSql: () => undefined,
     beforeWrite: () => undefined,
+    /** A promise that each read of a piece of a file waits for. */
+    reading: undefined,
   });
 }
 

@@ -35,5 +35,5 @@ export async function createStockedDeps(options = {}) {
     discountValue: 3000,
     currency: 'EUR',
   });
-  return { ...deps, paid, draft };
+  return Object.assign(deps, { paid, draft });
 }

@@ -10,6 +10,12 @@ export type Migration = (sql: Sql) => Promise<void>;
 export const MIGRATIONS: readonly Migration[] = [createVersion1, upgradeToVersion2];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+/** It is 0 for a file that holds no records yet. */
+export async function readVersion(sql: Sql): Promise<number> {
+  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
 /**
  * Brings the schema up to date in one transaction, and leaves foreign keys on. `finish` runs in that
  * transaction too, and is told the version that the file had, which is 0 for a new one.
@@ -19,8 +25,7 @@ export async function migrate(
   finish: (from: number) => Promise<void>,
   steps = MIGRATIONS,
 ): Promise<void> {
-  const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version');
-  const from = row?.user_version ?? 0;
+  const from = await readVersion(sql);
   if (from > steps.length) throw new AppError('databaseNewer');
   if (from < steps.length) {
     // With the keys on, rebuilding a table deletes its children. A transaction can't switch them.

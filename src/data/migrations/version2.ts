@@ -57,7 +57,8 @@ const INDEXES = `
   CREATE INDEX receiptsByDate ON receipts
     (issueDate, createdAt, id, status, total, currency, customerId, paymentMethod, phoneKey, searchText);
   DROP INDEX lineItemsByName;
-  CREATE INDEX lineItemsByName ON lineItems (itemKey, description);`;
+  CREATE INDEX lineItemsByName ON lineItems (itemKey, description);
+  CREATE INDEX receiptsByChange ON receipts (updatedAt);`;
 
 async function fillPhoneKeys(sql: Sql, table: string, phone: string): Promise<void> {
   const rows = await sql.all<{ seq: number; phone: string }>(

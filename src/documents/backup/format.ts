@@ -1,56 +1,69 @@
-import type { RecordCounts } from '../../domain/bulkStore';
-import type { AllRecords } from '../../domain/records';
+import { encodeText, type Chunks } from '../../domain/files';
+import type { ListName, RecordTypes, TemplateStyle } from '../../domain/records';
 
 export const BACKUP_FORMAT = 'receipt-backup';
 export const BACKUP_VERSION = 2;
 
-export interface Backup {
-  createdAt: string;
-  data: AllRecords;
-  /** Each logo's PNG in base64, under its name. */
-  logos: Record<string, string>;
-}
+/** The lists whose lengths the file states. */
+export const COUNTED_LISTS = ['receipts', 'customers', 'templates'] as const;
 
 /** SHA-256 in lower-case hex. */
 export interface Hasher {
-  hashText(text: string): Promise<string>;
+  hashChunks(chunks: Chunks): Promise<string>;
   hashBase64(base64: string): Promise<string>;
 }
 
-function withSortedKeys(_key: string, value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  const sorted: Record<string, unknown> = {};
-  for (const key of Object.keys(value).sort()) sorted[key] = value[key as keyof typeof value];
+export type JsonObject = Partial<Record<string, unknown>>;
+
+export const isJsonObject = (value: unknown): value is JsonObject =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+export const toJsonObject = (value: unknown): JsonObject => (isJsonObject(value) ? value : {});
+
+function sortKeys(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(sortKeys);
+  const sorted: JsonObject = {};
+  if (!isJsonObject(value)) return value;
+  for (const key of Object.keys(value).sort()) {
+    const member = value[key];
+    sorted[key] = typeof member === 'object' ? sortKeys(member) : member;
+  }
   return sorted;
 }
 
 /** Sorted keys and no spaces, so that the checksum survives an editor's reformatting. */
-export const toCanonicalJson = (value: unknown): string => JSON.stringify(value, withSortedKeys);
+export const toCanonicalJson = (value: unknown): string => JSON.stringify(sortKeys(value));
 
-export const countRecords = ({ receipts, customers, templates }: AllRecords): RecordCounts => ({
-  receipts: receipts.length,
-  customers: customers.length,
-  templates: templates.length,
-});
+/** A page is a stretch of a list in canonical JSON, with a comma before each of its records. */
+export const encodePage = (records: unknown[]) =>
+  encodeText(`,${toCanonicalJson(records).slice(1, -1)}`);
 
-export const listTemplateStyles = ({ templates, receipts }: AllRecords) => [
-  ...templates,
-  ...receipts.flatMap(({ templateSnapshot }) => templateSnapshot ?? []),
-];
+export const decodePage = (page: Uint8Array) =>
+  JSON.parse(`[${new TextDecoder().decode(page).slice(1)}]`) as unknown[];
 
-export const listLogoNames = (data: AllRecords): string[] => [
-  ...new Set(listTemplateStyles(data).flatMap(({ logoPath }) => logoPath ?? [])),
-];
+/** The canonical JSON of `data`, which is what the checksum is of. Its lists come as pages. */
+export async function* encodeData(values: JsonObject, lists: Map<string, Chunks>): Chunks {
+  const keys = [...new Set([...Object.keys(values), ...lists.keys()])].sort();
+  yield encodeText('{');
+  for (const [index, key] of keys.entries()) {
+    const label = `${index > 0 ? ',' : ''}${JSON.stringify(key)}:`;
+    const pages = lists.get(key);
+    yield encodeText(label + (pages ? '[' : toCanonicalJson(values[key])));
+    if (!pages) continue;
+    let isFirst = true;
+    for await (const page of pages) {
+      yield isFirst ? page.slice(1) : page;
+      isFirst = false;
+    }
+    yield encodeText(']');
+  }
+  yield encodeText('}');
+}
 
-export async function writeBackup({ createdAt, data, logos }: Backup, hasher: Hasher) {
-  const body = toCanonicalJson(data);
-  const head = JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    createdAt,
-    counts: countRecords(data),
-    checksum: await hasher.hashText(body),
+/** The parts of these records that can name a logo. */
+export function listTemplateStyles(records: RecordTypes[ListName][]): TemplateStyle[] {
+  return records.flatMap((record) => {
+    if ('logoPath' in record) return record;
+    return ('templateSnapshot' in record && record.templateSnapshot) || [];
   });
-  // The data is spliced in as it was hashed, which spares serialising it twice.
-  return `${head.slice(0, -1)},"data":${body},"logos":${JSON.stringify(logos)}}`;
 }

@@ -24,6 +24,10 @@ export const errors = {
     'Your records are deleted, but some files could not be cleared ({{detail}}). Delete all data again.',
   databaseNewer:
     'Your records were saved by a newer version of Sales Receipt. Update the app to open them. Nothing was changed.',
+  databaseDamaged:
+    'The file that holds your records is damaged. Restore a backup to get them back, or delete all data to start again.',
+  databaseMissing:
+    'The file that held your receipts is gone from this device. Restore a backup to get them back, or delete all data to start again.',
   databaseUnreadable:
     'Your records could not be opened ({{detail}}). Nothing was deleted. Check that storage isn’t full, then try again.',
   openElsewhere: 'Sales Receipt is open in another tab or window. Close that one, then try again.',
@@ -31,6 +35,8 @@ export const errors = {
   printTimeout: 'Making the PDF took too long. Try again.',
   shareFailed: 'The file could not be shared ({{detail}}). Try again.',
   busy: 'Another file is still being shared. Finish that first.',
+  stopped: 'Stopped.',
+  tooManyForPdf: 'One PDF holds at most {{detail}} receipts. Choose fewer, such as one month.',
   nothingToExport: 'No receipts match, so there is nothing to export.',
   photosDenied:
     'Sales Receipt needs access to the photo that you pick, to print it as your logo. Allow it in your phone’s settings.',

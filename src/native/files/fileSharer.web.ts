@@ -1,6 +1,5 @@
 import type { ReceiptPages } from '../../documents/pdf/renderReceipt';
 import { wrapErrors } from '../../domain/errors';
-import { FILE_TYPES } from './fileTypes';
 import type { FileSharer } from './types';
 
 // Both are kept until the next one is made, because some browsers go on reading them.
@@ -33,11 +32,12 @@ async function printAlone({ html, fileName }: ReceiptPages): Promise<void> {
 
 export const fileSharer: FileSharer = {
   savesSeparately: false,
+  pickFolder: () => Promise.resolve(null),
 
-  sendText: ({ name, kind, text }) =>
+  sendText: ({ name, content }) =>
     wrapErrors('fileFailed', () => {
       URL.revokeObjectURL(downloadUrl);
-      downloadUrl = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[kind].mimeType }));
+      downloadUrl = content.getUri();
       Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
       return 'handed' as const;
     }),

@@ -1,4 +1,5 @@
 import type { ReceiptPages } from '../../documents/pdf/renderReceipt';
+import type { ReadableFile, TempFile } from '../../domain/files';
 
 export type ShareTarget = 'share' | 'save';
 /** A share sheet never says whether anything was sent, so that is only `handed`. */
@@ -7,19 +8,27 @@ export type ShareResult = 'handed' | 'saved' | 'cancelled';
 export interface TextFile {
   name: string;
   kind: 'csv' | 'json';
-  text: string;
+  content: TempFile;
+  /** Hears how the sending ended. */
+  onSent?(result: ShareResult): void;
+}
+
+export interface PickedFolder {
+  uri: string;
 }
 
 export interface FileSharer {
   /** False where saving and sharing open the same thing. */
   savesSeparately: boolean;
   sendText(file: TextFile, to: ShareTarget): Promise<ShareResult>;
-  sendPages(pages: ReceiptPages, to: ShareTarget | 'print'): Promise<ShareResult>;
-  /** Removes every PDF, export and picked file that was left in the cache. */
-  clear(): Promise<void>;
+  sendPages(pages: ReceiptPages, to: ShareTarget | 'print' | PickedFolder): Promise<ShareResult>;
+  /** For saving many files with one question. Null after a cancel, and unless `savesSeparately`. */
+  pickFolder(): Promise<PickedFolder | null>;
+  /** Removes the PDFs, exports and picked files in the cache, but for those shared since then. */
+  clear(keepSharedSince?: Date): Promise<void>;
 }
 
-export interface PickedFile {
-  size: number;
-  text(): Promise<string>;
+export interface PickedFile extends ReadableFile {
+  /** Removes the app's copy of it, and never fails. */
+  release(): void;
 }

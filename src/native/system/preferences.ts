@@ -1,9 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { THEMES } from '../../domain/records';
+import { THEMES, timestampSchema } from '../../domain/records';
 import type { Preferences, PreferenceStore } from './types';
 
 // public/index.html reads "theme" too.
-const KEYS: (keyof Preferences)[] = ['hasSeenDisclaimer', 'theme'];
+const KEYS: (keyof Preferences)[] = [
+  'hasSeenDisclaimer',
+  'theme',
+  'isPro',
+  'hasReceipts',
+  'lastBackupAt',
+  'reminderDismissedAt',
+];
+
+const parseTimestamp = (text: unknown) => timestampSchema.safeParse(text).data ?? null;
 
 export const preferences: PreferenceStore = {
   async read() {
@@ -12,9 +21,13 @@ export const preferences: PreferenceStore = {
     return {
       hasSeenDisclaimer: stored.hasSeenDisclaimer === 'true',
       theme: THEMES.find((theme) => theme === stored.theme) ?? 'system',
+      isPro: stored.isPro === 'true',
+      hasReceipts: stored.hasReceipts === 'true',
+      lastBackupAt: parseTimestamp(stored.lastBackupAt),
+      reminderDismissedAt: parseTimestamp(stored.reminderDismissedAt),
     };
   },
   write: (change) =>
     AsyncStorage.multiSet(Object.entries(change).map(([key, value]) => [key, String(value)])),
-  clear: () => AsyncStorage.multiRemove(KEYS),
+  clear: () => AsyncStorage.multiRemove(KEYS.filter((key) => key !== 'isPro')),
 };

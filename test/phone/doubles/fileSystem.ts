@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { coded, phone } from '../phone';
 
 // Follows expo-file-system: parts are joined as a path, and most calls throw on the unexpected.
@@ -7,6 +8,36 @@ const getParent = (uri) => uri.slice(0, uri.lastIndexOf('/'));
 
 function must(condition, message) {
   if (!condition) throw new Error(message);
+}
+
+function put(uri, bytes) {
+  phone.files.set(uri, bytes);
+  phone.modified.set(uri, Date.now());
+}
+
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w', Append: 'wa' };
+
+class FileHandle {
+  isOpen = true;
+  constructor(uri, mode) {
+    Object.assign(this, { uri, mode, offset: mode === 'wa' ? phone.files.get(uri).length : 0 });
+  }
+  async readBytes(length) {
+    await phone.reading;
+    must(this.isOpen && this.mode === 'r', 'Unable to read from a file handle');
+    const bytes = phone.files.get(this.uri).subarray(this.offset, this.offset + length);
+    this.offset += bytes.length;
+    return new Uint8Array(bytes);
+  }
+  async writeBytes(bytes) {
+    await phone.beforeWrite(this.uri);
+    must(this.isOpen && this.mode !== 'r', 'Unable to write to a file handle');
+    put(this.uri, Buffer.concat([phone.files.get(this.uri).subarray(0, this.offset), bytes]));
+    this.offset += bytes.length;
+  }
+  close() {
+    this.isOpen = false;
+  }
 }
 
 class Entry {
@@ -25,14 +56,28 @@ export class File extends Entry {
   get size() {
     return phone.files.get(this.uri)?.length ?? 0;
   }
-  create({ overwrite = false } = {}) {
+  get lastModified() {
+    return this.exists ? phone.modified.get(this.uri) : null;
+  }
+  open(mode) {
+    must(this.exists, 'The file does not exist');
+    return new FileHandle(this.uri, mode);
+  }
+  async digest(algorithm) {
+    must(algorithm === 'SHA-256', 'Unsupported digest algorithm');
+    return createHash('sha256')
+      .update(await this.bytes())
+      .digest('hex');
+  }
+  create({ overwrite = false, intermediates = false } = {}) {
+    if (intermediates) phone.folders.add(getParent(this.uri));
     must(phone.folders.has(getParent(this.uri)), 'The parent folder does not exist');
     must(overwrite || !this.exists, 'The file already exists');
-    phone.files.set(this.uri, Buffer.alloc(0));
+    put(this.uri, Buffer.alloc(0));
   }
   async write(content, { encoding = 'utf8' } = {}) {
     phone.beforeWrite(this.uri);
-    phone.files.set(this.uri, Buffer.from(content, encoding));
+    put(this.uri, Buffer.from(content, encoding));
   }
   async bytes() {
     must(this.exists, 'The file does not exist');
@@ -54,8 +99,14 @@ export class File extends Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
-    if (!phone.pickedFolder)
-      throw coded('ERR_PICKER_CANCELLED', 'The file picker was cancelled by the user');
+    // Android makes the code from the exception's class name, which a release build minifies.
+    if (!phone.pickedFolder) {
+      throw coded(
+        'ERR_A',
+        "Call to function 'FileSystem.pickDirectoryAsync' has been rejected.\n→ Caused by: The file picker was cancelled by the user",
+      );
+    }
+    phone.foldersPicked++;
     phone.folders.add(phone.pickedFolder);
     return new Directory(phone.pickedFolder);
   }
@@ -69,7 +120,10 @@ export class Directory extends Entry {
     phone.folders.add(this.uri);
   }
   createFile(name, mimeType) {
-    const file = new File(this, name);
+    // Android's document provider numbers a name that is taken.
+    let file = new File(this, name);
+    for (let copy = 1; file.exists; copy++)
+      file = new File(this, name.replace(/(?=\.\w+$)/, ` (${copy})`));
     file.create();
     phone.createdType = mimeType;
     return file;
@@ -97,6 +151,6 @@ export const Paths = {
 export function cached(folder, content) {
   const uri = `file:///cache/${folder}/${crypto.randomUUID()}`;
   phone.folders.add(getParent(uri));
-  phone.files.set(uri, Buffer.from(content));
+  put(uri, Buffer.from(content));
   return uri;
 }

@@ -5,7 +5,6 @@ jest.mock('expo-crypto', () => {
   return {
     randomUUID,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
-    digestStringAsync: async (name, text) => createHash(name).update(text).digest('hex'),
     digest: async (name, bytes) => new Uint8Array(createHash(name).update(bytes).digest()).buffer,
   };
 });
@@ -29,6 +28,7 @@ jest.mock('expo-sharing', () => ({
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => {
     const { pickedText } = require('../phone').phone;
+    // The native answer to a cancel has no assets, on either phone.
     if (pickedText === null) return { canceled: true, assets: null };
     if (require('react-native').Platform.OS === 'ios') {
       require('../phone').phone.files.set('file:///tmp/Inbox', pickedText);
