@@ -86,12 +86,14 @@ export function createBulkMethods(
 
     eraseAll() {
       let isPro = false;
+      const readKept = () => Promise.resolve({ isPro, hasReceipts: false });
       return db.replace(
         async () => {
           isPro = await readIsPro();
           await removeAllFiles(files);
         },
-        () => openLiveDatabase(files, region, () => Promise.resolve({ isPro, hasReceipts: false })),
+        // With no journal file, the new one fits in the space that the old one left.
+        () => openLiveDatabase(files, region, readKept, { skipJournal: true }),
       );
     },
 

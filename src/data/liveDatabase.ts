@@ -19,16 +19,21 @@ export const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -64000;`;
 
-/** Opens the live file, or makes it. One that can't be read, or is newer, is left as it is. */
+/**
+ * Opens the live file, or makes it. One that can't be read, or is newer, is left as it is.
+ * `skipJournal` makes it with no journal file.
+ */
 export const openLiveDatabase = (
   files: DatabaseFiles,
   region: RegionDefaults,
   readLastKnown: () => Promise<LastKnown>,
+  { skipJournal = false } = {},
 ): Promise<Sql> =>
   wrapErrors('databaseUnreadable', async () => {
     const name = await findLiveFile(files);
     const sql = await files.open(name);
     await sql.exec(PRAGMAS);
+    if (skipJournal) await sql.exec('PRAGMA journal_mode = MEMORY');
     await migrate(sql, async (from) => {
       if (from > 0) return fillPrintSnapshots(sql, region.format);
       const { isPro, hasReceipts } = await readLastKnown();
@@ -39,6 +44,7 @@ export const openLiveDatabase = (
       ]);
       await templatesTable.insert(sql, STARTER_TEMPLATES);
     });
+    if (skipJournal) await sql.exec('PRAGMA journal_mode = DELETE');
     await removeOtherFiles(files, name);
     return sql;
   });

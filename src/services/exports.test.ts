@@ -44,6 +44,23 @@ test('a batch CSV holds all of the filtered list, read a page at a time', async 
   expect(reads.mock.settledResults.map(({ value }) => value.length)).toEqual([200, 16]);
 });
 
+test.each([[{ statuses: ['issued', 'paid', 'refunded'] }], [{ query: 'extra', minTotal: 10_000 }]])(
+  'with one row for each receipt, the Paid rows of %j add up to the takings',
+  async (criteria) => {
+    const filter = { ...EMPTY_FILTER, ...criteria };
+    const file = await createBatchCsv(busy, filter, 'receipts', noop);
+    const rows = parse(await readText(file), { bom: true, columns: true });
+    expect(rows).toHaveLength(await busy.store.countReceipts(filter));
+    const paid = rows.filter((row) => row.receipt_status === 'Paid');
+    const sums = ['USD', 'EUR'].map((currency) => {
+      const own = paid.filter((row) => row.receipt_currency === currency);
+      const total = own.reduce((sum, row) => sum + BigInt(row.receipt_total.replace('.', '')), 0n);
+      return { currency, count: own.length, total };
+    });
+    expect(sums).toEqual(await busy.store.getTakings(filter));
+  },
+);
+
 test('a batch needs Pro, and something to export', async () => {
   const exportAll = (deps) => createBatchCsv(deps, EMPTY_FILTER, 'items', noop);
   await expect(exportAll(await createTestDeps())).rejects.toMatchObject({ code: 'proOnly' });

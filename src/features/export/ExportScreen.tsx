@@ -1,22 +1,21 @@
-import xor from 'lodash/xor';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
-import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/Chips';
 import { FormDayRange, useZodForm } from '../../components/forms/hookForm';
 import { Notice } from '../../components/Notice';
 import { BottomBar, Page } from '../../components/Page';
 import { useStoreQuery } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
-import { useServices } from '../../context/services';
-import { toDay } from '../../domain/day';
+import { useToday } from '../../context/useToday';
+import { getPresetRange } from '../../domain/dayRanges';
 import { EMPTY_FILTER } from '../../domain/defaults';
 import { checkRangeOrder, dayRangeFields } from '../../domain/fields';
 import { STATUSES, type Status } from '../../domain/status';
 import { t } from '../../i18n';
 import { JobProgress } from '../backup';
 import { CsvActions, PdfActions } from './ExportActions';
+import { ExportSummary } from './ExportSummary';
 import { useExports } from './useExports';
 
 const rangeSchema = z.object(dayRangeFields).check(checkRangeOrder('from', 'to'));
@@ -34,11 +33,11 @@ const STATUS_CHOICES = STATUSES.map((value) => ({
 const SALES: Status[] = ['issued', 'paid', 'refunded'];
 
 export function ExportScreen({ route }: ScreenProps<'Export'>) {
-  const today = toDay(useServices().now());
+  const today = useToday();
   const exports = useExports();
   const [scope, setScope] = useState<'list' | 'range'>('list');
   const [statuses, setStatuses] = useState(SALES);
-  const { control } = useZodForm(rangeSchema, { from: `${today.slice(0, 8)}01`, to: today });
+  const { control } = useZodForm(rangeSchema, getPresetRange('thisMonth', today));
   const range = rangeSchema.safeParse(useWatch({ control })).data;
 
   const isValid = scope === 'list' || (range !== undefined && statuses.length > 0);
@@ -59,19 +58,17 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
         <>
           <FormDayRange control={control} testID="export" />
           <ChipGroup
-            label={t('exports.statuses')}
+            label={t('filter.status')}
             options={STATUS_CHOICES}
             value={statuses}
-            onSelect={(status) => setStatuses(xor(statuses, [status]))}
+            onSelect={(status) =>
+              setStatuses(STATUSES.filter((it) => statuses.includes(it) !== (it === status)))
+            }
           />
           {statuses.length === 0 && <Notice tone="error" text={t('exports.noStatus')} />}
         </>
       )}
-      {isValid && (
-        <AppText kind="strong" testID="export-count">
-          {t('exports.matching', { total: count ?? '' })}
-        </AppText>
-      )}
+      {isValid && <ExportSummary filter={filter} total={count} />}
       <CsvActions {...actions} />
       <PdfActions {...actions} />
     </Page>

@@ -19,6 +19,7 @@ import { EMPTY_FILTER } from '../../domain/defaults';
 import type { ReceiptFilter } from '../../domain/records';
 import type { ReceiptSummary } from '../../domain/store';
 import { t } from '../../i18n';
+import { BackupReminder, RestoreButton } from '../backup';
 import { hasCriteria, type Criteria } from './filterForm';
 import { FilterSheet } from './FilterSheet';
 import { ReceiptRow } from './ReceiptRow';
@@ -83,6 +84,7 @@ export function ReceiptList() {
   ) : (
     <EmptyState icon="receipt" title={t('list.emptyTitle')} body={t('list.emptyBody')}>
       <Button label={t('list.create')} onPress={create} />
+      <RestoreButton kind="plain" />
     </EmptyState>
   );
 
@@ -117,6 +119,7 @@ export function ReceiptList() {
         </Notice>
       )}
       <AllowanceBanner offersPro />
+      <BackupReminder />
     </>
   );
 

@@ -21,6 +21,7 @@ export const backupStrings = {
     lostOne: '1 receipt here is not in the backup, and would be deleted.',
     lostMany: '{{total}} receipts here are not in the backup, and would be deleted.',
     unreadable: 'The records here can’t be read. Any that are newer than the backup will be lost.',
+    noRoom: 'Storage is full. Free some space, then try again.',
     inBackup: 'Backup',
     here: 'Here now',
     unknown: 'Unknown',
