@@ -24,7 +24,7 @@ async function createTables(sql: Sql): Promise<string> {
 async function insertPage(sql: Sql, name: ListName, page: unknown[], before: number) {
   try {
     if (name !== 'receipts') return await LIST_TABLES[name].insert(sql, page as never[]);
-    await receiptsTable.insert(sql, await checkAgainstChildren(sql, page as Receipt[]));
+    await checkAgainstChildren(sql, page as Receipt[], (group) => receiptsTable.insert(sql, group));
   } catch (error) {
     const [, constraint] = /(UNIQUE|CHECK) constraint failed/.exec(getErrorMessage(error)) ?? [];
     if (!constraint) throw error;

@@ -10,8 +10,9 @@ import { t } from '../i18n';
 import type { TextFile } from '../native/files/types';
 import type { Dependencies } from './dependencies';
 
-// A page of ordinary receipts takes some tens of milliseconds where there is no JIT.
-const RECEIPTS_PER_PAGE = 200;
+// This many take some tens of milliseconds to write out where there is no JIT.
+const ROWS_PER_PAGE = 2000;
+const FIRST_PAGE_SIZE = 10;
 
 type Pages = AsyncIterable<ReceiptWithHistory[]> | ReceiptWithHistory[][];
 
@@ -23,17 +24,20 @@ export async function countExport({ store }: Dependencies, filter: ReceiptFilter
   return total;
 }
 
+/** A receipt can have 500 lines, so each page's size follows the lines of the page before. */
 export async function* readReceiptPages(
   { store }: Dependencies,
   filter: ReceiptFilter,
-  size = RECEIPTS_PER_PAGE,
 ): AsyncIterable<ReceiptWithHistory[]> {
-  let page = await store.readReceipts(filter, size);
-  while (page.length === size) {
+  let last: ReceiptWithHistory | undefined;
+  for (let size = FIRST_PAGE_SIZE; ;) {
+    const page = await store.readReceipts(filter, size, last);
     yield page;
-    page = await store.readReceipts(filter, size, page[size - 1]);
+    if (page.length < size) return;
+    last = page.at(-1);
+    const rows = page.reduce((sum, { lines }) => sum + lines.length + 2, 0);
+    size = Math.ceil((size * ROWS_PER_PAGE) / rows);
   }
-  yield page;
 }
 
 export function createExportName(deps: Dependencies, filter: ReceiptFilter, extension: string) {

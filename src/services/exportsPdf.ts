@@ -7,7 +7,6 @@ import { sleep, type Dependencies } from './dependencies';
 import { countExport, createExportName, readReceiptPages } from './exports';
 import { createSourceLoader } from './pdf';
 
-const RECEIPTS_PER_PAGE = 10;
 // A share sheet covers the screen, so this is the user's chance to tap Stop.
 const BETWEEN_SHEETS_MS = 800;
 
@@ -21,7 +20,7 @@ export type OnBatchProgress = (progress: BatchProgress) => void;
 
 async function* readSources(deps: Dependencies, filter: ReceiptFilter): AsyncIterable<PageSource> {
   const loadSource = await createSourceLoader(deps);
-  for await (const page of readReceiptPages(deps, filter, RECEIPTS_PER_PAGE)) {
+  for await (const page of readReceiptPages(deps, filter)) {
     for (const receipt of page) yield await loadSource(receipt);
   }
 }
