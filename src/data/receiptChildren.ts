@@ -1,48 +1,36 @@
-import { checkReceipt, type ReceiptChildren } from '../documents/backup/consistency';
-import { requireRecord } from '../domain/errors';
+import groupBy from 'lodash/groupBy';
+import { checkReceipt } from '../documents/backup/consistency';
 import type { ReceiptWithLines } from '../domain/receipt';
 import type { Receipt } from '../domain/records';
+import type { Status } from '../domain/status';
 import type { Sql } from '../native/database/types';
-import { selectValues } from './table';
+import { selectJson } from './table';
 
-// Only the fields that the check and the search need.
-const QUERY = `
-  SELECT json_object(
-    'lines', json((
-      SELECT json_group_array(json_object(
-        'description', description, 'quantityMilli', quantityMilli, 'unitPrice', unitPrice,
-        'untaxed', json(iif(untaxed, 'true', 'false')), 'lineTotal', lineTotal) ORDER BY position)
-      FROM lineItems WHERE receiptId = receipt.value)),
-    'history', json((
-      SELECT json_group_array(json_object('from', "from", 'to', "to") ORDER BY seq)
-      FROM statusEvents WHERE receiptId = receipt.value))
-  ) AS value
-  FROM json_each(?) AS receipt ORDER BY receipt.key`;
+// A receipt can have 500 lines, so those of a whole page can be too many for one stretch.
+const LINES_PER_QUERY = 2500;
 
-const LINES_PER_GROUP = 2500;
+// Only the fields that the check and the search need, after the receipt's place among the ids.
+type LineRow = [number, string, number, number, number, number];
+type EventRow = [place: number, seq: number, from: Status, to: Status];
 
-const encodeIds = (receipts: Receipt[]) => JSON.stringify(receipts.map(({ id }) => id));
+const LINES = `
+  SELECT json_array(ids.key, description, quantityMilli, unitPrice, untaxed, lineTotal) AS record
+  FROM json_each(?) AS ids CROSS JOIN lineItems ON receiptId = ids.value
+  ORDER BY ids.rowid, position LIMIT ${LINES_PER_QUERY}`;
+const EVENTS = `
+  SELECT json_array(ids.key, seq, "from", "to") AS record
+  FROM json_each(?) AS ids CROSS JOIN statusEvents ON receiptId = ids.value`;
 
-/** A receipt can have 500 lines, so a page of them can be too much to check in one stretch. */
-async function groupByLines(sql: Sql, receipts: Receipt[]): Promise<Receipt[][]> {
-  const counts = await selectValues<number>(
-    sql,
-    `SELECT (SELECT count(*) FROM lineItems WHERE receiptId = receipt.value) AS value
-     FROM json_each(?) AS receipt ORDER BY receipt.key`,
-    [encodeIds(receipts)],
-  );
-  const groups: Receipt[][] = [];
-  let lines = Infinity;
-  receipts.forEach((receipt, index) => {
-    if (lines >= LINES_PER_GROUP) {
-      groups.push([]);
-      lines = 0;
-    }
-    groups.at(-1)?.push(receipt);
-    lines += counts[index] ?? 0;
-  });
-  return groups;
-}
+const toLine = ([, description, quantityMilli, unitPrice, untaxed, lineTotal]: LineRow) => ({
+  description,
+  quantityMilli,
+  unitPrice,
+  untaxed: untaxed === 1,
+  lineTotal,
+});
+
+const toHistory = (events: EventRow[]) =>
+  events.sort((a, b) => a[1] - b[1]).map(([, , from, to]) => ({ from, to }));
 
 /** Checks each receipt against its stored lines and history, and hands them on with the lines. */
 export async function checkAgainstChildren(
@@ -50,13 +38,22 @@ export async function checkAgainstChildren(
   receipts: Receipt[],
   onChecked?: (group: ReceiptWithLines[]) => Promise<void>,
 ): Promise<void> {
-  for (const group of await groupByLines(sql, receipts)) {
-    const rows = await selectValues<string>(sql, QUERY, [encodeIds(group)]);
-    const checked = group.map((receipt, index) => {
-      const children = JSON.parse(requireRecord(rows[index])) as ReceiptChildren;
-      checkReceipt(receipt, children);
-      return { ...receipt, lines: children.lines };
+  for (let left = receipts; left.length > 0;) {
+    const ids = [JSON.stringify(left.map(({ id }) => id))];
+    const [lines, events] = await Promise.all([
+      selectJson<LineRow>(sql, LINES, ids),
+      selectJson<EventRow>(sql, EVENTS, ids),
+    ]);
+    // At the limit, the last receipt may have more lines, and is left for the next round.
+    const end = Math.max(lines[LINES_PER_QUERY - 1]?.[0] ?? left.length, 1);
+    const linesByPlace = groupBy(lines, ([place]) => place);
+    const eventsByPlace = groupBy(events, ([place]) => place);
+    const checked = left.slice(0, end).map((receipt, place) => {
+      const own = (linesByPlace[place] ?? []).map(toLine);
+      checkReceipt(receipt, { lines: own, history: toHistory(eventsByPlace[place] ?? []) });
+      return { ...receipt, lines: own };
     });
     await onChecked?.(checked);
+    left = left.slice(end);
   }
 }

@@ -57,24 +57,20 @@ export function defineTable<Row extends object, Written extends Row = Row>(
     );
 
   return {
-    async select(sql, clause, params) {
-      const rows = await sql.all<{ record: string }>(
-        `SELECT ${record} AS record FROM ${name} ${clause}`,
-        params,
-      );
-      return rows.map((row) => JSON.parse(row.record) as Row);
-    },
+    select: (sql, clause, params) =>
+      selectJson(sql, `SELECT ${record} AS record FROM ${name} ${clause}`, params),
     async *selectPages(sql) {
       const size = Math.ceil(VALUES_PER_PAGE / Math.max(fields.length, 4));
       for (let after = 0; ;) {
-        const [page] = await sql.all<{ records: string; last: number | null }>(
-          `SELECT json_group_array(${record} ORDER BY place) AS records, max(place) AS last
-           FROM (SELECT rowid AS place, * FROM ${name} WHERE rowid > ? ORDER BY rowid LIMIT ?)`,
+        const rows = await selectJson<[rowid: number, Row]>(
+          sql,
+          `SELECT '[' || rowid || ',' || ${record} || ']' AS record FROM ${name}
+           WHERE rowid > ? ORDER BY rowid LIMIT ?`,
           [after, size],
         );
-        if (page?.last == null) return;
-        after = page.last;
-        yield JSON.parse(page.records) as Row[];
+        if (rows.length > 0) yield rows.map(([, row]) => row);
+        if (rows.length < size) return;
+        after = rows[size - 1]?.[0] ?? after;
       }
     },
     async insert(sql, rows) {
@@ -94,6 +90,16 @@ export function defineTable<Row extends object, Written extends Row = Row>(
 /** The first column of each row, which the query must call `value`. */
 export async function selectValues<T>(sql: Sql, query: string, params?: SqlValue[]): Promise<T[]> {
   return (await sql.all<{ value: T }>(query, params)).map((row) => row.value);
+}
+
+/**
+ * Parses each row's JSON, which the query must call `record`. They cross as one text, which is far
+ * faster than a row at a time. SQLite keeps a subquery's order for an aggregate such as this.
+ */
+export async function selectJson<T>(sql: Sql, query: string, params?: SqlValue[]): Promise<T[]> {
+  const joined = `SELECT group_concat(record) AS value FROM (${query})`;
+  const [records] = await selectValues<string | null>(sql, joined, params);
+  return JSON.parse(`[${records ?? ''}]`) as T[];
 }
 
 /** `from` is all that follows `FROM`. */

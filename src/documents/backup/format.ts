@@ -20,10 +20,23 @@ export const isJsonObject = (value: unknown): value is JsonObject =>
 
 export const toJsonObject = (value: unknown): JsonObject => (isJsonObject(value) ? value : {});
 
+/** An array says no, and is left to `sortKeys`. */
+function isSorted(value: unknown): boolean {
+  if (!isJsonObject(value)) return !Array.isArray(value);
+  let last = '';
+  for (const key in value) {
+    const member = value[key];
+    if (key < last || (typeof member === 'object' && !isSorted(member))) return false;
+    last = key;
+  }
+  return true;
+}
+
 function sortKeys(value: unknown): unknown {
   if (Array.isArray(value)) return value.map(sortKeys);
+  // The records of a file that nobody has edited need no copy.
+  if (!isJsonObject(value) || isSorted(value)) return value;
   const sorted: JsonObject = {};
-  if (!isJsonObject(value)) return value;
   for (const key of Object.keys(value).sort()) {
     const member = value[key];
     sorted[key] = typeof member === 'object' ? sortKeys(member) : member;

@@ -11,6 +11,9 @@ export interface JobState {
 /** Throws `stopped` once the user has tapped Stop, or the screen has gone. */
 export type Report = (fraction: number, label?: string) => void;
 
+// A job reports thousands of times, and drawing the bar takes time from it.
+const REDRAW_MS = 500;
+
 /** Follows one long job at a time. */
 export function useProgress() {
   const [progress, setProgress] = useState<JobState | null>(null);
@@ -20,15 +23,14 @@ export function useProgress() {
   function track<T>(label: string, work: (report: Report) => Promise<T>, canStop = true) {
     isStopped.current = false;
     const stop = canStop ? () => void (isStopped.current = true) : undefined;
-    let shown: JobState = { label, fraction: 0, stop };
-    setProgress(shown);
+    setProgress({ label, fraction: 0, stop });
+    let shownAt = 0;
 
-    const report: Report = (exact, text = label) => {
+    const report: Report = (fraction, text = label) => {
       if (isStopped.current) throw new AppError('stopped');
-      // A job reports thousands of times, and the bar is drawn once for each percent.
-      const fraction = Math.floor(exact * 100) / 100;
-      if (fraction === shown.fraction && text === shown.label) return;
-      setProgress((shown = { label: text, fraction, stop }));
+      if (Math.abs(Date.now() - shownAt) < REDRAW_MS) return;
+      shownAt = Date.now();
+      setProgress({ label: text, fraction, stop });
     };
     return work(report).finally(() => setProgress(null));
   }
