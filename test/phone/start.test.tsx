@@ -50,6 +50,7 @@ test('a newer database gets a screen that says so, and is not reset', async () =
   phone.database.exec('PRAGMA user_version = 99');
   await app.restart();
   await app.seesText(/saved by a newer version/);
+  expect(screen.queryAllByTestId(/restore|delete-all/)).toEqual([]);
   phone.database.exec('PRAGMA user_version = 2');
   await app.tap('try-again');
   await app.sees('receipt-row', /Lena/);

@@ -28,7 +28,6 @@ jest.mock('expo-sharing', () => ({
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => {
     const { pickedText } = require('../phone').phone;
-    // The native answer to a cancel has no assets, on either phone.
     if (pickedText === null) return { canceled: true, assets: null };
     if (require('react-native').Platform.OS === 'ios') {
       require('../phone').phone.files.set('file:///tmp/Inbox', pickedText);
