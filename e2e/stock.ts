@@ -1,4 +1,4 @@
-import { buyPro } from '../test/acceptance';
+import { buyPro, restoreBackupText } from '../test/acceptance';
 import { createBackupText, createTestDeps } from '../test/support/dependencies';
 
 export async function goPro(app) {
@@ -7,13 +7,8 @@ export async function goPro(app) {
 }
 
 /** Gives the app the records of a deps, the way a user would: through a backup. */
-export async function restoreFrom(app, deps) {
-  await app.tap('tab-settings');
-  await app.picks('restore', await createBackupText(deps));
-  await app.tap('confirm');
-  await app.seesText('The backup was restored.');
-  await app.tap('tab-receipts');
-}
+export const restoreFrom = async (app, deps) =>
+  restoreBackupText(app, await createBackupText(deps));
 
 export async function stockWith(app, fill) {
   const deps = await createTestDeps({ isPro: true });

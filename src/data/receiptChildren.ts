@@ -13,10 +13,10 @@ const LINES_PER_QUERY = 2500;
 type LineRow = [number, string, number, number, number, number];
 type EventRow = [place: number, seq: number, from: Status, to: Status];
 
+// CROSS JOIN takes the ids in turn, and each one's lines come by their index, in order of position.
 const LINES = `
   SELECT json_array(ids.key, description, quantityMilli, unitPrice, untaxed, lineTotal) AS record
-  FROM json_each(?) AS ids CROSS JOIN lineItems ON receiptId = ids.value
-  ORDER BY ids.rowid, position LIMIT ${LINES_PER_QUERY}`;
+  FROM json_each(?) AS ids CROSS JOIN lineItems ON receiptId = ids.value LIMIT ${LINES_PER_QUERY}`;
 const EVENTS = `
   SELECT json_array(ids.key, seq, "from", "to") AS record
   FROM json_each(?) AS ids CROSS JOIN statusEvents ON receiptId = ids.value`;

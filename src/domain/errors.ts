@@ -72,6 +72,10 @@ export function requireRecord<T>(record: T | null | undefined): T {
 export const isAppError = (error: unknown, code: AppErrorCode): boolean =>
   error instanceof AppError && error.code === code;
 
+/** Whether a check of a backup, or of the records for one, failed. */
+export const isBackupRefusal = (error: unknown): boolean =>
+  error instanceof AppError && error.code.startsWith('backup');
+
 export const getErrorMessage = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 

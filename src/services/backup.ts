@@ -3,7 +3,7 @@ import { writeBackup } from '../documents/backup/writeBackup';
 import { createFileName } from '../documents/fileName';
 import type { OnProgress, StagedRecords } from '../domain/bulkStore';
 import { padTwoDigits, toDay } from '../domain/day';
-import { AppError, wrapErrors } from '../domain/errors';
+import { AppError, isBackupRefusal, wrapErrors } from '../domain/errors';
 import { fillTempFile, type ReadableFile } from '../domain/files';
 import { LIMITS } from '../domain/limits';
 import { t } from '../i18n';
@@ -43,8 +43,7 @@ export async function createBackup(
     });
     checkSize(file);
   }).catch((error: unknown) => {
-    const isRefusal = error instanceof AppError && error.code.startsWith('backup');
-    throw isRefusal ? new AppError('backupNotMade', '', error) : error;
+    throw isBackupRefusal(error) ? new AppError('backupNotMade', '', error) : error;
   });
   const stamp = `${toDay(now)}-${padTwoDigits(now.getHours())}${padTwoDigits(now.getMinutes())}`;
   const name = createFileName(t('backup.fileName'), stamp, 'json');

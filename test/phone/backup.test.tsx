@@ -33,7 +33,8 @@ test.each([
   app.goOffline();
   await damage();
   await app.picks('restore', shop);
-  await app.sees('restore-warning', /records here can’t be read/);
+  // The receipts' indexes can still be read where the database opens.
+  await app.sees('restore-warning', opens ? /1 receipt here/ : /records here can’t be read/);
   await app.tap('confirm');
   await app.seesText('The backup was restored.');
   await app.tap('tab-receipts');

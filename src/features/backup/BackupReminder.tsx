@@ -1,6 +1,6 @@
+import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { useStoreQuery } from '../../context/queries';
 import { useServices } from '../../context/services';
 import { useTask } from '../../context/useTask';
@@ -36,22 +36,23 @@ export function BackupReminder() {
     <>
       <JobStatus />
       {isDue && !progress && (
-        <Notice tone="quiet" testID="backup-reminder" text={text}>
-          <Row gap="xxs">
-            <Button
-              kind="plain"
-              label={t('backup.title')}
-              testID="backup-now"
-              onPress={() => start('backup')}
-            />
-            <IconButton
-              icon="close"
-              label={t('backup.remindLater')}
-              testID="backup-later"
-              onPress={dismiss}
-            />
-          </Row>
-        </Notice>
+        <Row gap="xxs">
+          <AppText kind="caption" color="textMuted" fill testID="backup-reminder">
+            {text}
+          </AppText>
+          <Button
+            kind="plain"
+            label={t('backup.title')}
+            testID="backup-now"
+            onPress={() => start('backup')}
+          />
+          <IconButton
+            icon="close"
+            label={t('backup.remindLater')}
+            testID="backup-later"
+            onPress={dismiss}
+          />
+        </Row>
       )}
     </>
   );

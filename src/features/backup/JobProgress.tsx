@@ -1,16 +1,32 @@
+import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Progress } from '../../components/Notice';
 import { t } from '../../i18n';
 import type { JobState } from './useProgress';
 
-export const JobProgress = ({ job, stopID }: { job: JobState; stopID: string }) => (
-  <Row>
-    <Column fill>
-      <Progress label={job.label} fraction={job.fraction} />
-    </Column>
-    {job.stop && (
-      <Button kind="plain" label={t('exports.stop')} testID={stopID} onPress={job.stop} />
-    )}
-  </Row>
-);
+const DOUBLE_TAP_MS = 400;
+
+export function JobProgress({ job, stopID }: { job: JobState; stopID: string }) {
+  // Stop can appear under the thumb that started the job.
+  const [isNew, setNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Row>
+      <Column fill>
+        <Progress label={job.label} fraction={job.fraction} />
+      </Column>
+      <Button
+        kind="plain"
+        label={t('exports.stop')}
+        testID={stopID}
+        disabled={isNew || !job.stop}
+        onPress={() => job.stop?.()}
+      />
+    </Row>
+  );
+}

@@ -4,13 +4,13 @@ import { Column } from '../../components/Layout';
 import { t } from '../../i18n';
 import { JobStatus, useDataJobs } from './dataJobs';
 
-export function RestoreButton({ kind }: { kind: 'filled' | 'plain' }) {
+export function RestoreButton({ isMain }: { isMain?: boolean }) {
   const { start } = useDataJobs();
   return (
     <Button
-      kind={kind}
+      kind={isMain ? 'filled' : 'plain'}
       icon="restore"
-      label={t('backup.restoreOffer')}
+      label={t(isMain ? 'backup.restoreOffer' : 'backup.restore')}
       testID="restore"
       onPress={() => start('restore')}
     />
@@ -23,7 +23,7 @@ export function RescueActions({ onRetry }: { onRetry(): void }) {
   return (
     <Column gap="xs" style={styles.actions}>
       <JobStatus />
-      <RestoreButton kind="filled" />
+      <RestoreButton isMain />
       <Button
         kind="tonal"
         icon="retry"

@@ -3,7 +3,7 @@ import { createContext, useContext, useRef, useState, type ReactNode } from 'rea
 import { Notice } from '../../components/Notice';
 import { useOverlays } from '../../context/overlays';
 import { useRequiredContext } from '../../context/services';
-import { AppError, isAppError } from '../../domain/errors';
+import { isAppError, isBackupRefusal } from '../../domain/errors';
 import { t, translateError } from '../../i18n';
 import { JobProgress } from './JobProgress';
 import type { Origin } from './origin';
@@ -26,9 +26,7 @@ const DataJobsContext = createContext<DataJobs | null>(null);
 
 function describeFailure(job: Job, error: unknown): string {
   const reason = translateError(error);
-  const isRefusal =
-    job === 'restore' && error instanceof AppError && error.code.startsWith('backup');
-  return isRefusal ? t('backup.refused', { reason }) : reason;
+  return job === 'restore' && isBackupRefusal(error) ? t('backup.refused', { reason }) : reason;
 }
 
 /** Runs one job at a time, whichever screen starts it, and goes on when that screen is left. */

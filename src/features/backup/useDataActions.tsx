@@ -36,11 +36,10 @@ export function useDataActions() {
   }
 
   async function askToRestore({ createdAt, records }: CheckedBackup): Promise<boolean> {
-    const current = await track(
-      t('backup.checking'),
-      (report) => (report(1), records.compare()),
-      false,
-    );
+    const current = await track(t('backup.checking'), (report) => {
+      report(1);
+      return records.compare();
+    });
     return confirm({
       title: t('backup.confirmTitle'),
       body: t('backup.confirmBody', { date: deps.formats.dateTime(createdAt) }),

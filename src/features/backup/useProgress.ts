@@ -28,9 +28,10 @@ export function useProgress() {
 
     const report: Report = (fraction, text = label) => {
       if (isStopped.current) throw new AppError('stopped');
-      if (Math.abs(Date.now() - shownAt) < REDRAW_MS) return;
+      const isLast = fraction >= 1;
+      if (!isLast && Math.abs(Date.now() - shownAt) < REDRAW_MS) return;
       shownAt = Date.now();
-      setProgress({ label: text, fraction, stop });
+      setProgress({ label: text, fraction, stop: isLast ? undefined : stop });
     };
     return work(report).finally(() => setProgress(null));
   }

@@ -7,8 +7,10 @@ import { useSettings } from '../../context/queries';
 import { useServices } from '../../context/services';
 import type { CsvRows } from '../../documents/csv';
 import { LIMITS } from '../../domain/limits';
+import { PAPER_KINDS } from '../../domain/paper';
 import type { ReceiptFilter } from '../../domain/records';
 import { t } from '../../i18n';
+import { getRegionDefaults } from '../../i18n/region';
 import type { Exports } from './useExports';
 
 const ROWS = (['items', 'receipts'] as const).map((value) => ({
@@ -51,11 +53,12 @@ export function CsvActions({ exports, filter, total }: ActionsProps) {
 }
 
 export function PdfActions({ exports, filter, total }: ActionsProps) {
-  const { savesSeparately } = useServices().device.sharer;
-  const settings = useSettings();
-  const [paper, setPaper] = useState<'a4' | 'letter'>(
-    settings.paper === 'letter' ? 'letter' : 'a4',
-  );
+  const { sharer, region } = useServices().device;
+  const { savesSeparately } = sharer;
+  const own = useSettings().paper;
+  // A seller who prints on a roll starts with the region's sheet.
+  const usual = PAPER_KINDS[own] === 'roll' ? getRegionDefaults(region).paper : own;
+  const [paper, setPaper] = useState<'a4' | 'letter'>(usual === 'letter' ? 'letter' : 'a4');
   const disabled = total === 0 || exports.progress !== null;
   const isOverLimit = total > LIMITS.receiptsInOnePdf;
 

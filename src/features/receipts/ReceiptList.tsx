@@ -83,8 +83,10 @@ export function ReceiptList() {
     </EmptyState>
   ) : (
     <EmptyState icon="receipt" title={t('list.emptyTitle')} body={t('list.emptyBody')}>
-      <Button label={t('list.create')} onPress={create} />
-      <RestoreButton kind="plain" />
+      <Row gap="xxs" wrap style={{ justifyContent: 'center' }}>
+        <Button label={t('list.create')} onPress={create} />
+        <RestoreButton />
+      </Row>
     </EmptyState>
   );
 
