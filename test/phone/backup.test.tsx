@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { pickFile } from '../../src/native/files/pickFile';
 import { addDrafts, deleteAll, goPro, restoreBackupText, saveDraft } from '../acceptance';
 import { createBackupText, createTestDeps } from '../support/dependencies';
 import { SALE } from '../support/receipts';
@@ -133,19 +132,7 @@ test('a launch keeps a shared file for a day, and Delete all data does not', asy
   expect(listFiles('file:///cache')).toEqual([]);
 });
 
-if (isIos) {
-  test('a picked file is handed on only when the picker has had time to close', async () => {
-    jest.useFakeTimers();
-    phone.pickedText = shop;
-    const onPicked = jest.fn();
-    void pickFile().then(onPicked);
-    await jest.advanceTimersByTimeAsync(500);
-    const callsWhileClosing = onPicked.mock.calls.length;
-    await jest.advanceTimersByTimeAsync(500);
-    jest.useRealTimers();
-    expect([callsWhileClosing, onPicked.mock.calls.length]).toEqual([0, 1]);
-  });
-} else {
+if (!isIos) {
   test('PDFs are saved to a folder that is picked once, and a full one says how far it got', async () => {
     await launchApp();
     await goPro(app);

@@ -1,20 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
 import { wrapErrors } from '../../domain/errors';
 import { platformModule } from '../platformModule';
 import { deleteQuietly, toReadableFile } from './fileAccess';
 import type { PickedFile } from './types';
-
-// iOS can answer while its picker is still sliding away, and shows no sheet that is opened then.
-const PICKER_CLOSING_MS = 600;
 
 export const pickFile = (): Promise<PickedFile | null> =>
   wrapErrors('backupUnreadable', async () => {
     // A JSON filter greys out good backups on some Androids, so the content is judged instead.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     if (!assets?.[0]) return null;
-    if (Platform.OS === 'ios') await new Promise((done) => setTimeout(done, PICKER_CLOSING_MS));
     // The picker's own `size` can be null, but its copy in the cache always has one.
     const file = new File(assets[0].uri);
     return {

@@ -99,7 +99,7 @@ export class File extends Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
-    // Android makes the code from the exception's class name, which a release build minifies.
+    // Android makes the code from the exception's class name, so this is the worst case: minified.
     if (!phone.pickedFolder) {
       throw coded(
         'ERR_A',
