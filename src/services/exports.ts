@@ -28,6 +28,7 @@ export async function countExport({ store }: Dependencies, filter: ReceiptFilter
 export async function* readReceiptPages(
   { store }: Dependencies,
   filter: ReceiptFilter,
+  rowsPerPage = ROWS_PER_PAGE,
 ): AsyncIterable<ReceiptWithHistory[]> {
   let last: ReceiptWithHistory | undefined;
   for (let size = FIRST_PAGE_SIZE; ;) {
@@ -36,7 +37,7 @@ export async function* readReceiptPages(
     if (page.length < size) return;
     last = page.at(-1);
     const rows = page.reduce((sum, { lines }) => sum + lines.length + 2, 0);
-    size = Math.ceil((size * ROWS_PER_PAGE) / rows);
+    size = Math.ceil((size * rowsPerPage) / rows);
   }
 }
 

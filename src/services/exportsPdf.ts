@@ -7,6 +7,8 @@ import { sleep, type Dependencies } from './dependencies';
 import { countExport, createExportName, readReceiptPages } from './exports';
 import { createSourceLoader } from './pdf';
 
+// Laying a row out takes far longer than writing it to a CSV.
+const ROWS_PER_PAGE = 100;
 // A share sheet covers the screen, so this is the user's chance to tap Stop.
 const BETWEEN_SHEETS_MS = 800;
 
@@ -20,7 +22,7 @@ export type OnBatchProgress = (progress: BatchProgress) => void;
 
 async function* readSources(deps: Dependencies, filter: ReceiptFilter): AsyncIterable<PageSource> {
   const loadSource = await createSourceLoader(deps);
-  for await (const page of readReceiptPages(deps, filter)) {
+  for await (const page of readReceiptPages(deps, filter, ROWS_PER_PAGE)) {
     for (const receipt of page) yield await loadSource(receipt);
   }
 }
