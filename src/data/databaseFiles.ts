@@ -11,7 +11,7 @@ const SECOND = 'sales-receipt-2.db';
 const RECOVERED = 'recovered.db';
 const RECORD_FILES = [FIRST, SECOND, RECOVERED];
 
-/** The copy that a backup reads from. */
+/** The copy that a large backup reads from. */
 export const SNAPSHOT_FILE = 'snapshot.db';
 const ALL_FILES = [...RECORD_FILES, SNAPSHOT_FILE];
 

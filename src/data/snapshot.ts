@@ -7,7 +7,7 @@ import type { Connection } from './connection';
 import { findLiveFile, SNAPSHOT_FILE } from './databaseFiles';
 import { PRAGMAS } from './liveDatabase';
 import { checkAgainstChildren } from './receiptChildren';
-import { countRows } from './table';
+import { countRows, selectValues } from './table';
 import { LIST_TABLES } from './tables';
 
 async function createSnapshot(sql: Sql): Promise<Snapshot> {
@@ -25,12 +25,24 @@ async function createSnapshot(sql: Sql): Promise<Snapshot> {
   };
 }
 
-async function copyLiveFile(files: DatabaseFiles): Promise<Sql> {
-  await files.remove(SNAPSHOT_FILE);
-  const copy = await files.open(SNAPSHOT_FILE);
+const IN_MEMORY = ':memory:';
+/** A copy of up to this size, about 20,000 receipts, is quicker in memory and needs no space. */
+const MAX_BYTES_IN_MEMORY = 64_000_000;
+
+const removeCopy = (files: DatabaseFiles) =>
+  Promise.allSettled([IN_MEMORY, SNAPSHOT_FILE].map(files.remove));
+
+async function copyLiveFile(files: DatabaseFiles, live: Sql): Promise<Sql> {
+  const [bytes = 0] = await selectValues<number>(
+    live,
+    'SELECT page_count * page_size AS value FROM pragma_page_count, pragma_page_size',
+  );
+  const name = bytes <= MAX_BYTES_IN_MEMORY ? IN_MEMORY : SNAPSHOT_FILE;
+  await files.remove(name);
+  const copy = await files.open(name);
   // It is thrown away after a kill, so it needs no journal.
   await copy.exec(`${PRAGMAS} PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF;`);
-  await files.copy(await findLiveFile(files), SNAPSHOT_FILE);
+  await files.copy(await findLiveFile(files), name);
   return copy;
 }
 
@@ -42,14 +54,13 @@ export async function readSnapshot<T>(
 ): Promise<T> {
   const readFrom = (sql: Sql) =>
     wrapErrors('readFailed', async () => work(await createSnapshot(sql)));
-  const removeCopy = () => files.remove(SNAPSHOT_FILE).catch(() => undefined);
 
   const copy = await db
-    .read(() => copyLiveFile(files))
+    .read((live) => copyLiveFile(files, live))
     .catch(async (error: unknown) => {
-      await removeCopy();
+      await removeCopy(files);
       if (!isAppError(error, 'diskFull')) throw error;
     });
   // With no room for a copy, sales wait for the whole backup.
-  return copy ? readFrom(copy).finally(removeCopy) : db.read(readFrom);
+  return copy ? readFrom(copy).finally(() => removeCopy(files)) : db.read(readFrom);
 }

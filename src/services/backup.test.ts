@@ -107,8 +107,15 @@ test('a sale goes through in the middle of a backup, which holds the records of 
   expect(await deps.numbers()).toHaveLength(5);
 });
 
-test('with no room for a copy of the database, a backup is still made', async () => {
+test('a large database is copied to a file, and with no room for that is still backed up', async () => {
   const deps = await createStockedDeps();
+  deps.database.exec('CREATE TABLE filler AS SELECT zeroblob(64000000)');
+  const steps = [];
+  deps.hooks.beforeStep = (step) => steps.push(step);
+  await expectRoundTrip(deps);
+  expect(steps).toContain('open snapshot.db');
+  expect(deps.folder.has('snapshot.db')).toBe(false);
+
   deps.hooks.beforeStep = (step) => {
     if (step.startsWith('copy')) throw new Error('database or disk is full');
   };

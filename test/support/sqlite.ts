@@ -23,7 +23,8 @@ export const createSql = (database, beforeEach = () => undefined) => ({
 /** Real SQLite databases by name: in memory, or on disk with the main one at `file`. */
 export function createDatabaseFolder(file = ':memory:') {
   const isOnDisk = file !== ':memory:';
-  const getPath = (name) => (!isOnDisk || name === MAIN_FILE ? file : `${file}.${name}`);
+  const getPath = (name) =>
+    name === ':memory:' ? name : !isOnDisk || name === MAIN_FILE ? file : `${file}.${name}`;
   const databases = new Map();
 
   function open(name) {
@@ -42,7 +43,7 @@ export function createDatabaseFolder(file = ':memory:') {
   function remove(name) {
     databases.get(name)?.close();
     databases.delete(name);
-    if (!isOnDisk) return;
+    if (getPath(name) === ':memory:') return;
     for (const suffix of ['', '-journal']) rmSync(getPath(name) + suffix, { force: true });
   }
 
@@ -51,8 +52,11 @@ export function createDatabaseFolder(file = ':memory:') {
     remove,
     getPath,
     has: (name) => databases.has(name),
-    /** The names of those that hold anything. */
-    list: () => [...databases.keys()].filter((name) => open(name).serialize().length > 4096),
+    /** The names of the files that hold anything. */
+    list: () =>
+      [...databases.keys()].filter(
+        (name) => name !== ':memory:' && open(name).serialize().length > 4096,
+      ),
     getLive: () =>
       open(
         [...databases.keys()]
@@ -62,8 +66,8 @@ export function createDatabaseFolder(file = ':memory:') {
       ),
     copy(from, to) {
       const bytes = open(from).serialize();
-      if (isOnDisk) writeFileSync(getPath(to), bytes);
-      else open(to).deserialize(bytes);
+      if (getPath(to) === ':memory:') open(to).deserialize(bytes);
+      else writeFileSync(getPath(to), bytes);
     },
     /** What the end of the process does to each connection. */
     kill() {
