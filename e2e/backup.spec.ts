@@ -1,9 +1,8 @@
-import { addDrafts } from '../test/acceptance';
+import { addDrafts, goPro } from '../test/acceptance';
 import { createBackupText, createTestDeps } from '../test/support/dependencies';
 import { SALE } from '../test/support/receipts';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
-import { goPro } from './stock';
 
 test('the empty list restores, and an older backup is told apart and clears the filter', async ({
   app,

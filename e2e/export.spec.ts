@@ -1,8 +1,9 @@
 import { parse } from 'csv-parse/sync';
+import { goPro } from '../test/acceptance';
 import { printInChromium, readPdf } from '../test/support/pdf';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
-import { goPro, restoreFrom } from './stock';
+import { restoreFrom } from './stock';
 
 test('exports take the current list or a date range, as CSV or as PDFs', async ({ app }) => {
   await goPro(app);

@@ -1,8 +1,8 @@
-import { buyPro, deleteAll } from '../test/acceptance';
+import { buyPro, deleteAll, goPro } from '../test/acceptance';
 import { SALE } from '../test/support/receipts';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
-import { goPro, restoreFrom, stockWith } from './stock';
+import { restoreFrom, stockWith } from './stock';
 
 const setStoreFault = (app, fault) =>
   app.page.evaluate((value) => localStorage.setItem('sandbox-store-fault', value), fault);
@@ -28,8 +28,18 @@ test('each answer of the store is shown, and only a purchase unlocks', async ({ 
   await app.sees('store-message', /no Pro purchase/);
   await setStoreFault(app, '');
   await buyPro(app);
-  await app.tap('export');
+  await app.sees('toast', /Pro is unlocked/);
   await app.sees('export-count', 'Receipts: 0');
+});
+
+test('"Store unavailable" goes by itself when the store is back', async ({ app }) => {
+  await setStoreFault(app, 'unavailable');
+  await app.tap('export');
+  await app.tap('buy');
+  await app.sees('store-message', 'Store unavailable, try later');
+  await setStoreFault(app, '');
+  await app.sees('buy', 'Buy for $9.99');
+  await app.counts('store-message', 0);
 });
 
 test('Pro outlives delete-all and an unreachable store, and no file or preference does', async ({

@@ -1,4 +1,4 @@
-import { addDrafts, buyPro, saveDraft } from '../test/acceptance';
+import { addDrafts, goPro, saveDraft } from '../test/acceptance';
 import { uuid } from '../test/support/dependencies';
 import { customer, line } from '../test/support/receipts';
 import { createStockedDeps } from '../test/support/shop';
@@ -189,10 +189,7 @@ test('the list opens with the takings, which follow the search and the filter', 
 
 test('saving a view under a used name asks first', async ({ app }) => {
   await restoreFrom(app, await createStockedDeps());
-  await app.tap('tab-settings');
-  await app.tap('get-pro');
-  await buyPro(app);
-  await app.tap('tab-receipts');
+  await goPro(app);
   await app.tap('filter');
   await app.tap('filter-voided');
   await app.tap('save-view');

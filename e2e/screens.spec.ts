@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { buyPro, fillSale } from '../test/acceptance';
+import { fillSale, goPro } from '../test/acceptance';
 import { createBackupText } from '../test/support/dependencies';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
@@ -74,6 +74,12 @@ async function tour(app, look) {
   await app.tap('leave-stay');
   await app.type('line-2-quantity', '1');
   await visit('editor-end', 'customer-details', 'notes');
+  await app.tap('add-cash-received');
+  await app.type('cash-received', '50');
+  await visit('payment', 'add-payment-reference');
+  await visit('language', 'language');
+  await visit('undo', 'cancel', 'line-1', 'line-1-remove');
+  await app.tap('undo');
   await visit('preview', 'preview');
   await visit('confirm', 'back', 'paid-and-share');
   await app.tap('confirm');
@@ -89,8 +95,7 @@ async function tour(app, look) {
   await app.tap('confirm');
   await app.counts('toast', 1);
   await visit('list', 'tab-receipts');
-  await app.tap('export');
-  await buyPro(app);
+  await goPro(app);
   await visit('pro-filter', 'filter');
   await visit('filtered', 'filter-draft', 'filter-apply');
   await visit('draft', 'receipt-row');
@@ -100,7 +105,7 @@ async function tour(app, look) {
   await visit('templates', 'back', 'tab-templates');
   await visit('starter', 'template-row');
   await visit('template', 'back', 'tab-settings', 'logo-setting');
-  for (const form of ['business', 'numbering', 'defaults'])
+  for (const form of ['business', 'numbering', 'defaults', 'wording', 'privacy'])
     await visit(form, 'back', `${form}-setting`);
   await app.page.evaluate(() => localStorage.clear());
   await app.restart();

@@ -1,12 +1,7 @@
-import { buyPro, restoreBackupText } from '../test/acceptance';
+import { restoreBackupText } from '../test/acceptance';
 import { createBackupText, createTestDeps } from '../test/support/dependencies';
 
-export async function goPro(app) {
-  await app.tap('export');
-  await buyPro(app);
-}
-
-/** Gives the app the records of a deps, the way a user would: through a backup. */
+/** Gives the app the records of a test's Store, the way a user would: through a backup. */
 export const restoreFrom = async (app, deps) =>
   restoreBackupText(app, await createBackupText(deps));
 

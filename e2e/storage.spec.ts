@@ -1,10 +1,10 @@
 import { DatabaseSync } from 'node:sqlite';
-import { addDrafts, deleteAll } from '../test/acceptance';
+import { addDrafts, deleteAll, goPro } from '../test/acceptance';
 import { createBackupText } from '../test/support/dependencies';
 import { createStockedDeps } from '../test/support/shop';
 import { damageDatabase } from '../test/support/sqlite';
 import { createDriver, expect, test } from './app';
-import { goPro, restoreFrom } from './stock';
+import { restoreFrom } from './stock';
 import { changeDatabaseFile, controlQuota, POOL_HEADER, withPool } from './storage';
 
 const damage = (app, kind) =>

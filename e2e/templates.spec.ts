@@ -1,7 +1,7 @@
-import { fillSale, saveDraft, startDraft } from '../test/acceptance';
+import { fillSale, goPro, saveDraft, startDraft } from '../test/acceptance';
 import { createStockedDeps } from '../test/support/shop';
 import { expect, test } from './app';
-import { goPro, restoreFrom } from './stock';
+import { restoreFrom } from './stock';
 
 /** A clear picture of 1600 by 800, with a black square in the middle and one at its left edge. */
 async function pickWideLogo(app) {

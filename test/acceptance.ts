@@ -210,7 +210,6 @@ export const ACCEPTANCE = {
     await app.tap('filter-paid');
     await app.tap('save-view');
     await buyPro(app);
-    await app.tap('save-view');
     await app.type('view-name', 'Takings');
     await app.tap('confirm');
     await app.sees('saved-view', 'Takings');

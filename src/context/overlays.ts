@@ -10,7 +10,8 @@ export interface Overlays {
    */
   showSheet<T = never>(content: SheetContent<T>): Promise<T | undefined>;
   toast(message: string): void;
-  openUpgrade(reason?: 'limit'): Promise<void>;
+  /** Says whether the user has Pro by the time that the sheet closes. */
+  openUpgrade(reason?: 'limit'): Promise<boolean>;
 }
 
 export const OverlaysContext = createContext<Overlays | null>(null);

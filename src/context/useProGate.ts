@@ -1,12 +1,12 @@
 import { useOverlays } from './overlays';
 import { useSettings } from './queries';
 
-/** Gives the props of a control that only Pro may use: for a free user it opens the upgrade sheet. */
+/** Gives the props of a control that needs Pro. A free user is offered it first, and then goes on. */
 export function useProGate() {
   const { isPro } = useSettings();
   const { openUpgrade } = useOverlays();
   return (onPress: () => void) => ({
     locked: !isPro,
-    onPress: isPro ? onPress : () => void openUpgrade(),
+    onPress: isPro ? onPress : () => void openUpgrade().then((bought) => bought && onPress()),
   });
 }

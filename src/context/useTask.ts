@@ -10,7 +10,7 @@ export interface Task<Name> {
   run(name: Name, work: () => Promise<unknown>): void;
 }
 
-/** Runs a screen's actions one at a time, and shows any failure. */
+/** Runs a screen's actions one at a time, and shows any failure. One that needs Pro offers it first. */
 export function useTask<Name extends string>(
   onFailure?: (message: string, name: Name) => void,
 ): Task<Name> {
@@ -23,11 +23,13 @@ export function useTask<Name extends string>(
     isRunning.current = true;
     setRunning(name);
     try {
-      await work();
+      await work().catch(async (error: unknown) => {
+        const isAtLimit = isAppError(error, 'freeLimit');
+        if (!isAtLimit && !isAppError(error, 'proOnly')) throw error;
+        if (await openUpgrade(isAtLimit ? 'limit' : undefined)) await work();
+      });
     } catch (error) {
-      if (isAppError(error, 'freeLimit')) void openUpgrade('limit');
-      else if (isAppError(error, 'proOnly')) void openUpgrade();
-      else (onFailure ?? toast)(translateError(error), name);
+      (onFailure ?? toast)(translateError(error), name);
     } finally {
       isRunning.current = false;
       setRunning(null);

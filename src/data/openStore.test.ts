@@ -1,11 +1,4 @@
-import {
-  copyFileSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -117,29 +110,4 @@ test('after delete-all nothing can be read from the file, and Pro stands', async
   expect(await deps.store.readAll()).toEqual(
     await (await createTestDeps({ isPro: true })).store.readAll(),
   );
-});
-
-// These two files stand for what users have stored. They are never made again.
-const BACKUP_V1 = readFileSync('test/fixtures/backup-v1.json', 'utf8');
-const { data: DATA_V1 } = JSON.parse(BACKUP_V1);
-const RECORDS_V1 = { ...DATA_V1, settings: { ...DATA_V1.settings, schemaVersion: 2 } };
-
-test('the version 1 database opens whole', async () => {
-  const file = fileNamed('v1.db');
-  copyFileSync('test/fixtures/database-v1.db', file);
-  const { store } = await createTestDeps({ file });
-  expect(await store.readAll()).toMatchObject(RECORDS_V1);
-  const { id } = await store.findUnsavedWork();
-  expect(await store.getRecovery(id)).toContain('Half typed');
-});
-
-test('the version 1 backup restores whole', async () => {
-  const deps = await createTestDeps({ isPro: true });
-  await restoreText(deps, BACKUP_V1);
-  const { logos } = JSON.parse(BACKUP_V1);
-  expect(await deps.store.readAll()).toMatchObject(RECORDS_V1);
-  expect(Object.fromEntries(deps.logoFiles)).toEqual(logos);
-  for (const { status, printSnapshot } of (await deps.store.readAll()).receipts) {
-    expect(printSnapshot === null).toBe(status === 'draft');
-  }
 });

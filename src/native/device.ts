@@ -26,5 +26,9 @@ export const createDevice = (): Device => ({
   pickLogo,
   newId: randomUUID,
   isForeground: () => AppState.currentState === 'active',
+  onForegroundChange(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
   vibrateSuccess: () => void notificationAsync(NotificationFeedbackType.Success).catch(() => null),
 });

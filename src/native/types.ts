@@ -22,6 +22,8 @@ export interface Device {
   pickLogo: PickLogo;
   newId(): string;
   isForeground(): boolean;
+  /** Returns an unsubscribe function. */
+  onForegroundChange(listener: () => void): () => void;
   /** A small buzz for a sale that is done. */
   vibrateSuccess(): void;
 }

@@ -19,6 +19,7 @@ import {
   WordingForm,
 } from '../features/settings';
 import { TemplateScreen } from '../features/templates';
+import { PurchaseConfirmation } from '../features/upgrade';
 import { t } from '../i18n';
 import { getHeaderOptions } from './headerOptions';
 import { TabNavigator } from './TabNavigator';
@@ -65,6 +66,7 @@ export function RootNavigator({ unsavedWork }: { unsavedWork: UnsavedWork | null
           {() => (
             <>
               <TabNavigator />
+              <PurchaseConfirmation />
               <RecoveryPrompt unsavedWork={unsavedWork} />
             </>
           )}

@@ -1,4 +1,5 @@
-import { renderReceipt, renderReceipts, type PageSource } from '../documents/pdf/renderReceipt';
+import { createCombinedDocument, renderReceipt } from '../documents/pdf/renderReceipt';
+import type { PageSource } from '../documents/pdf/renderReceipt';
 import { AppError } from '../domain/errors';
 import { LIMITS } from '../domain/limits';
 import type { Receipt, ReceiptFilter } from '../domain/records';
@@ -69,12 +70,14 @@ export async function sendCombinedPdf(
   if (total > LIMITS.receiptsInOnePdf) {
     throw new AppError('tooManyForPdf', String(LIMITS.receiptsInOnePdf));
   }
-  const sources: PageSource[] = [];
+  const document = createCombinedDocument(paper);
+  const receipts: Receipt[] = [];
   for await (const source of readSources(deps, filter)) {
-    onProgress({ current: sources.unshift(source), total });
+    onProgress({ current: receipts.push(source.receipt), total });
+    document.prepend(source);
   }
+  for (const receipt of receipts) await retireIfDraft(deps, receipt);
   const name = createExportName(deps, filter, 'pdf');
-  const pages = renderReceipts(sources, paper, name);
-  for (const { receipt } of sources) await retireIfDraft(deps, receipt);
+  const pages = document.render(name);
   return { result: await deps.device.sharer.sendPages(pages, to), name };
 }

@@ -26,16 +26,25 @@ export function createPurchases({ store, device }: Dependencies): Purchases {
   ): Promise<T> {
     return new Promise((resolve, reject) => {
       let hasTimedOut = false;
-      const timer = setInterval(() => {
-        // The app is not in front while the user is in the store's payment sheet.
-        if (!device.isForeground()) return;
-        hasTimedOut = true;
-        clearInterval(timer);
-        resolve(otherwise);
-      }, STORE_TIMEOUT_MS);
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      // The app is not in front while the user is in the store's payment sheet. Each return starts
+      // the time again, since the store needs a moment to answer after a payment.
+      const restart = () => {
+        clearTimeout(timer);
+        if (hasTimedOut || !device.isForeground()) return;
+        timer = setTimeout(() => {
+          hasTimedOut = true;
+          resolve(otherwise);
+        }, STORE_TIMEOUT_MS);
+      };
+      const unsubscribe = device.onForegroundChange(restart);
+      restart();
       answer
         .then((value) => (hasTimedOut ? onLate?.(value) : resolve(value)), reject)
-        .finally(() => clearInterval(timer));
+        .finally(() => {
+          clearTimeout(timer);
+          unsubscribe();
+        });
     });
   }
 

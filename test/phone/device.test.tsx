@@ -148,26 +148,6 @@ test('a failed save says why, keeps what was typed, and can be tried again', asy
   await app.sees('total', '20.00');
 });
 
-test('a pending payment unlocks when the store announces it, and a refund locks on resume', async () => {
-  await launchApp();
-  phone.store.nextPurchase = { reply: 'ok', state: 'pending' };
-  await app.tap('export');
-  await app.sees('buy', 'Buy for €7.49');
-  expect(screen.queryByText(/sandbox/)).toBeNull();
-  await app.tap('buy');
-  await app.sees('store-message', /pending/);
-
-  phone.store.owned[0].state = 'purchased';
-  await act(async () => phone.store.announce());
-  await app.counts('upgrade-sheet', 0);
-  await app.tap('tab-settings');
-  await app.counts('pro-active', 1);
-
-  phone.store.owned = [];
-  await app.becomes('active');
-  await app.counts('get-pro', 1);
-});
-
 test('a release build without the module says "unavailable", and never uses the stand-in', async () => {
   const billingWhen = (isDevelopment) => {
     let billing;

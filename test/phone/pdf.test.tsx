@@ -62,6 +62,7 @@ test('Share prints the previewed pages with these exact options, and names the f
   expect([width, Number.isInteger(height)]).toEqual([227, true]);
 
   expect(filesIn('file:///cache')).toHaveLength(2);
+  for (const uri of filesIn('file:///cache')) phone.modified.set(uri, 0);
   await app.restart();
   await app.sees('receipt-row', /7\/2026/);
   expect(filesIn('file:///cache')).toEqual([]);

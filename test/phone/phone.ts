@@ -30,6 +30,9 @@ export function resetPhone() {
     beforeWrite: () => undefined,
     /** A promise that each read of a piece of a file waits for. */
     reading: undefined,
+    /** A promise that each transaction waits for. */
+    writing: undefined,
+    isPickerClosing: false,
   });
 }
 

@@ -3,8 +3,7 @@ import '@shopify/flash-list/jestSetup';
 import './doubles/files';
 import './doubles/images';
 import './doubles/sqlite';
-import './doubles/slowWrites';
-import { phone, resetPhone } from './phone';
+import { resetPhone } from './phone';
 
 // Only native code is replaced. All of the app's own code runs, src/native included.
 
@@ -27,7 +26,7 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   const isIos = require('react-native/Libraries/Utilities/Platform').default.OS === 'ios';
   function Modal(props) {
     const { visible, onDismiss } = props;
-    const [isRefused] = useState(isIos && Boolean(phone.isPickerClosing));
+    const [isRefused] = useState(isIos && phone.isPickerClosing);
     useEffect(
       () => void (!visible && !isRefused && onDismiss?.()),
       [visible, isRefused, onDismiss],
@@ -57,7 +56,6 @@ jest.mock('expo', () => {
 
 beforeEach(async () => {
   resetPhone();
-  Object.assign(phone, { isPickerClosing: false, writing: undefined });
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });

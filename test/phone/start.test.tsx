@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { hide } from 'expo-splash-screen';
 import App from '../../App';
-import { addDrafts, buyPro, startDraft } from '../acceptance';
+import { addDrafts, goPro, startDraft } from '../acceptance';
 import { app, isIos, launchApp } from './app';
 import { phone } from './phone';
 
@@ -10,8 +10,7 @@ jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 test('the splash stays up, and nothing is drawn, until the settings are read', async () => {
   await launchApp();
   await addDrafts(app, 'Lena');
-  await app.tap('export');
-  await buyPro(app);
+  await goPro(app);
 
   const { promise, resolve } = Promise.withResolvers();
   phone.opening = promise;

@@ -92,6 +92,7 @@ export async function createTestDeps({
     newId,
     createTempFile: createTempFiles(tempFiles, fileStep),
     isForeground: () => true,
+    onForegroundChange: () => () => undefined,
     billing: createSandboxBilling({
       getItem: async (key) => sandbox.get(key) ?? null,
       setItem: async (key, value) => void sandbox.set(key, value),

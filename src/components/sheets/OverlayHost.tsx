@@ -1,4 +1,4 @@
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { createSheetStack } from './sheetStack';
 const READING_MS_PER_CHARACTER = 70;
 
 interface OverlayHostProps {
-  upgradeSheet(reason?: 'limit'): SheetContent<never>;
+  upgradeSheet(reason?: 'limit'): SheetContent<true>;
   children: ReactNode;
 }
 
@@ -19,10 +19,10 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
   const { sheets, isOpen } = useSyncExternalStore(stack.subscribe, stack.getState);
   const [toast, setToast] = useState<string | null>(null);
   const insets = useSafeAreaInsets();
+  const isUpgradeOpen = useRef(false);
   const top = sheets.at(-1);
 
   const overlays = useMemo((): Overlays => {
-    let upgrade: Promise<void> | null = null;
     const showSheet: Overlays['showSheet'] = (content) => {
       Keyboard.dismiss();
       return stack.show(content);
@@ -34,8 +34,14 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
         Keyboard.dismiss();
         setToast(message);
       },
-      openUpgrade: (reason) =>
-        (upgrade ??= showSheet(upgradeSheet(reason)).finally(() => (upgrade = null))),
+      async openUpgrade(reason) {
+        // Only the first half of a double tap goes on after a purchase.
+        if (isUpgradeOpen.current) return false;
+        isUpgradeOpen.current = true;
+        const isPro = await showSheet(upgradeSheet(reason));
+        isUpgradeOpen.current = false;
+        return isPro === true;
+      },
     };
   }, [stack, upgradeSheet]);
 

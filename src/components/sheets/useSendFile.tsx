@@ -8,10 +8,10 @@ import { CancelButton, Sheet } from './Sheet';
 /** Hands a file over, asking where to if saving and sharing differ on this device. */
 export function useSendFile(): (file: TextFile) => Promise<void> {
   const { sharer: outbox } = useServices().device;
-  const { showSheet: ask, toast } = useOverlays();
+  const { showSheet, toast } = useOverlays();
 
   const askWhere = (name: string) =>
-    ask<ShareTarget>((close) => (
+    showSheet<ShareTarget>((close) => (
       <Sheet title={name} body={t('preview.folderHint')}>
         <Button
           icon="save"

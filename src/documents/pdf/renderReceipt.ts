@@ -1,5 +1,3 @@
-import compact from 'lodash/compact';
-import uniq from 'lodash/uniq';
 import { colorField } from '../../domain/fields';
 import { PAPER_KINDS, type Paper } from '../../domain/paper';
 import type { ReceiptWithLines } from '../../domain/receipt';
@@ -131,16 +129,31 @@ export function renderReceipt(source: PageSource): ReceiptPages {
   return createDocument({ title, fileName }, pages, size);
 }
 
-/** Several receipts in one document, each from a new sheet. A roll has no one page size. */
+/**
+ * Several receipts in one document, each from a new sheet. A roll has no one page size. They are
+ * added from the last, and one at a time so that the caller can let the screen draw in between.
+ */
+export function createCombinedDocument(paper: 'a4' | 'letter') {
+  const logos: string[] = [];
+  const pages: PrintedPage[] = [];
+  return {
+    prepend(source: Omit<PageSource, 'paper'>): void {
+      if (source.logo && !logos.includes(source.logo)) logos.push(source.logo);
+      pages.unshift(...layOutReceipt({ ...source, paper }, logos.indexOf(source.logo ?? '')).pages);
+    },
+    render(fileName: string): ReceiptPages {
+      const names = { title: fileName.replace(/\.pdf$/, ''), fileName };
+      return createDocument(names, pages, PAGE_SIZES[paper], createSharedLogoRules(logos));
+    },
+  };
+}
+
 export function renderReceipts(
   sources: readonly Omit<PageSource, 'paper'>[],
   paper: 'a4' | 'letter',
   fileName: string,
 ): ReceiptPages {
-  const logos = uniq(compact(sources.map(({ logo }) => logo)));
-  const pages = sources.flatMap(
-    (source) => layOutReceipt({ ...source, paper }, logos.indexOf(source.logo ?? '')).pages,
-  );
-  const names = { title: fileName.replace(/\.pdf$/, ''), fileName };
-  return createDocument(names, pages, PAGE_SIZES[paper], createSharedLogoRules(logos));
+  const document = createCombinedDocument(paper);
+  [...sources].reverse().forEach(document.prepend);
+  return document.render(fileName);
 }

@@ -1,6 +1,6 @@
 import { ChipGroup } from '../../components/Chips';
-import { useOverlays } from '../../context/overlays';
 import { useSettings, useTemplates } from '../../context/queries';
+import { useProGate } from '../../context/useProGate';
 import { t } from '../../i18n';
 
 interface TemplateChoicesProps {
@@ -13,7 +13,7 @@ interface TemplateChoicesProps {
 
 export function TemplateChoices({ value, stored, hideLabel, onChoose }: TemplateChoicesProps) {
   const { isPro } = useSettings();
-  const { openUpgrade } = useOverlays();
+  const gate = useProGate();
   const choices = (useTemplates().data ?? []).map(({ id, name, builtIn }) => ({
     value: id,
     label: name,
@@ -26,7 +26,7 @@ export function TemplateChoices({ value, stored, hideLabel, onChoose }: Template
       hideLabel={hideLabel}
       options={choices}
       value={value}
-      onSelect={(id) => (isLocked(id) ? void openUpgrade() : onChoose(id))}
+      onSelect={(id) => (isLocked(id) ? gate(() => onChoose(id)).onPress() : onChoose(id))}
     />
   );
 }

@@ -45,7 +45,7 @@ export function ReceiptList() {
   const { formats } = useServices();
   const today = useToday();
   const createReceipt = useNewReceipt();
-  const { showSheet: ask } = useOverlays();
+  const { showSheet } = useOverlays();
   const stack = useStackNavigation();
   const gate = useProGate();
   const task = useTask<'filter'>();
@@ -67,7 +67,7 @@ export function ReceiptList() {
 
   const openFilter = () =>
     task.run('filter', () =>
-      ask((close) => <FilterSheet filter={filter} onApply={setCriteria} close={close} />),
+      showSheet((close) => <FilterSheet filter={filter} onApply={setCriteria} close={close} />),
     );
 
   const empty = !pages.data ? (

@@ -14,24 +14,35 @@ import { t } from '../../i18n';
 import { usePurchase } from './usePurchase';
 
 const BENEFITS = ['unlimited', 'templates', 'look', 'filters', 'exports'] as const;
+const UNAVAILABLE = t('pro.outcome.unavailable');
+const RETRY_MS = 3000;
 
-function UpgradeSheet({ reason, close }: { reason?: 'limit'; close(): void }) {
+function UpgradeSheet({ reason, close }: { reason?: 'limit'; close(isPro?: true): void }) {
   const { purchases, device } = useServices();
   const { isPro } = useSettings();
-  const { data: price } = useQuery({ queryKey: ['price'], queryFn: purchases.price });
-  const [message, setMessage] = useState<string | null>(null);
-  const { running, start } = usePurchase(setMessage);
-  const shown = message ?? (price === null ? t('pro.outcome.unavailable') : '');
+  const { data: price, refetch } = useQuery({
+    queryKey: ['price'],
+    queryFn: purchases.price,
+    refetchInterval: ({ state }) => state.data === null && RETRY_MS,
+  });
+  const [message, setMessage] = useState('');
+  const { running, start } = usePurchase((text) => {
+    setMessage(text);
+    // While the store can't name the price, that says it is unavailable, and ends when it is back.
+    const dropUnavailable = (current: string) => (current === UNAVAILABLE ? '' : current);
+    if (text) void refetch().then(({ data }) => data === null && setMessage(dropUnavailable));
+  });
+  const shown = message || (price === null ? UNAVAILABLE : '');
 
   // Pro can also arrive by itself, after a pending payment.
   useEffect(() => {
-    if (isPro) close();
+    if (isPro) close(true);
   }, [isPro, close]);
 
   return (
     <Sheet
       title={t('pro.title')}
-      body={reason ? t('pro.limitReached', { freeLimit: FREE_ACTIVE_LIMIT }) : t('pro.pitch')}
+      body={reason ? t('errors.freeLimit', { freeLimit: FREE_ACTIVE_LIMIT }) : t('pro.pitch')}
       testID="upgrade-sheet"
     >
       <Column gap="xs">
@@ -72,5 +83,5 @@ function UpgradeSheet({ reason, close }: { reason?: 'limit'; close(): void }) {
 }
 
 export const renderUpgradeSheet =
-  (reason?: 'limit'): SheetContent<never> =>
+  (reason?: 'limit'): SheetContent<true> =>
   (close) => <UpgradeSheet reason={reason} close={close} />;

@@ -1,2 +1,3 @@
 export { renderUpgradeSheet } from './UpgradeSheet';
 export { usePurchase } from './usePurchase';
+export { PurchaseConfirmation } from './PurchaseConfirmation';

@@ -3,8 +3,6 @@ export const proStrings = {
     title: 'Sales Receipt Pro',
     pitch: 'One payment, yours for good.',
     active: 'Pro is active. Everything is unlocked.',
-    limitReached:
-      'The free plan holds {{freeLimit}} active receipts. Voiding or refunding one makes room.',
     benefits: {
       unlimited: 'Unlimited active receipts',
       templates: 'Your own templates, with your logo',

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { expect, test } from 'vitest';
-import { createPrintLocale, getDefaultWording } from '.';
 import { REGION } from '../../../test/support/receipts';
 import { toDay } from '../../domain/day';
 import { STARTER_FOOTER } from '../../domain/defaults';
 import { LANGUAGES } from '../../domain/languages';
+import { createPrintLocale, getDefaultWording } from '.';
 
 const createLocale = (language, defaultCurrency = 'EUR') =>
   createPrintLocale({ language, defaultCurrency, format: REGION.format });

@@ -16,7 +16,10 @@ jest.mock('expo-sqlite', () => {
       const sql = createSql(phone.databases.open(name), (statement) => phone.beforeSql(statement));
       return {
         name,
-        execAsync: sql.exec,
+        async execAsync(script) {
+          if (script === 'BEGIN') await phone.writing;
+          return sql.exec(script);
+        },
         prepareAsync: async (query) => ({
           async executeAsync(params) {
             const rows = await sql.all(query, params.map(bound));

@@ -111,7 +111,6 @@ export function ReceiptFields({ receipt }: { receipt: Receipt }) {
       </Row>
       <CurrencyField />
       <Column gap="xxs">
-        {' '}
         <TemplateChoices
           value={templateId}
           stored={receipt.templateId}
