@@ -11,4 +11,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};

@@ -125,6 +125,8 @@ test('defaults and numbering are checked as typed, and reach the next receipt', 
   await app.holds('currency', 'CHF');
   await app.holds('tax-rate', '8.1');
   await expect(app.page.getByRole('radio', { name: 'Twint' })).toBeChecked();
+  await app.type('line-1-description', 'Tea');
+  await app.type('line-1-price', '2');
   await app.tap('preview');
   expect(await app.printed('save-to-files')).toContain('2027/01');
   expect((await app.prints())[0].title).toBe('Receipt-2027-01');

@@ -23,7 +23,9 @@ test.describe('on a German device', () => {
       await app.sees('total', '270,36');
     });
     const { text } = await app.exported('export-csv');
-    expect(text).toMatch(/,EUR,.*,9\.50,23\.46,270\.36,,1,Tea,0\.2,1234\.50,246\.90\r\n$/);
+    expect(text).toMatch(
+      /,EUR,.*,9\.50,23\.46,270\.36,,1,Tea,0\.2,1234\.50,246\.90,false,,false,246\.90,,,,\r\n$/,
+    );
     await app.tap('preview');
     await expect(app.find('paper-a4')).toBeChecked();
     expect(await app.printed('share')).toContain('1.234,50');

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { fillSale, goPro } from '../test/acceptance';
 import { createBackupText } from '../test/support/dependencies';
 import { createStockedDeps } from '../test/support/shop';
@@ -54,6 +54,13 @@ function misfits() {
     return isShown(element) && (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
   });
   return [...small, ...outside].map((element) => element.ariaLabel ?? element.textContent);
+}
+
+async function findViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  // The frames allow no script, so axe can't enter them.
+  const options = { iframes: false, resultTypes: ['violations'] };
+  return page.evaluate(async (given) => (await window.axe.run(given)).violations, options);
 }
 
 async function tour(app, look) {
@@ -129,11 +136,7 @@ for (const { name: view, width, height, colorScheme, isLarge } of VIEWS) {
           const number = String(++count).padStart(2, '0');
           await app.page.screenshot({ path: `${process.env.SHOTS}/${view}/${number}-${name}.png` });
         }
-        // The frames allow no script, so axe can't enter them.
-        const { violations } = await new AxeBuilder({ page: app.page })
-          .setLegacyMode()
-          .options({ iframes: false })
-          .analyze();
+        const violations = await findViolations(app.page);
         const serious = violations.filter(
           ({ impact }) => impact === 'serious' || impact === 'critical',
         );
