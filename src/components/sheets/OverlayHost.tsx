@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,12 +45,19 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
     };
   }, [stack, upgradeSheet]);
 
+  // Not the snackbar's own timer, which would start again each time that a sheet opens or closes.
+  useEffect(() => {
+    if (toast === null) return;
+    const timer = setTimeout(() => setToast(null), 2500 + toast.length * READING_MS_PER_CHARACTER);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   const snackbar = toast !== null && (
     <Snackbar
       key={toast}
       visible
       testID="toast"
-      duration={2500 + toast.length * READING_MS_PER_CHARACTER}
+      duration={Infinity}
       // Above the tabs and the floating button, or clear of a sheet's buttons.
       wrapperStyle={[styles.toast, top ? { top: insets.top, bottom: 'auto' } : styles.aboveTabs]}
       onDismiss={() => setToast(null)}

@@ -19,7 +19,7 @@ export function DisclaimerLink() {
     ));
   return (
     <Touchable
-      label={t('disclaimer.heading')}
+      label={`${t('disclaimer.short')} ${t('disclaimer.heading')}`}
       testID="disclaimer"
       style={styles.link}
       onPress={() => task.run('show', show)}
