@@ -17,6 +17,9 @@ export function getDiscountLabel(terms: PricingTerms, formats: Formats): string 
   return percent ? `${DISCOUNT} (${formats.percent(percent)})` : DISCOUNT;
 }
 
+export const getShortTaxLabel = ({ taxIncluded }: PricingTerms, taxName: string): string =>
+  taxIncluded ? `${INCLUDES} ${taxName || TAX.toLowerCase()}` : taxName || TAX;
+
 /** Such as "Tax", "Includes VAT (20%)" or "Sales tax (8.875%) on 963.50". */
 export function getTaxLabel(
   receipt: PricingTerms & { lines: readonly PricedLine[] },
@@ -26,7 +29,7 @@ export function getTaxLabel(
 ): string {
   const rate = getTaxRate(receipt);
   if (rate === 0) return taxName || TAX;
-  const name = receipt.taxIncluded ? `${INCLUDES} ${taxName || TAX.toLowerCase()}` : taxName || TAX;
+  const name = getShortTaxLabel(receipt, taxName);
   const base = receipt.lines.some((line) => line.untaxed)
     ? ` ${ON} ${formats.amount(taxBase)}`
     : '';

@@ -120,7 +120,7 @@ export function RootNavigator({ unsavedWork }: { unsavedWork: UnsavedWork | null
         <Stack.Screen
           name="Wording"
           getComponent={() => WordingForm}
-          options={{ title: t('settings.wording') }}
+          options={{ title: t('settings.wordingShort') }}
         />
         <Stack.Screen
           name="Privacy"

@@ -69,7 +69,7 @@ function Choices({ navigation, route, receipt }: PreviewProps) {
 
   return (
     <ChipRow scrolls>
-      <Row gap="sm" style={styles.choices}>
+      <Row style={styles.choices}>
         <ChipGroup
           label={t('preview.paper')}
           hideLabel
@@ -153,7 +153,8 @@ export function PreviewScreen(props: ScreenProps<'Preview'>) {
 
 const styles = StyleSheet.create({
   strip: { maxWidth: '100%', alignSelf: 'center' },
-  choices: { paddingHorizontal: space.md, paddingVertical: 2 },
+  // Tight, so that on a narrow screen a cut-off chip shows that the strip goes on.
+  choices: { paddingHorizontal: space.xs, paddingVertical: 2 },
   divider: { width: 1, height: space.xl },
   notice: { marginVertical: -space.xxs },
   zoom: { position: 'absolute', right: space.sm, bottom: space.xs, flexDirection: 'row' },

@@ -22,6 +22,7 @@ export const settingsStrings = {
     paymentMethods: 'Payment methods',
     paymentMethodsHint: 'One on each line.',
     wording: 'Language and wording',
+    wordingShort: 'Printed wording',
     receiptTitle: 'Title',
     receiptTitleHint: 'Such as Tax invoice.',
     taxIdLabel: 'Label of the tax ID',

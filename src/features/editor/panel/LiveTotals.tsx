@@ -7,10 +7,15 @@ import { space } from '../../../design/tokens';
 import type { Totals } from '../../../domain/totals';
 import { t } from '../../../i18n';
 import { toMoneyPrefix } from '../../../i18n/formats';
-import { getDiscountLabel, getTaxLabel } from '../../../i18n/totalsLabels';
+import { getDiscountLabel, getShortTaxLabel, getTaxLabel } from '../../../i18n/totalsLabels';
 import { EditorAmount } from '../EditorAmount';
 import { useEditorState } from '../editorContext';
 import { useCurrencyLabel } from '../useCurrencyLabel';
+
+interface CompactProps {
+  /** On a short screen, or with large text, the labels leave out their rates. */
+  isCompact: boolean;
+}
 
 interface TotalsRowProps {
   label: string;
@@ -21,7 +26,7 @@ interface TotalsRowProps {
 
 const TotalsRow = ({ label, figure, testID, sign }: TotalsRowProps) => (
   <Row accessible style={styles.row}>
-    <AppText kind="caption" color="textMuted" fill testID={`${testID}-label`}>
+    <AppText kind="caption" color="textMuted" style={styles.label} testID={`${testID}-label`}>
       {label}
     </AppText>
     <AppText kind="caption" style={styles.figure}>
@@ -36,23 +41,27 @@ const TotalsRow = ({ label, figure, testID, sign }: TotalsRowProps) => (
   </Row>
 );
 
-function DiscountRow() {
+function DiscountRow({ isCompact }: CompactProps) {
   const { formats } = useServices();
-  const label = useEditorState(({ parsed }) => getDiscountLabel(parsed.content, formats));
+  const label = useEditorState(({ parsed }) =>
+    isCompact ? t('totals.discount') : getDiscountLabel(parsed.content, formats),
+  );
   const sign = useEditorState(({ parsed }) => (parsed.totals.discountAmt > 0 ? '−' : ''));
   return <TotalsRow label={label} sign={sign} figure="discountAmt" testID="discount-amount" />;
 }
 
-function TaxRow() {
+function TaxRow({ isCompact }: CompactProps) {
   const { formats } = useServices();
   const { taxName } = useSettings();
   const label = useEditorState(({ parsed }) =>
-    getTaxLabel(parsed.content, parsed.taxBase, taxName, formats),
+    isCompact
+      ? getShortTaxLabel(parsed.content, taxName)
+      : getTaxLabel(parsed.content, parsed.taxBase, taxName, formats),
   );
   return <TotalsRow label={label} figure="taxAmt" testID="tax-amount" />;
 }
 
-function Total({ isCompact }: { isCompact: boolean }) {
+function Total({ isCompact }: CompactProps) {
   const currency = useCurrencyLabel();
   const isPartial = useEditorState(({ shownErrors }) =>
     [...shownErrors.values()].some((it) => it.affectsTotals),
@@ -79,12 +88,12 @@ function Total({ isCompact }: { isCompact: boolean }) {
   );
 }
 
-export const LiveTotals = ({ isCompact }: { isCompact: boolean }) => (
+export const LiveTotals = ({ isCompact }: CompactProps) => (
   <Row wrap gap="md" style={styles.totals}>
-    <View style={styles.parts}>
+    <View style={[styles.parts, !isCompact && styles.wrapping]}>
       <TotalsRow label={t('totals.subtotal')} figure="subtotal" testID="subtotal" />
-      <DiscountRow />
-      <TaxRow />
+      <DiscountRow isCompact={isCompact} />
+      <TaxRow isCompact={isCompact} />
     </View>
     <Total isCompact={isCompact} />
   </Row>
@@ -92,7 +101,9 @@ export const LiveTotals = ({ isCompact }: { isCompact: boolean }) => (
 
 const styles = StyleSheet.create({
   totals: { rowGap: 0 },
-  parts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  parts: { flexGrow: 1, flexShrink: 1 },
+  wrapping: { flexBasis: 150 },
+  label: { flexGrow: 1, flexShrink: 1 },
   row: { alignItems: 'flex-start', gap: space.xs },
   figure: { fontWeight: '600', fontVariant: ['tabular-nums'] },
   total: { flexShrink: 1, minWidth: 110, marginLeft: 'auto' },
