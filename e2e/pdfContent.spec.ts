@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { renderReceipts } from '../src/documents/pdf/renderReceipt';
+import { createCombinedDocument } from '../src/documents/pdf/renderReceipt';
 import { PAPERS } from '../src/domain/paper';
 import { LAYOUTS } from '../src/domain/records';
 import { splitTaxRate } from '../src/domain/taxRate';
@@ -224,7 +224,9 @@ for (const engine of ENGINES) {
         print: { language },
       }),
     );
-    const pages = renderReceipts(sources, 'a4', 'Receipts.pdf');
+    const combined = createCombinedDocument('a4');
+    sources.toReversed().forEach(combined.prepend);
+    const pages = combined.render('Receipts.pdf');
     const bytes = await print(engine, pages);
     const pdf = await readPdf(bytes);
     checkPages(pdf, pages, 'a4');

@@ -123,4 +123,27 @@ describe('the customer filter', () => {
     await store.saveCustomer(SECOND, customer('Hòa'));
     expect(await find({ customerId: SECOND })).toBe('E');
   });
+
+  test('such a link puts no other person in the filter, or on a copy', async () => {
+    const { store, sell, find } = await openWithHistory();
+    const saved = customer('Hòa', { phone: '0911111111', address: 'Hanoi' });
+    await store.saveCustomer(FIRST, saved);
+    const copy = async (number, customerSnapshot) => {
+      const id = await sell({ number, customerSnapshot, customerId: FIRST });
+      return store.getReceipt(await store.duplicate(id));
+    };
+    for (const [number, other] of [
+      ['E', customer('Hoa', { phone: '0922222222' })],
+      ['F', customer('Hoa')],
+    ]) {
+      expect(await copy(number, other)).toMatchObject({
+        customerId: null,
+        customerSnapshot: other,
+      });
+    }
+    // With nothing against it, the link may be from before her name was corrected.
+    expect(await find({ customerId: FIRST })).toBe('F');
+    const herself = await copy('G', customer('Hoa', { phone: '0911111111' }));
+    expect(herself).toMatchObject({ customerId: FIRST, customerSnapshot: saved });
+  });
 });

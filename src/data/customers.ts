@@ -1,4 +1,10 @@
-import { CONTACT_FIELDS, hasCompatibleContact, hasSameContact } from '../domain/customers';
+import {
+  CONTACT_FIELDS,
+  differsByAccents,
+  hasCommonContact,
+  hasCompatibleContact,
+  hasSameContact,
+} from '../domain/customers';
 import {
   customerSchema,
   type Customer,
@@ -40,17 +46,23 @@ async function findByName(sql: Sql, name: string): Promise<Customer[]> {
   return alike.filter((customer) => isSameName(customer.name, name));
 }
 
-/** The saved customer who was picked, or else the only one whom these details can mean. */
-export async function findCurrentCustomer(
-  sql: Sql,
-  { customerId, customerSnapshot: details }: ReceiptContent,
-): Promise<Customer | undefined> {
-  const picked = await readCustomer(sql, customerId);
-  if (picked) return picked;
+/** The only saved customer whom these details can mean. */
+async function findByDetails(sql: Sql, details: CustomerDetails): Promise<Customer | undefined> {
   const possible = (await findByName(sql, details.name)).filter((it) =>
     hasCompatibleContact(details, it),
   );
   return possible.length === 1 ? possible[0] : undefined;
+}
+
+/** The saved customer of a stored receipt, as they are now. */
+export async function findCurrentCustomer(
+  sql: Sql,
+  { customerId, customerSnapshot: details }: ReceiptContent,
+): Promise<Customer | undefined> {
+  const linked = await readCustomer(sql, customerId);
+  const isSure =
+    linked && (!differsByAccents(linked.name, details.name) || hasCommonContact(details, linked));
+  return isSure ? linked : findByDetails(sql, details);
 }
 
 /** The id of the customer that a receipt belongs to, who is saved first if the user asked. */
@@ -59,10 +71,10 @@ export async function linkCustomer(
   content: ReceiptContent,
   { now, newId }: Pick<StoreContext, 'now' | 'newId'>,
 ): Promise<string | null> {
-  if (!content.saveCustomer) return (await findCurrentCustomer(sql, content))?.id ?? null;
-
   const details = content.customerSnapshot;
   const picked = await readCustomer(sql, content.customerId);
+  if (!content.saveCustomer) return (picked ?? (await findByDetails(sql, details)))?.id ?? null;
+
   // A receipt never renames a customer, nor blanks what it leaves out.
   if (picked && isSameName(picked.name, details.name)) {
     const merged = { ...details, name: picked.name };

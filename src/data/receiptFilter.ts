@@ -1,4 +1,9 @@
-import { isSameCustomer } from '../domain/customers';
+import {
+  differsByAccents,
+  hasCommonContact,
+  hasCompatibleContact,
+  isSameCustomer,
+} from '../domain/customers';
 import { EMPTY_CUSTOMER } from '../domain/receipt';
 import type { CustomerDetails, ReceiptFilter } from '../domain/records';
 import { parseSearch, type SearchTerm } from '../domain/search';
@@ -43,6 +48,7 @@ interface NamedReceipts {
   /** The link and the details that these receipts have in common, as JSON. */
   signature: string;
   snapshot: string;
+  linkedId: string | null;
   linkedName: string | null;
 }
 
@@ -59,31 +65,34 @@ async function matchCustomer(
 
   const key = toSearchKey(customer.name);
   const groups = await sql.all<NamedReceipts>(
-    `SELECT ${SIGNATURE} AS signature, customerSnapshot AS snapshot,
+    `SELECT ${SIGNATURE} AS signature, customerSnapshot AS snapshot, customerId AS linkedId,
        (SELECT name FROM customers WHERE id = customerId) AS linkedName
      FROM receipts WHERE customerKey = ? GROUP BY customerId, customerSnapshot`,
     [key],
   );
-  const theirs = groups.filter(({ snapshot, linkedName }) => {
-    // Version 1 linked "Hòa" to "Hoa", so a link to a name that differs only by accents proves nothing.
-    const isMislinked =
-      linkedName !== null &&
-      toSearchKey(linkedName) === key &&
-      !isSameName(linkedName, customer.name);
-    const isFree = !saved || linkedName === null || isMislinked;
-    return isFree && isSameCustomer(JSON.parse(snapshot) as CustomerDetails, customer);
+  const theirs = groups.filter(({ snapshot, linkedId, linkedName }) => {
+    const details = JSON.parse(snapshot) as CustomerDetails;
+    if (saved && linkedId === saved.id) {
+      return (
+        !differsByAccents(details.name, saved.name) ||
+        hasCompatibleContact(details, saved) ||
+        hasCommonContact(details, saved)
+      );
+    }
+    const isFree = !saved || linkedName === null || differsByAccents(linkedName, customer.name);
+    return isFree && isSameCustomer(details, customer);
   });
   const among = isAmong(
     SIGNATURE,
     theirs.map(({ signature }) => signature),
   );
-  return or(
-    condition('customerId = ?', customerId),
-    condition(
-      `seq IN (SELECT seq FROM receipts WHERE customerKey = ? AND ${among.text})`,
-      key,
-      ...among.params,
-    ),
+  return condition(
+    `seq IN (SELECT seq FROM receipts WHERE customerId = ? AND customerKey <> ?
+       UNION ALL SELECT seq FROM receipts WHERE customerKey = ? AND ${among.text})`,
+    customerId,
+    key,
+    key,
+    ...among.params,
   );
 }
 

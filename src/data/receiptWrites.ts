@@ -141,10 +141,8 @@ export function createReceiptWriteMethods({ db, now, newId, region }: StoreConte
         const customer = await findCurrentCustomer(sql, original);
         return insertDraft(sql, await readSettings(sql), {
           ...original,
-          ...(customer && {
-            customerId: customer.id,
-            customerSnapshot: toCustomerDetails(customer),
-          }),
+          customerId: customer?.id ?? null,
+          ...(customer && { customerSnapshot: toCustomerDetails(customer) }),
           // These belong to the one payment.
           paymentReference: '',
           cashReceived: null,

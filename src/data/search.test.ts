@@ -126,6 +126,16 @@ describe('words, dates, totals and phones together', () => {
   });
 });
 
+test('a receipt’s number is not read as an amount or a phone', async () => {
+  const { numbers, sell } = await createTestDeps();
+  await sell({ number: 'R0025', lines: [line('Tea', 100)] });
+  const customerSnapshot = customer('Ortiz', { phone: '+1 555 000 0100' });
+  await sell({ number: '000001', lines: [line('Tea', 100)] });
+  await sell({ number: 'A', customerSnapshot, lines: [line('Tea', 2500)] });
+  expect(await numbers({ query: 'R0025' })).toEqual(['R0025']);
+  expect(await numbers({ query: '000001' })).toEqual(['000001']);
+});
+
 test('a payment method is one, however it was spelled', async () => {
   const { sell, numbers } = await createTestDeps();
   for (const paymentMethod of ['Card', 'card', 'Cash']) await sell({ paymentMethod });

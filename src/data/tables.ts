@@ -57,7 +57,7 @@ export const savedViewsTable = defineTable<SavedView>({
   shape: records.savedViewSchema.shape,
 });
 
-export const sentNumbersTable = defineTable<SentNumber>({
+const sentNumbersTable = defineTable<SentNumber>({
   name: 'sentNumbers',
   shape: records.sentNumberSchema.shape,
 });

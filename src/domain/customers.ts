@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import type { Customer, CustomerDetails } from './records';
-import { isSameName, toIdentityKey, toPhoneKey } from './text';
+import { isSameName, toIdentityKey, toPhoneKey, toSearchKey } from './text';
 
 export const CONTACT_FIELDS = ['email', 'phone', 'address'] as const;
 type ContactField = (typeof CONTACT_FIELDS)[number];
@@ -23,6 +23,16 @@ export const hasSameContact = (a: Contact, b: Contact): boolean =>
 export const hasCompatibleContact = (a: Contact, b: Contact): boolean =>
   CONTACT_FIELDS.every((field) => !a[field] || !b[field] || isSameContact(field, a, b));
 
+const sharesContact = (field: ContactField, a: Contact, b: Contact) =>
+  Boolean(a[field]) && isSameContact(field, a, b);
+
+/** Database version 1 linked "Hòa" to "Hoa", so a link between such names proves nothing. */
+export const differsByAccents = (a: string, b: string): boolean =>
+  toSearchKey(a) === toSearchKey(b) && !isSameName(a, b);
+
+export const hasCommonContact = (a: Contact, b: Contact): boolean =>
+  CONTACT_FIELDS.some((field) => sharesContact(field, a, b));
+
 /**
  * Whether a receipt with these details is this customer's. The name must be theirs, and the details
  * must not say that it is someone else. One who has moved is still known by their email or phone.
@@ -31,8 +41,7 @@ export function isSameCustomer(
   details: CustomerDetails,
   customer: Contact & { name: string },
 ): boolean {
-  const shares = (field: ContactField) =>
-    Boolean(details[field]) && isSameContact(field, details, customer);
+  const shares = (field: ContactField) => sharesContact(field, details, customer);
   return (
     isSameName(details.name, customer.name) &&
     (hasCompatibleContact(details, customer) || shares('email') || shares('phone'))

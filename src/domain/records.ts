@@ -30,7 +30,7 @@ const language = z.enum(LANGUAGES);
 const status = z.enum(STATUSES);
 export const timestampSchema = z.iso.datetime();
 /** The SHA-256 of the image, which is also its file's name. */
-export const logoNameSchema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
+const logoNameSchema = z.string().check(z.regex(/^[0-9a-f]{64}$/));
 
 export const customerDetailsSchema = z.object({
   name: optionalText(),
@@ -100,7 +100,7 @@ export const lineItemSchema = z.extend(lineContentSchema, {
 });
 export type LineItem = z.infer<typeof lineItemSchema>;
 
-export const receiptFieldsSchema = z.object({
+const receiptFieldsSchema = z.object({
   number: requiredText(LIMITS.number),
   issueDate: dayField,
   currency: currencyField,

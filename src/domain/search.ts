@@ -36,15 +36,17 @@ const createTerm = (text: string): SearchTerm => ({
 function parsePhone(text: string): string | null {
   const digits = toPhoneKey(text);
   const isAmount = /^[\d,.]+[.,]\d\d$/.test(text) && !/^\d\d([.,]\d\d){2,}$/.test(text);
-  if (isAmount || digits.length < MIN_PHONE_DIGITS || /[^\d ()./+-]/.test(text)) return null;
+  const isReceiptNumber = text.startsWith('000');
+  if (isAmount || isReceiptNumber || digits.length < MIN_PHONE_DIGITS || /[^\d ()./+-]/.test(text))
+    return null;
   return digits.replace(/^0+(?=\d{5})/, '').slice(-LOCAL_PHONE_DIGITS);
 }
 
 const parseTotals = (text: string): number[] =>
   uniq(
     (['.', ','] as const).flatMap((mark) => {
-      // "0002" is a receipt's number, and not 2.00.
-      if (/^0\d/.test(text)) return [];
+      // "0002" and "R1234" are receipts' numbers, and not amounts.
+      if (/^0\d|^\p{L}+\d+$/u.test(text)) return [];
       const parsed = parseNumber(text, 'total', mark);
       return 'value' in parsed && parsed.value !== null ? [parsed.value] : [];
     }),

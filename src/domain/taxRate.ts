@@ -4,7 +4,7 @@ export type TaxRate = number;
 export const FULL_TAX_RATE: TaxRate = 1_000_000;
 
 /** A rate is stored as its hundredths of a percent, and the two digits that follow them. */
-export const joinTaxRate = (bp: number, extra: number): TaxRate => bp * 100 + extra;
+const joinTaxRate = (bp: number, extra: number): TaxRate => bp * 100 + extra;
 
 export function splitTaxRate(rate: TaxRate): [bp: number, extra: number] {
   const extra = rate % 100;

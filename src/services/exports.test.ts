@@ -110,10 +110,10 @@ test('one PDF has a limit, which the refusal names', async () => {
 
 test('a second file is refused while one is being sent, and taken after it failed', async () => {
   const first = Promise.withResolvers();
-  const outbox = withShareLock({ sendPages: () => first.promise, sendText: async () => 'handed' });
-  const sending = outbox.sendPages().catch(noop);
-  await expect(outbox.sendText()).rejects.toMatchObject({ code: 'busy' });
+  const sharer = withShareLock({ sendPages: () => first.promise, sendText: async () => 'handed' });
+  const sending = sharer.sendPages().catch(noop);
+  await expect(sharer.sendText()).rejects.toMatchObject({ code: 'busy' });
   first.reject(new Error());
   await sending;
-  expect(await outbox.sendText({})).toBe('handed');
+  expect(await sharer.sendText({})).toBe('handed');
 });

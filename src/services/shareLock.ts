@@ -15,11 +15,7 @@ export function withShareLock(sharer: FileSharer): FileSharer {
   }
   return {
     ...sharer,
-    async sendText(file, to) {
-      const result = await runLocked(() => sharer.sendText(file, to));
-      file.onSent?.(result);
-      return result;
-    },
+    sendText: (file, to) => runLocked(() => sharer.sendText(file, to)),
     pickFolder: () => runLocked(sharer.pickFolder),
     sendPages: (pages, to) => runLocked(() => sharer.sendPages(pages, to)),
   };

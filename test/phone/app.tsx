@@ -123,11 +123,16 @@ export const app = {
 
   goOffline: () => (phone.store.isReachable = false),
 
-  exported: (id) =>
-    handedOver(async () => {
+  async exported(id, backupAnswer = 'confirm') {
+    const file = await handedOver(async () => {
       await app.tap(id);
       if (!isIos) await app.tap('to-share');
-    }),
+    });
+    if (id !== 'backup') return file;
+    await app.tap(backupAnswer);
+    await app.counts(backupAnswer, 0);
+    return file;
+  },
 
   async picks(id, text) {
     phone.pickedText = text;

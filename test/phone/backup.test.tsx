@@ -112,7 +112,12 @@ test('the list reminds of a backup until one is made, and a cancel is none', asy
     await app.sees('toast', /Saved Receipt-backup/);
     const saved = listFiles(folder).map((uri) => JSON.parse(phone.files.get(uri)).counts.receipts);
     expect([saved, phone.createdType]).toEqual([[20], 'application/json']);
-  } else await app.exported('backup');
+  } else {
+    await app.exported('backup', 'cancel');
+    await settle();
+    await app.sees('backup', /No backup has been made yet/);
+    await app.exported('backup');
+  }
   await app.sees('backup', /Last made/);
 });
 

@@ -20,6 +20,18 @@ test('the date picker’s instant is read as a local day', async () => {
   expect((await app.exported('export-csv')).text).toContain(',2026-03-01,');
 });
 
+test('a number is selected once, as it takes the focus', async () => {
+  await launchApp();
+  await startDraft(app);
+  await app.type('line-1-price', '12.50');
+  const price = await app.find('line-1-price');
+  const setSelection = TextInput.prototype.setSelection.mockClear();
+  await fireEvent(price, 'focus');
+  // With this prop, Android selects again in the middle of typing.
+  expect(price.props.selectTextOnFocus).toBe(isIos);
+  expect(setSelection.mock.calls).toEqual(isIos ? [] : [[0, 5]]);
+});
+
 test('typed work is written on going to the background, and offered after a kill', async () => {
   phone.region = {
     regionCode: 'DE',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import '@shopify/flash-list/jestSetup';
+import { TextInput } from 'react-native';
 import './doubles/files';
 import './doubles/images';
 import './doubles/sqlite';
@@ -53,6 +54,9 @@ jest.mock('expo', () => {
       name === 'ReceiptPlatform' ? module : actual.requireOptionalNativeModule(name),
   };
 });
+
+// React Native's own mock lacks this method of a real input.
+TextInput.prototype.setSelection = jest.fn();
 
 beforeEach(async () => {
   resetPhone();

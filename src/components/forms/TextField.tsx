@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ComponentProps, type Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import type {
   StyleProp,
@@ -68,6 +68,8 @@ export function TextField(props: TextFieldProps) {
   const styles = useFieldStyles();
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const ref = useRef<TextInputInstance>(null);
+  useImperativeHandle(given.ref, () => ref.current as TextInputInstance, []);
   const selectsAll = given.selectTextOnFocus ?? (keypad === 'decimal' || keypad === 'whole');
   const isInvalid = invalid ?? Boolean(error);
 
@@ -78,11 +80,13 @@ export function TextField(props: TextFieldProps) {
     ...(IS_WEB && { 'aria-invalid': isInvalid, numberOfLines: 1 }),
     ...(keypad && KEYPADS[keypad]),
     ...given,
-    selectTextOnFocus: selectsAll && !IS_WEB,
+    // Android's selects again at the next layout, and the web's a moment late. Either swallows a key.
+    selectTextOnFocus: selectsAll && Platform.OS === 'ios',
     style: [styles.text, styles.input, given.multiline && styles.tall, centered && styles.centered],
     onFocus(event) {
-      // react-native-web would select a moment later, and so swallow a quick first key.
       if (selectsAll && IS_WEB) (event.target as unknown as HTMLInputElement).select();
+      if (selectsAll && Platform.OS === 'android')
+        ref.current?.setSelection(0, given.value?.length ?? 0);
       setFocused(true);
       given.onFocus?.(event);
     },
@@ -96,7 +100,7 @@ export function TextField(props: TextFieldProps) {
     <View style={[styles.field, style]}>
       {!hideLabel && <FieldLabel align={centered ? 'center' : undefined}>{label}</FieldLabel>}
       <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
-        <TextInput {...input} />
+        <TextInput {...input} ref={ref} />
         {suffix ? (
           <AppText kind="label" color="textMuted" style={styles.suffix}>
             {suffix}

@@ -22,21 +22,22 @@ export const Sheet = ({ title, body, testID, children }: SheetProps) => (
   </Column>
 );
 
-export const CancelButton = ({ onPress }: { onPress(): void }) => (
-  <Button kind="plain" label={t('common.cancel')} testID="cancel" onPress={onPress} />
+export const CancelButton = ({ label, onPress }: { label?: string; onPress(): void }) => (
+  <Button kind="plain" label={label ?? t('common.cancel')} testID="cancel" onPress={onPress} />
 );
 
 export interface ConfirmOptions {
   title: string;
   body: string;
   action: string;
+  cancel?: string;
   danger?: boolean;
   details?: ReactNode;
 }
 
 export function useConfirm(): (question: ConfirmOptions) => Promise<boolean> {
   const { showSheet } = useOverlays();
-  return async ({ title, body, action, danger, details }) =>
+  return async ({ title, body, action, cancel, danger, details }) =>
     (await showSheet<true>((close) => (
       <Sheet title={title} body={body}>
         {details}
@@ -46,7 +47,7 @@ export function useConfirm(): (question: ConfirmOptions) => Promise<boolean> {
           testID="confirm"
           onPress={() => close(true)}
         />
-        <CancelButton onPress={close} />
+        <CancelButton label={cancel} onPress={close} />
       </Sheet>
     ))) === true;
 }

@@ -1,13 +1,13 @@
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { t } from '../../i18n';
-import type { ShareTarget, TextFile } from '../../native/files/types';
+import type { ShareResult, ShareTarget, TextFile } from '../../native/files/types';
 import { Button } from '../Button';
 import { CancelButton, Sheet } from './Sheet';
 
 /** Hands a file over, asking where to if saving and sharing differ on this device. */
-export function useSendFile(): (file: TextFile) => Promise<void> {
-  const { sharer: outbox } = useServices().device;
+export function useSendFile(): (file: TextFile) => Promise<ShareResult> {
+  const { sharer } = useServices().device;
   const { showSheet, toast } = useOverlays();
 
   const askWhere = (name: string) =>
@@ -31,9 +31,9 @@ export function useSendFile(): (file: TextFile) => Promise<void> {
     ));
 
   return async (file) => {
-    const to = outbox.savesSeparately ? await askWhere(file.name) : 'share';
-    if (to && (await outbox.sendText(file, to)) === 'saved') {
-      toast(t('preview.saved', { name: file.name }));
-    }
+    const to = sharer.savesSeparately ? await askWhere(file.name) : 'share';
+    const result = to ? await sharer.sendText(file, to) : 'cancelled';
+    if (result === 'saved') toast(t('preview.saved', { name: file.name }));
+    return result;
   };
 }

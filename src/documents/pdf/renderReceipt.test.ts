@@ -5,7 +5,7 @@ import { receipt, renderPages, SALE } from '../../../test/support/receipts';
 import { PAPERS } from '../../domain/paper';
 import { LAYOUTS } from '../../domain/records';
 import { STATUSES } from '../../domain/status';
-import { renderReceipts } from './renderReceipt';
+import { createCombinedDocument } from './renderReceipt';
 
 const extractWords = ({ html }) =>
   [...html.matchAll(/<p [^>]*>([^<]*)<\/p>/g)].map((found) => found[1].replaceAll('\u00a0', ' '));
@@ -161,6 +161,8 @@ test('in Modern, From has the name under it', () => {
 test('a document of many receipts holds each logo once', () => {
   const logos = [RED_PNG, BLUE_PNG, RED_PNG, null, createPng(500, 100), RED_PNG];
   const sources = logos.map((logo) => createSource(receipt(SALE), { logo }));
-  const { html } = renderReceipts(sources, 'letter', 'Receipts.pdf');
+  const document = createCombinedDocument('letter');
+  sources.forEach(document.prepend);
+  const { html } = document.render('Receipts.pdf');
   expect([html.match(/<img /g).length, html.match(/base64,/g).length]).toEqual([5, 3]);
 });

@@ -147,13 +147,3 @@ export function createCombinedDocument(paper: 'a4' | 'letter') {
     },
   };
 }
-
-export function renderReceipts(
-  sources: readonly Omit<PageSource, 'paper'>[],
-  paper: 'a4' | 'letter',
-  fileName: string,
-): ReceiptPages {
-  const document = createCombinedDocument(paper);
-  [...sources].reverse().forEach(document.prepend);
-  return document.render(fileName);
-}

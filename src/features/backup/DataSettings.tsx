@@ -18,7 +18,7 @@ export function DataSettings() {
   return (
     <Group title={t('settings.data')}>
       <AppText kind="caption" color="textMuted">
-        {`${t('settings.dataNote')} ${t('backup.checkArrival')}`}
+        {t('settings.dataNote')}
       </AppText>
       <JobStatus />
       <Card flush>

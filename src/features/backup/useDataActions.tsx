@@ -23,16 +23,22 @@ export function useDataActions() {
   const refreshPreferences = useRefreshPreferences();
   const { progress, track } = useProgress();
 
+  // A share sheet ends the same way whether the file was sent or not.
+  const askIfSaved = () =>
+    confirm({
+      title: t('backup.savedTitle'),
+      body: t('backup.savedBody'),
+      action: t('backup.savedYes'),
+      cancel: t('backup.savedNo'),
+    });
+
   async function backUp(origin: Origin) {
     const file = await track(t('backup.making'), (report) => createBackup(deps, report));
     await waitForTabs(origin);
-    await sendFile({
-      ...file,
-      onSent(result) {
-        if (result !== 'cancelled')
-          void recordBackup(deps, file.createdAt).then(refreshPreferences);
-      },
-    }).finally(file.content.delete);
+    const result = await sendFile(file).finally(file.content.delete);
+    if (result === 'cancelled' || (result === 'handed' && !(await askIfSaved()))) return;
+    await recordBackup(deps, file.createdAt);
+    refreshPreferences();
   }
 
   async function askToRestore({ createdAt, records }: CheckedBackup): Promise<boolean> {

@@ -83,10 +83,8 @@ export function ReceiptList() {
     </EmptyState>
   ) : (
     <EmptyState icon="receipt" title={t('list.emptyTitle')} body={t('list.emptyBody')}>
-      <Row gap="xxs" wrap style={{ justifyContent: 'center' }}>
-        <Button label={t('list.create')} onPress={create} />
-        <RestoreButton />
-      </Row>
+      <Button label={t('list.create')} onPress={create} />
+      <RestoreButton />
     </EmptyState>
   );
 

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Layout';
 import { t } from '../../i18n';
 import { PagesView } from '../../native/views/PagesView';
@@ -9,14 +9,15 @@ export function SamplePage(style: SampleStyle) {
   const { screenWidth: width, screenHeight: height } = pages;
   // It takes the focus, so that a keyboard can scroll a screen that holds nothing else.
   return (
-    <Card
-      flush
-      tabIndex={0}
-      style={[styles.card, { maxWidth: width, aspectRatio: width / height }]}
-    >
-      <PagesView isStatic pages={pages} label={t('templates.sample')} testID="sample-frame" />
-    </Card>
+    <View tabIndex={0} style={[styles.page, { maxWidth: width, aspectRatio: width / height }]}>
+      <Card flush style={styles.card}>
+        <PagesView isStatic pages={pages} label={t('templates.sample')} testID="sample-frame" />
+      </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { width: '100%', alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  page: { width: '100%', alignSelf: 'center' },
+  card: { flex: 1 },
+});

@@ -96,9 +96,7 @@ export const commonStrings = {
   totals: {
     subtotal: 'Subtotal',
     discount: 'Discount',
-    discountAt: 'Discount ({{rate}})',
     tax: 'Tax',
-    taxAt: 'Tax ({{rate}})',
     includes: 'Includes',
     on: 'on',
     untaxed: 'No tax',

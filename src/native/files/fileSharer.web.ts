@@ -39,7 +39,7 @@ export const fileSharer: FileSharer = {
       URL.revokeObjectURL(downloadUrl);
       downloadUrl = content.getUri();
       Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
-      return 'handed' as const;
+      return 'downloaded' as const;
     }),
 
   sendPages: (pages) =>

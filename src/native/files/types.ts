@@ -3,14 +3,12 @@ import type { ReadableFile, TempFile } from '../../domain/files';
 
 export type ShareTarget = 'share' | 'save';
 /** A share sheet never says whether anything was sent, so that is only `handed`. */
-export type ShareResult = 'handed' | 'saved' | 'cancelled';
+export type ShareResult = 'handed' | 'downloaded' | 'saved' | 'cancelled';
 
 export interface TextFile {
   name: string;
   kind: 'csv' | 'json';
   content: TempFile;
-  /** Hears how the sending ended. */
-  onSent?(result: ShareResult): void;
 }
 
 export interface PickedFolder {

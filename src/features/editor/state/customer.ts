@@ -10,6 +10,8 @@ export interface ContactOwner {
   customerId: string | null;
   /** Typed in this editor, and not picked or loaded. */
   isTyped: boolean;
+  /** Whose typed details these took over, when the name became a saved customer's. */
+  previous?: ContactOwner;
 }
 
 export interface CustomerState {
@@ -53,15 +55,18 @@ export function renameCustomer(
 ): CustomerState {
   const renamed = { ...form, customerName };
   if (!contactOwner) return { form: renamed, contactOwner };
-  const { details, customerId, isTyped } = contactOwner;
+  const { details, customerId, isTyped, previous } = contactOwner;
   // Details that were typed before any name are for whoever is named next.
-  if (isTyped && details.name.trim() === '') return { form: renamed, contactOwner };
-
-  const isTheirs = (isTyped ? isCorrection : isSameName)(details.name, customerName);
+  const isTheirs =
+    (isTyped && details.name.trim() === '') ||
+    (isTyped ? isCorrection : isSameName)(details.name, customerName);
   if (isTheirs) return { form: withContact(renamed, details, customerId), contactOwner };
   // A tick that meant "update them" must not come to mean "add this one".
   const saveCustomer = form.saveCustomer && form.customerId === null;
-  return { form: { ...withContact(renamed, EMPTY_CUSTOMER, null), saveCustomer }, contactOwner };
+  const cleared = { ...withContact(renamed, EMPTY_CUSTOMER, null), saveCustomer };
+  return previous
+    ? renameCustomer({ form: cleared, contactOwner: previous }, customerName)
+    : { form: cleared, contactOwner };
 }
 
 export const pickCustomer = (
@@ -85,7 +90,12 @@ export function linkTypedName(state: CustomerState, namesakes: Customer[]): Cust
 
   const details = toCustomerDetails(saved);
   for (const field of CONTACT_FIELDS) details[field] = typed[field] || details[field];
-  return claimContact(withContact(form, details, saved.id), false);
+  const linked = withContact(form, details, saved.id);
+  const previous = state.contactOwner?.isTyped ? state.contactOwner : undefined;
+  return {
+    form: linked,
+    contactOwner: { details: getCustomer(linked), customerId: saved.id, isTyped: false, previous },
+  };
 }
 
 /** Saves the customer as one more of that name, without what came from the namesake's record. */

@@ -191,6 +191,15 @@ test('cash below the total is an error, and it goes when the sale is paid anothe
   expect(content().cashReceived).toBeNull();
 });
 
+test('a check’s number goes when the sale is paid another way', () => {
+  const { editor, type, content } = open({ ...SALE, paymentMethod: 'Cash' });
+  type('paymentReference', '101');
+  editor.choosePaymentMethod('Check');
+  expect(content().paymentReference).toBe('101');
+  editor.choosePaymentMethod('Card');
+  expect(content().paymentReference).toBe('');
+});
+
 test.each([
   ['1', 1, '2'],
   ['1', -1, null],
@@ -244,6 +253,18 @@ describe('a customer’s details', () => {
     expect(getSetAsideContact(state())).toEqual(LENA);
     type('customerName', 'lena cafe');
     expect(getCustomer(state().form)).toEqual({ ...LENA, name: 'lena cafe' });
+  });
+
+  test.each(['Lena Cafes', ''])('typed under %j outlast a saved name on the way', (first) => {
+    const { editor, state, type } = open();
+    type('customerName', first);
+    type('customerEmail', 'new@x.example');
+    editor.type('customerName', 'Lena Cafe');
+    editor.applyCustomerLookup('Lena Cafe', [SAVED]);
+    expect(state().form.customerPhone).toBe('555');
+    editor.type('customerName', 'Lena Cafet');
+    expect(getCustomer(state().form)).toEqual(customer('Lena Cafet', { email: 'new@x.example' }));
+    expect(state().form.customerId).toBeNull();
   });
 
   test('that were just typed outlast a correction of the name, but not another name', () => {

@@ -1,13 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import { createStore } from 'zustand/vanilla';
 import { hasContact } from '../../../domain/customers';
-import { STARTER_METHODS } from '../../../domain/defaults';
 import { LIMITS } from '../../../domain/limits';
 import { findTypedUnit, type DecimalMark } from '../../../domain/parseNumber';
 import { applyContent, toContent, type ReceiptWithLines } from '../../../domain/receipt';
 import type { Customer, ReceiptContent } from '../../../domain/records';
 import { getTaxRate } from '../../../domain/taxRate';
-import { isSameName } from '../../../domain/text';
 import type { DiscountType } from '../../../domain/totals';
 import { claimContact, linkTypedName, renameCustomer, type CustomerState } from './customer';
 import { selectShownErrors, type ShownErrors } from './errors';
@@ -23,6 +21,7 @@ import {
 import type { EditorForm, InputName, LineForm } from './form';
 import { dropLine, placeLine, updateLine } from './lines';
 import { createFormParser, type ParsedForm } from './parseForm';
+import { changePaymentMethod } from './payment';
 
 /** How long typing must pause before half-typed text is pointed out. */
 export const PAUSE_MS = 700;
@@ -194,13 +193,8 @@ export function createEditorStore({ receipt: opened, recovery, mark, newId }: Ed
       update({ form: { ...getForm(), discountType, ...cleared }, isDiscountTypeGuessed: false });
     },
 
-    /** Cash that was received must not stay on a sale that is then paid another way. */
-    choosePaymentMethod(paymentMethod: string) {
-      const keepsCash = [STARTER_METHODS.cash, getForm().paymentMethod].some((it) =>
-        isSameName(it, paymentMethod),
-      );
-      setValues({ paymentMethod, ...(!keepsCash && { cashReceived: '' }) });
-    },
+    choosePaymentMethod: (method: string) =>
+      update({ form: changePaymentMethod(getForm(), method) }),
 
     setCustomer: (customer: CustomerState) => update({ ...customer, needsCustomerLookup: false }),
 
