@@ -56,9 +56,9 @@ export function createDriver(page) {
       await find(id).fill(text);
     },
     /** Two taps on one spot, whatever is under it by the second. */
-    async tapTwice(id) {
-      await find(id).hover();
-      for (const wait of [120, 0]) {
+    async tapTwice(id, gap = 120, position) {
+      await find(id).hover({ position });
+      for (const wait of [gap, 0]) {
         await page.mouse.down();
         await page.mouse.up();
         await page.waitForTimeout(wait);

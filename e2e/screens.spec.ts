@@ -14,7 +14,7 @@ const VIEWS = [
   ...(process.env.SHOTS
     ? [
         { name: '390-dark', width: 390, height: 844, colorScheme: 'dark' },
-        { name: '320-light', width: 320, height: 640, colorScheme: 'light' },
+        { name: '320-light', width: 320, height: 568, colorScheme: 'light' },
         { name: '1024-light', width: 1024, height: 768, colorScheme: 'light' },
       ]
     : []),

@@ -54,3 +54,13 @@ export const toAsciiDigits = (text: string): string =>
 
 /** The form in which a phone number is searched and compared: its digits alone. */
 export const toPhoneKey = (phone: string): string => toAsciiDigits(phone).replace(/\D/g, '');
+
+/** Whether `name` reads as a correction of `original`: most of it is still there, at its start and end. */
+export function isCorrection(original: string, name: string): boolean {
+  const [a, b] = [toIdentityKey(original), toIdentityKey(name)];
+  const shorter = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < shorter && a[start] === b[start]) start++;
+  while (start + end < shorter && a.at(-1 - end) === b.at(-1 - end)) end++;
+  return start + end >= 0.7 * a.length;
+}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
 import { IconButton } from '../components/Button';
+import { TapGuard } from '../components/TapGuard';
 import type { StackRoutes } from '../context/routes';
 import { usePalette } from '../design/theme';
 import type { UnsavedWork } from '../domain/store';
@@ -43,6 +44,9 @@ export function RootNavigator({ unsavedWork }: { unsavedWork: UnsavedWork | null
     >
       <StatusBar style={Platform.OS === 'ios' ? 'auto' : 'light'} />
       <Stack.Navigator
+        layout={({ state, children }) => (
+          <TapGuard contentKey={state.routes[state.index]?.key}>{children}</TapGuard>
+        )}
         screenOptions={({ navigation }) => ({
           ...getHeaderOptions(palette),
           headerBackButtonDisplayMode: 'minimal',

@@ -17,12 +17,7 @@ function isInert(element) {
   );
 }
 
-/** Whether the editor is taking all taps, as it does for a moment after one that moved things. */
-function isGuarded(element) {
-  const [guard] = all('tap-guard');
-  const isInside = (it) => Boolean(it) && (it === guard.parent || isInside(it.parent));
-  return Boolean(guard) && isInside(element);
-}
+const isGuarded = () => all('tap-guard').length > 0;
 
 /** A closed line has no inputs, so a seller taps it first. */
 async function openLine(id) {
@@ -38,7 +33,7 @@ async function press(query) {
     const [element] = query();
     expect(element).toBeEnabled();
     expect(isInert(element)).toBe(false);
-    expect(isGuarded(element)).toBe(false);
+    expect(isGuarded()).toBe(false);
     return element;
   });
   await fireEvent.press(target);
@@ -57,9 +52,14 @@ export const app = {
   tapNamed: (name) => press(() => screen.getAllByLabelText(name)),
   /** The second tap lands on whatever has that id by then, unless something is in its way. */
   async tapTwice(id) {
+    // Nothing here has a place, so a guard that knows of the tap covers all.
+    await until(() => expect(isGuarded()).toBe(false));
+    let guard = await find(id);
+    while (!guard.props.onStartShouldSetResponderCapture) guard = guard.parent;
+    guard.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 0, pageY: 0 } });
     await app.tap(id);
     const [again] = all(id);
-    if (again && !isGuarded(again)) await fireEvent.press(again);
+    if (again && !isGuarded()) await fireEvent.press(again);
   },
   async typeAfterScrolling(id, text) {
     await openLine(id);

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlaysContext, type Overlays, type SheetContent } from '../../context/overlays';
+import { TapGuard } from '../TapGuard';
 import { SheetModal } from './SheetModal';
 import { createSheetStack } from './sheetStack';
 
@@ -58,7 +59,7 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
       visible
       testID="toast"
       duration={Infinity}
-      // Above the tabs and the floating button, or clear of a sheet's buttons.
+      // Above the floating button and the editor's totals, or clear of a sheet's buttons.
       wrapperStyle={[styles.toast, top ? { top: insets.top, bottom: 'auto' } : styles.aboveTabs]}
       onDismiss={() => setToast(null)}
     >
@@ -68,11 +69,12 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
 
   return (
     <OverlaysContext value={overlays}>
-      {children}
+      <TapGuard contentKey={top?.key}>{children}</TapGuard>
       {!top && snackbar}
       {top && (
         <SheetModal
           isOpen={isOpen}
+          contentKey={top.key}
           onDismiss={top.dismiss}
           onClosed={stack.onClosed}
           toast={snackbar}
@@ -90,7 +92,7 @@ export function OverlayHost({ upgradeSheet, children }: OverlayHostProps) {
 }
 
 const styles = StyleSheet.create({
-  aboveTabs: { bottom: 140 },
+  aboveTabs: { bottom: 176 },
   toast: { maxWidth: 560, alignSelf: 'center', pointerEvents: 'none' },
   covered: { display: 'none' },
 });

@@ -6,6 +6,7 @@ import { createThemedStyles } from '../../design/theme';
 import { radius, space } from '../../design/tokens';
 import { t } from '../../i18n';
 import { FormScrollView } from '../forms/FormScrollView';
+import { TapGuard } from '../TapGuard';
 
 const SLIDE_MS = 180;
 // iOS shows no native modal that opens while a picker closes, and no share sheet while one closes.
@@ -14,6 +15,8 @@ const IS_IOS = Platform.OS === 'ios';
 
 interface SheetModalProps {
   isOpen: boolean;
+  /** Identifies the sheet on top. */
+  contentKey: number;
   onDismiss(): void;
   onClosed(): void;
   /** Drawn over the sheet. */
@@ -22,10 +25,11 @@ interface SheetModalProps {
 }
 
 /** The app's one modal. react-native-modal needs its patch, and is imported nowhere else. */
-export function SheetModal({ isOpen, onDismiss, onClosed, toast, children }: SheetModalProps) {
+export function SheetModal(props: SheetModalProps) {
+  const { isOpen, contentKey, onDismiss, onClosed, toast, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  // The second half of a double tap must neither confirm nor dismiss what the first half opened.
+  // While it slides, the guard slides with it, and is not yet under the thumb.
   const [isSettled, setSettled] = useState(false);
 
   return (
@@ -55,22 +59,24 @@ export function SheetModal({ isOpen, onDismiss, onClosed, toast, children }: She
         }
         onBackButtonPress={onDismiss}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.avoider, { paddingTop: top + space.xl }]}
-        >
-          <View
-            style={[styles.sheet, !isSettled && styles.inert]}
-            onAccessibilityEscape={onDismiss}
+        <TapGuard contentKey={contentKey}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={[styles.avoider, { paddingTop: top + space.xl }]}
           >
-            <FormScrollView
-              style={styles.scroller}
-              contentStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+            <View
+              style={[styles.sheet, !isSettled && styles.inert]}
+              onAccessibilityEscape={onDismiss}
             >
-              {children}
-            </FormScrollView>
-          </View>
-        </KeyboardAvoidingView>
+              <FormScrollView
+                style={styles.scroller}
+                contentStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+              >
+                {children}
+              </FormScrollView>
+            </View>
+          </KeyboardAvoidingView>
+        </TapGuard>
         {toast}
       </Modal>
     </View>

@@ -6,7 +6,6 @@ import { HeaderButton } from '../../components/HeaderButton';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Page';
-import { TapGuard } from '../../components/TapGuard';
 import { useReceipt } from '../../context/queries';
 import { useStackNavigation, type ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
@@ -58,12 +57,12 @@ function EditorBody(props: EditorProps) {
   const failure = useRecovery(props.receipt.id);
   useFollowPreview(props);
   return (
-    <TapGuard>
+    <Column fill>
       <EditorHeader actions={actions} />
       <EditorForm receipt={props.receipt} actions={actions} />
       {failure && <Notice tone="error" icon="alert" text={failure} />}
       <TotalsPanel actions={actions} />
-    </TapGuard>
+    </Column>
   );
 }
 

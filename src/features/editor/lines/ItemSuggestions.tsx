@@ -6,8 +6,7 @@ import { useServices } from '../../../context/services';
 import type { ItemSuggestion } from '../../../domain/store';
 import { t } from '../../../i18n';
 import { useEditor, useEditorState } from '../editorContext';
-import { BLANK_LINE, getCurrency, getText, toInputName } from '../state/form';
-import { applySuggestion, hasTypedPrice } from '../state/lines';
+import { getCurrency, getText, toInputName } from '../state/form';
 
 interface ItemSuggestionsProps {
   id: string;
@@ -37,9 +36,9 @@ function SuggestionChips({ id, kind }: ItemSuggestionsProps) {
   }));
 
   function take(item: ItemSuggestion) {
-    const line = editor.getState().form.lines[id] ?? BLANK_LINE;
-    editor.setLine(id, applySuggestion(line, item, formats.mark));
-    if (item.unitPrice === null && !hasTypedPrice(line)) editor.focus(toInputName(id, 'price'));
+    editor.takeSuggestion(id, item);
+    const price = toInputName(id, 'price');
+    if (getText(editor.getState().form, price) === '') editor.focus(price);
     else {
       editor.openLine(id);
       Keyboard.dismiss();

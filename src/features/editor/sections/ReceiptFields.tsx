@@ -67,7 +67,6 @@ function CurrencyField() {
   const blockTaps = useBlockTaps();
   const typed = useEditorState(({ form }) => getCurrency(form));
   const { data: recent } = useStoreQuery(['currencies'], (store) => store.listRecentCurrencies());
-  const choose = (currency: string) => editor.setValues({ currency });
   return (
     <Column gap="xxs">
       <Row style={styles.currencyRow}>
@@ -77,7 +76,7 @@ function CurrencyField() {
           keypad="code"
           selectTextOnFocus
           style={styles.currency}
-          onBlur={() => choose(getCurrency(editor.getState().form))}
+          onBlur={() => editor.setCurrency(getCurrency(editor.getState().form))}
         />
         <Column fill>
           <ChipRow scrolls>
@@ -88,7 +87,7 @@ function CurrencyField() {
                   key={code}
                   label={t('editor.useItem', { item: code })}
                   text={code}
-                  onPress={blockTaps(() => choose(code))}
+                  onPress={blockTaps(() => editor.setCurrency(code))}
                 />
               ))}
           </ChipRow>

@@ -1,7 +1,7 @@
 import { CONTACT_FIELDS, hasCompatibleContact, hasContact } from '../../../domain/customers';
 import { EMPTY_CUSTOMER, toCustomerDetails } from '../../../domain/receipt';
 import type { Customer, CustomerDetails } from '../../../domain/records';
-import { isSameName, toIdentityKey } from '../../../domain/text';
+import { isCorrection, isSameName } from '../../../domain/text';
 import { getCustomer, type EditorForm } from './form';
 
 /** The customer whose contact details were last on the form. They go and come with that name. */
@@ -36,16 +36,6 @@ export function claimContact(form: EditorForm, isTyped: boolean): CustomerState 
   const details = getCustomer(form);
   const hasAny = hasContact(details) || form.customerId !== null;
   return { form, contactOwner: hasAny ? { details, customerId: form.customerId, isTyped } : null };
-}
-
-/** Whether `name` reads as a correction of `original`: most of it is still there, at its start and end. */
-function isCorrection(original: string, name: string): boolean {
-  const [a, b] = [toIdentityKey(original), toIdentityKey(name)];
-  const shorter = Math.min(a.length, b.length);
-  let [start, end] = [0, 0];
-  while (start < shorter && a[start] === b[start]) start++;
-  while (start + end < shorter && a.at(-1 - end) === b.at(-1 - end)) end++;
-  return start + end >= 0.7 * a.length;
 }
 
 /** Another name is another customer. Only details that were just typed outlast a correction. */

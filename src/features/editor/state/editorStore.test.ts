@@ -5,7 +5,7 @@ import { getSetAsideContact, pickCustomer, saveAsAnother } from './customer';
 import { createEditorStore, getValidContent, hasChanges, PAUSE_MS } from './editorStore';
 import { summarizeErrors } from './errors';
 import { getCustomer, getText } from './form';
-import { applySuggestion, stepQuantity } from './lines';
+import { stepQuantity } from './lines';
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
@@ -211,23 +211,60 @@ test.each([
   expect(stepQuantity(text, by, ',')).toBe(next);
 });
 
-test('a suggestion replaces the price and tax of another suggestion, but not the user’s own', () => {
-  const own = {
-    description: '',
-    quantity: '1',
-    price: '20',
-    untaxed: true,
-    isPriceSuggested: false,
-  };
-  const take = (from, item) => ({ ...from, ...applySuggestion(from, item, '.') });
-  const [labour, nails] = [
-    { description: 'Labour', unitPrice: 9000, untaxed: true },
-    { description: 'Nails', unitPrice: null, untaxed: false },
-  ];
-  expect(take(own, nails)).toMatchObject({ description: 'Nails', price: '20', untaxed: true });
-  const suggested = take({ ...own, price: '', untaxed: false }, labour);
-  expect(suggested).toMatchObject({ price: '90.00', untaxed: true });
-  expect(take(suggested, nails)).toMatchObject({ price: '', untaxed: false });
+describe('a suggestion', () => {
+  const LABOUR = { description: 'Labour', unitPrice: 9000, untaxed: true };
+  const NAILS = { description: 'Nails', unitPrice: null, untaxed: false };
+  function openLine() {
+    const opened = open({ currency: 'USD' });
+    const take = (item) => opened.editor.takeSuggestion('line0', item);
+    return { ...opened, take, first: () => opened.state().form.lines.line0 };
+  }
+
+  test('replaces the price and tax of another suggestion, but not the user’s own', () => {
+    const { editor, type, take, first } = openLine();
+    take(LABOUR);
+    expect(first()).toMatchObject({ price: '90.00', untaxed: true });
+    take(NAILS);
+    expect(first()).toMatchObject({ price: '', untaxed: false });
+    type('lines.line0.price', '20');
+    editor.setLine('line0', { untaxed: true });
+    take(LABOUR);
+    take(NAILS);
+    expect(first()).toMatchObject({ description: 'Nails', price: '20', untaxed: true });
+  });
+
+  test('takes its price and tax away when another item is typed over it', () => {
+    const { editor, type, take, first } = openLine();
+    take(LABOUR);
+    editor.type('lines.line0.description', 'Labour, 2 hours');
+    expect(first()).toMatchObject({ price: '90.00', untaxed: true });
+    type('lines.line0.description', 'Copper pipe');
+    expect(first()).toMatchObject({ price: '', untaxed: false });
+
+    take(LABOUR);
+    type('lines.line0.price', '100');
+    expect(first()).toMatchObject({ price: '100', untaxed: true });
+    type('lines.line0.description', 'Copper pipe');
+    expect(first()).toMatchObject({ price: '100', untaxed: false });
+  });
+
+  test('gives its price in its own currency alone', () => {
+    const { editor, type, take, first, content } = openLine();
+    take(LABOUR);
+    expect(type('currency', 'usd')).toEqual([]);
+    type('currency', 'JPY');
+    expect([first().price, content()]).toEqual(['', null]);
+    editor.setCurrency('USD');
+    expect(first().price).toBe('90.00');
+  });
+});
+
+test('Other needs a method to be typed', () => {
+  const { editor, type, content } = open({ ...SALE, paymentMethod: 'Cash' });
+  editor.choosePaymentMethod('');
+  expect(content()).toBeNull();
+  type('paymentMethod', 'Voucher');
+  expect(content().paymentMethod).toBe('Voucher');
 });
 
 describe('a customer’s details', () => {

@@ -5,12 +5,15 @@ import { LIMITS } from '../../../domain/limits';
 import { findTypedUnit, type DecimalMark } from '../../../domain/parseNumber';
 import { applyContent, toContent, type ReceiptWithLines } from '../../../domain/receipt';
 import type { Customer, ReceiptContent } from '../../../domain/records';
+import type { ItemSuggestion } from '../../../domain/store';
 import { getTaxRate } from '../../../domain/taxRate';
 import type { DiscountType } from '../../../domain/totals';
 import { claimContact, linkTypedName, renameCustomer, type CustomerState } from './customer';
 import { selectShownErrors, type ShownErrors } from './errors';
 import type { FieldValues } from './fields';
 import {
+  BLANK_LINE,
+  getCurrency,
   getCustomer,
   parseLineInput,
   recoverForm,
@@ -22,6 +25,7 @@ import type { EditorForm, InputName, LineForm } from './form';
 import { dropLine, placeLine, updateLine } from './lines';
 import { createFormParser, type ParsedForm } from './parseForm';
 import { changePaymentMethod } from './payment';
+import { applySuggestion, changeCurrency, editLine } from './suggestions';
 
 /** How long typing must pause before half-typed text is pointed out. */
 export const PAUSE_MS = 700;
@@ -104,8 +108,11 @@ export function createEditorStore({ receipt: opened, recovery, mark, newId }: Ed
 
   const getForm = () => getState().form;
   const setValues = (values: Partial<FieldValues>) => update({ form: { ...getForm(), ...values } });
+  const setCurrency = (currency: string) => update({ form: changeCurrency(getForm(), currency) });
+  const getLine = (id: string) => getForm().lines[id] ?? BLANK_LINE;
+  const putLine = (id: string, line: LineForm) => update({ form: updateLine(getForm(), id, line) });
   const setLine = (id: string, change: Partial<LineForm>) =>
-    update({ form: updateLine(getForm(), id, change) });
+    putLine(id, editLine(getLine(id), change, getCurrency(getForm())));
 
   /** A typed discount is never ignored for want of a type, and a sign in it says which it is. */
   function typeDiscount(discountValue: string) {
@@ -123,11 +130,8 @@ export function createEditorStore({ receipt: opened, recovery, mark, newId }: Ed
   function type(name: InputName, text: string) {
     const state = getState();
     const line = parseLineInput(name);
-    if (line)
-      return setLine(line.id, {
-        [line.part]: text,
-        ...(line.part === 'price' && { isPriceSuggested: false }),
-      });
+    if (line) return setLine(line.id, { [line.part]: text });
+    if (name === 'currency') return setCurrency(text);
     if (name === 'discountValue') return typeDiscount(text);
     if (name === 'customerName')
       return update({ ...renameCustomer(state, text), needsCustomerLookup: true });
@@ -148,7 +152,11 @@ export function createEditorStore({ receipt: opened, recovery, mark, newId }: Ed
     type,
     focus,
     setValues,
+    setCurrency,
     setLine,
+
+    takeSuggestion: (id: string, item: ItemSuggestion) =>
+      putLine(id, applySuggestion(getLine(id), item, getCurrency(getForm()), mark)),
 
     onFocus: (activeInput: InputName) => update({ activeInput, focusRequest: null }),
     openLine: (openLineId: string) => update({ openLineId, activeInput: null }),

@@ -4,13 +4,20 @@ import type { DecimalMark } from '../../../domain/parseNumber';
 import type { CustomerDetails, ReceiptContent } from '../../../domain/records';
 import { FIELD_ENTRIES, type FieldValues, type TextFieldName } from './fields';
 
+/** What a suggestion put on a line, and the user has not changed. It holds for that item alone. */
+const suggestedSchema = z.object({
+  description: z.string(),
+  currency: z.string(),
+  price: z.nullable(z.string()),
+  untaxed: z.boolean(),
+});
+
 const lineSchema = z.object({
   description: z.string(),
   quantity: z.string(),
   price: z.string(),
   untaxed: z._default(z.boolean(), false),
-  /** The price came with a suggestion, so another suggestion may replace it. */
-  isPriceSuggested: z._default(z.boolean(), false),
+  suggested: z._default(z.nullable(suggestedSchema), null),
 });
 export type LineForm = z.infer<typeof lineSchema>;
 
@@ -44,7 +51,7 @@ export const BLANK_LINE: LineForm = {
   quantity: '1',
   price: '',
   untaxed: false,
-  isPriceSuggested: false,
+  suggested: null,
 };
 
 export const isBlank = (line: LineForm): boolean => !line.description.trim() && !line.price.trim();
@@ -87,6 +94,6 @@ export const toComparable = ({ lines, order, ...values }: EditorForm) => ({
   ...values,
   lines: order.flatMap((id) => {
     const line = lines[id];
-    return line && !isBlank(line) ? [{ ...line, isPriceSuggested: false }] : [];
+    return line && !isBlank(line) ? [{ ...line, suggested: null }] : [];
   }),
 });

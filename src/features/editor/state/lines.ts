@@ -1,6 +1,5 @@
-import { formatPlainAmount, formatPlainQuantity, MAX_QUANTITY_MILLI } from '../../../domain/money';
+import { formatPlainQuantity, MAX_QUANTITY_MILLI } from '../../../domain/money';
 import { parseNumber, type DecimalMark } from '../../../domain/parseNumber';
-import type { ItemSuggestion } from '../../../domain/store';
 import { BLANK_LINE, type EditorForm, type LineForm } from './form';
 
 export const updateLine = (
@@ -21,22 +20,6 @@ export const dropLine = (form: EditorForm, id: string): EditorForm => ({
 export function placeLine(form: EditorForm, id: string, index: number): EditorForm {
   const { order } = dropLine(form, id);
   return { ...form, order: [...order.slice(0, index), id, ...order.slice(index)] };
-}
-
-export const hasTypedPrice = (line: LineForm): boolean =>
-  line.price.trim() !== '' && !line.isPriceSuggested;
-
-/** What a suggestion changes in a line. What the user set themselves stays. */
-export function applySuggestion(
-  line: LineForm,
-  item: ItemSuggestion,
-  mark: DecimalMark,
-): Partial<LineForm> {
-  const { description, unitPrice } = item;
-  const untaxed = item.untaxed || (line.untaxed && !line.isPriceSuggested);
-  if (hasTypedPrice(line)) return { description, untaxed };
-  const price = unitPrice === null ? '' : formatPlainAmount(unitPrice, mark);
-  return { description, untaxed, price, isPriceSuggested: true };
 }
 
 /** The quantity one up or down, or null where there is no such step. */

@@ -81,6 +81,9 @@ export function createFormParser(stored: ReceiptContent, mark: DecimalMark) {
       if (issue) errors.push({ name: name as InputName, issue, affectsTotals });
     }
     content.saveCustomer &&= content.customerSnapshot.name !== '';
+    // A Draft from when the list of methods could be empty may have none.
+    if (form.paymentMethod.trim() === '' && stored.paymentMethod !== '')
+      errors.push({ name: 'paymentMethod', issue: encodeIssue('required'), affectsTotals: false });
     if (isNumberTaken)
       errors.push({ name: 'number', issue: encodeIssue('numberTaken'), affectsTotals: false });
 
