@@ -9,6 +9,8 @@ import type { Sql } from '../native/database/types';
 const SHOWN = 10;
 /** "Most sold" looks this many receipts back, so that it follows the season and stays quick. */
 const RECENT_RECEIPTS = 500;
+/** A price is looked for in this many of an item's lines, or a new currency would read them all. */
+const RECENT_LINES = 500;
 const IS_SALE = `status IN ('issued', 'paid')`;
 
 const MOST_SOLD = `
@@ -24,11 +26,26 @@ const MATCHING = `
   FROM lineItems WHERE instr(itemKey, ?1)
   GROUP BY itemKey ORDER BY score DESC, latest DESC LIMIT ${SHOWN}`;
 
+const SAME_SPELLING = 'line.itemKey = item.itemKey AND line.description = item.description';
+
+/** Steps through the index from one spelling of each key to the next, and reads only recent lines. */
+const selectSpellings = (keys: string) => `
+  WITH RECURSIVE item (itemKey, score, description) AS (
+    SELECT itemKey, score, '' FROM (${keys})
+    UNION ALL
+    SELECT itemKey, score, (
+      SELECT min(description) FROM lineItems AS line
+      WHERE line.itemKey = item.itemKey AND line.description > item.description)
+    FROM item WHERE description IS NOT NULL)
+  SELECT item.*, min(seq) AS oldest, max(seq) AS latest, count(*) AS uses
+  FROM item CROSS JOIN lineItems ON seq IN (
+    SELECT seq FROM lineItems AS line WHERE ${SAME_SPELLING} ORDER BY seq DESC LIMIT ${RECENT_LINES})
+  GROUP BY item.description`;
+
 const lastLine = (where: string, order: string) => `
   (SELECT json_array(${IS_SALE}, ${order}, unitPrice, untaxed)
    FROM lineItems AS line CROSS JOIN receipts ON receipts.id = receiptId
-   WHERE line.itemKey = item.itemKey AND line.description = item.description
-     AND currency = ?2 AND ${where}
+   WHERE ${SAME_SPELLING} AND line.seq >= item.oldest AND currency = ?2 AND ${where}
    ORDER BY ${order} DESC LIMIT 1)`;
 
 // With no sale, the newest Draft's price stands in: an old Draft that is saved again is no newer.
@@ -66,10 +83,8 @@ export async function suggestItems(
 ): Promise<ItemSuggestion[]> {
   const key = toSearchKey(text);
   const spellings = await sql.all<Spelling>(
-    `SELECT description, score, latest, uses, ${PRICED_LINE} AS pricedLine FROM (
-       SELECT itemKey, description, score, max(seq) AS latest, count(*) AS uses
-       FROM (${key ? MATCHING : MOST_SOLD}) CROSS JOIN lineItems USING (itemKey)
-       GROUP BY itemKey, description) AS item`,
+    `SELECT description, score, latest, uses, ${PRICED_LINE} AS pricedLine
+     FROM (${selectSpellings(key ? MATCHING : MOST_SOLD)}) AS item`,
     [key, currency],
   );
   const items = Object.values(

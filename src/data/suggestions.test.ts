@@ -42,6 +42,16 @@ test('the price is the last sale’s, and not that of a voided receipt or an old
   expect(await prices('beans')).toEqual([['Beans', 1500]]);
 });
 
+test('a price is looked for in the item’s last 500 lines', async () => {
+  const { sale, prices } = await openShop();
+  await sale([line('Bun', 180)], ['paid'], { currency: 'EUR' });
+  await sale(Array(499).fill(line('Bun', 200)));
+  expect(await prices('bun', 'EUR')).toEqual([['Bun', 180]]);
+  await sale([line('Bun', 210)]);
+  expect(await prices('bun', 'EUR')).toEqual([['Bun', null]]);
+  expect(await prices('')).toEqual([['Bun', 210]]);
+});
+
 test('accents make another item', async () => {
   const { sale, prices } = await openShop();
   await sale([line('Bò', 9000)]);
