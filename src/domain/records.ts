@@ -6,6 +6,7 @@ import { LIMITS } from './limits';
 import { FULL_RATE, MAX_QUANTITY_MILLI, MAX_TOTAL, MAX_UNIT_PRICE } from './money';
 import { PAPERS } from './paper';
 import { STATUSES } from './status';
+import { FULL_TAX_RATE, getDefaultTaxRate } from './taxRate';
 import { DISCOUNT_TYPES } from './totals';
 import { encodeIssue } from './validation';
 
@@ -194,27 +195,29 @@ export type ReceiptFilter = z.infer<typeof filterSchema>;
 export const savedViewSchema = z.object({ id, name: requiredText(), filter: filterSchema });
 export type SavedView = z.infer<typeof savedViewSchema>;
 
-export const settingsSchema = z.extend(wordingSchema, {
-  business: businessSchema,
-  prefix: prefixField,
-  nextNumber: integer(0, LIMITS.nextNumber + 1),
-  padding: integer(0, LIMITS.padding),
-  defaultTaxBp: rate,
-  defaultTaxExtra: rateExtra,
-  defaultTaxIncluded: offByDefault,
-  defaultNotes: emptyByDefault(LIMITS.notes),
-  /** A template that was just made, which the next new receipt takes. */
-  nextTemplateId: nullByDefault(id),
-  paymentMethods: z
-    .array(requiredText())
-    .check(
-      z.maxLength(LIMITS.paymentMethods, encodeIssue('tooManyMethods', LIMITS.paymentMethods)),
-    ),
-  theme: z.enum(THEMES),
-  paper: z.enum(PAPERS),
-  isPro: z.boolean(),
-  schemaVersion: z.int(),
-});
+export const settingsSchema = z
+  .extend(wordingSchema, {
+    business: businessSchema,
+    prefix: prefixField,
+    nextNumber: integer(0, LIMITS.nextNumber + 1),
+    padding: integer(0, LIMITS.padding),
+    defaultTaxBp: rate,
+    defaultTaxExtra: rateExtra,
+    defaultTaxIncluded: offByDefault,
+    defaultNotes: emptyByDefault(LIMITS.notes),
+    /** A template that was just made, which the next new receipt takes. */
+    nextTemplateId: nullByDefault(id),
+    paymentMethods: z
+      .array(requiredText())
+      .check(
+        z.maxLength(LIMITS.paymentMethods, encodeIssue('tooManyMethods', LIMITS.paymentMethods)),
+      ),
+    theme: z.enum(THEMES),
+    paper: z.enum(PAPERS),
+    isPro: z.boolean(),
+    schemaVersion: z.int(),
+  })
+  .check(z.refine((it) => getDefaultTaxRate(it) <= FULL_TAX_RATE, { path: ['defaultTaxExtra'] }));
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** The number of a Draft whose PDF has left the device. It is never generated again. */

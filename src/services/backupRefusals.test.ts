@@ -71,6 +71,16 @@ describe('a bad file', () => {
       'backupHistory',
       ({ receipts }) => (receipts[3].printSnapshot = receipts[0].printSnapshot),
     ],
+    [
+      'a rate above 100%',
+      'backupRecord',
+      ({ receipts }) => Object.assign(receipts[3], { taxRateBp: 10_000, taxRateExtra: 1 }),
+    ],
+    [
+      'a default rate above 100%',
+      'backupRecord',
+      ({ settings }) => Object.assign(settings, { defaultTaxBp: 10_000, defaultTaxExtra: 1 }),
+    ],
     ['an archived starter', 'backupRecord', (data) => (data.templates[0].archived = true)],
     ['two lines in one place', 'backupDuplicate', (data) => (data.lineItems[1].position = 1)],
     ['an id twice', 'backupDuplicate', (data) => data.customers.push(data.customers[0])],

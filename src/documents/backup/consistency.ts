@@ -5,6 +5,7 @@ import type { ReceiptWithLines } from '../../domain/receipt';
 import { RECORD_SCHEMAS, type ListName, type RecordTypes } from '../../domain/records';
 import type { Receipt, StatusEvent, Template } from '../../domain/records';
 import { canTransition, needsLines, type Status } from '../../domain/status';
+import { FULL_TAX_RATE, getTaxRate } from '../../domain/taxRate';
 import { capDiscountValue, computeTotals } from '../../domain/totals';
 
 // The checks that a backup and a restore both make. Unique ids and numbers are left to SQLite.
@@ -76,6 +77,7 @@ function hasRightHistory(receipt: Receipt, history: ReceiptChildren['history']):
 }
 
 export function checkReceipt(receipt: Receipt, { lines, history }: ReceiptChildren): void {
+  if (getTaxRate(receipt) > FULL_TAX_RATE) throw new AppError('backupRecord', receipt.number);
   if (!hasRightFigures(receipt, lines)) throw new AppError('backupTotals', receipt.number);
   if (!hasRightHistory(receipt, history)) throw new AppError('backupHistory', receipt.number);
 }
