@@ -10,15 +10,16 @@ import { Column } from './Layout';
 import { IconTile } from './ListRow';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** Left out where room is short. */
+  icon?: IconName;
   title: string;
   body: string;
   children?: ReactNode;
 }
 
 export const EmptyState = ({ icon, title, body, children }: EmptyStateProps) => (
-  <Column gap="sm" style={styles.state}>
-    <IconTile icon={icon} tone="good" size={64} />
+  <Column gap="sm" style={[styles.state, !icon && styles.compact]}>
+    {icon && <IconTile icon={icon} tone="good" size={64} />}
     <AppText kind="title" align="center" role="heading" aria-level={2}>
       {title}
     </AppText>
@@ -60,4 +61,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.xxl,
   },
+  compact: { paddingVertical: space.xs },
 });

@@ -56,3 +56,10 @@ export function createThemedStyles<T extends Record<string, ViewStyle | TextStyl
 }
 
 export const useTwoColumns = (): boolean => useWindowDimensions().width >= TWO_COLUMNS_FROM;
+
+/** Large text makes any screen shorter. */
+export function useScreenHeight(): 'tall' | 'medium' | 'short' {
+  const { height, fontScale } = useWindowDimensions();
+  const usable = height / fontScale;
+  return usable >= 700 ? 'tall' : usable >= 500 ? 'medium' : 'short';
+}

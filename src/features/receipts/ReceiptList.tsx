@@ -15,6 +15,7 @@ import { useServices } from '../../context/services';
 import { useProGate } from '../../context/useProGate';
 import { useTask } from '../../context/useTask';
 import { useToday } from '../../context/useToday';
+import { useScreenHeight } from '../../design/theme';
 import { EMPTY_FILTER } from '../../domain/defaults';
 import type { ReceiptFilter } from '../../domain/records';
 import type { ReceiptSummary } from '../../domain/store';
@@ -70,10 +71,16 @@ export function ReceiptList() {
       showSheet((close) => <FilterSheet filter={filter} onApply={setCriteria} close={close} />),
     );
 
+  // On a short screen an icon would push the buttons under New.
+  const isTall = useScreenHeight() === 'tall';
   const empty = !pages.data ? (
     <QueryFallback queries={[pages]} />
   ) : filtered || search.query ? (
-    <EmptyState icon="search" title={t('common.nothingMatches')} body={t('list.noMatchBody')}>
+    <EmptyState
+      icon={isTall ? 'search' : undefined}
+      title={t('common.nothingMatches')}
+      body={t('list.noMatchBody')}
+    >
       <Button
         kind="tonal"
         label={t('list.showAll')}
@@ -82,7 +89,11 @@ export function ReceiptList() {
       />
     </EmptyState>
   ) : (
-    <EmptyState icon="receipt" title={t('list.emptyTitle')} body={t('list.emptyBody')}>
+    <EmptyState
+      icon={isTall ? 'receipt' : undefined}
+      title={t('list.emptyTitle')}
+      body={t('list.emptyBody')}
+    >
       <Button label={t('list.create')} onPress={create} />
       <RestoreButton />
     </EmptyState>

@@ -4,6 +4,7 @@ import { useKeyboardOpen } from '../../../components/forms/keyboard';
 import { Notice } from '../../../components/Notice';
 import { BottomBar } from '../../../components/Page';
 import { useBlockTaps } from '../../../components/TapGuard';
+import { useScreenHeight } from '../../../design/theme';
 import { space } from '../../../design/tokens';
 import { t } from '../../../i18n';
 import { useEditor, useEditorState } from '../editorContext';
@@ -12,7 +13,6 @@ import type { EditorActions } from '../useEditorActions';
 import { DisclaimerLink } from './DisclaimerLink';
 import { LiveTotals } from './LiveTotals';
 import { SendButtons } from './SendButtons';
-import { useScreenHeight } from './useScreenHeight';
 
 /** Stays until it is used or closed, whatever is typed meanwhile. */
 function UndoBar() {
