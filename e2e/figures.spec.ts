@@ -1,7 +1,7 @@
 import { nameBusiness, seesTotals, startDraft } from '../test/acceptance';
 import numberCases from '../test/cases/number-input.json';
 import totalsCases from '../test/cases/totals.json';
-import { typeTaxCases } from '../test/editing';
+import { typeTaxCases } from '../test/taxCases';
 import { expect, test } from './app';
 
 test('every totals case shows as it is typed', async ({ app }) => {

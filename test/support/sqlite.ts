@@ -3,7 +3,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { readSettings } from '../../src/data/common';
 import { LIST_TABLES } from '../../src/data/tables';
 
-export const MAIN_FILE = 'sales-receipt.db';
+const MAIN_FILE = 'sales-receipt.db';
 
 /** `beforeEach` sees each statement, and can throw in its place. */
 export const createSql = (database, beforeEach = () => undefined) => ({
