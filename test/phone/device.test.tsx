@@ -53,6 +53,26 @@ test('typed work is written on going to the background, and offered after a kill
   await app.sees('receipt-row', /Lena.*€1\.234,50/);
 });
 
+test('a kill just after a slow save offers no unsaved work', async () => {
+  await launchApp();
+  await startDraft(app, 'Lena');
+  const release = await app.holdWrites();
+  await app.type('line-1-price', '30');
+  await app.tap('save');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  // The save drops the recovery row, and the kill comes before the editor can drop it again.
+  let drops = 0;
+  phone.beforeSql = (statement) => {
+    if (statement.startsWith('DELETE FROM recovery') && ++drops > 1) throw new Error('Killed');
+  };
+  await release();
+  await app.sees('status', 'Draft');
+  phone.beforeSql = () => undefined;
+  await app.restart();
+  await app.sees('receipt-row', /Lena.*30\.00/);
+  await app.counts('recovery-discard', 0);
+});
+
 test('the totals stay while the keyboard is up, and Next on a price starts a line', async () => {
   await launchApp();
   await startDraft(app);

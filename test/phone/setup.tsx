@@ -63,3 +63,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
+
+// Real timers fire between a test's steps, and React would print a page about each.
+const printError = console.error;
+console.error = (...args) => /not wrapped in act/.test(args[0]) || printError(...args);

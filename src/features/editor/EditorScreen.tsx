@@ -53,14 +53,14 @@ function EditorHeader({ actions }: { actions: EditorActions }) {
 }
 
 function EditorBody(props: EditorProps) {
-  const actions = useEditorActions(props);
-  const failure = useRecovery(props.receipt.id);
+  const recovery = useRecovery(props.receipt.id);
+  const actions = useEditorActions(props, recovery);
   useFollowPreview(props);
   return (
     <Column fill>
       <EditorHeader actions={actions} />
       <EditorForm receipt={props.receipt} actions={actions} />
-      {failure && <Notice tone="error" icon="alert" text={failure} />}
+      {recovery.failure && <Notice tone="error" icon="alert" text={recovery.failure} />}
       <TotalsPanel actions={actions} />
     </Column>
   );

@@ -7,6 +7,7 @@ import { useConfirmTransition } from '../receipts';
 import { useEditor, useEditorState } from './editorContext';
 import { getValidContent, hasChanges } from './state/editorStore';
 import { useCustomerLookup } from './useCustomerLookup';
+import type { Recovery } from './useRecovery';
 
 export interface EditorActions {
   isSaving: boolean;
@@ -18,7 +19,10 @@ export interface EditorActions {
 
 type Action = 'save' | 'preview' | 'transition' | 'leave';
 
-export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): EditorActions {
+export function useEditorActions(
+  { navigation, route }: ScreenProps<'Editor'>,
+  recovery: Recovery,
+): EditorActions {
   const { id } = route.params;
   const { store, device } = useServices();
   const editor = useEditor();
@@ -37,6 +41,8 @@ export function useEditorActions({ navigation, route }: ScreenProps<'Editor'>): 
     const content = await getContent();
     if (!content) return false;
     const { form } = editor.getState();
+    // Written after the save, the recovery row would offer saved work as unsaved.
+    recovery.flush();
     await store.saveDraft(id, content);
     if (editor.getState().form === form) editor.markSaved();
     return !hasChanges(editor.getState());

@@ -1,5 +1,5 @@
 import debounce from 'lodash/debounce';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
@@ -9,32 +9,34 @@ import { hasChanges } from './state/editorStore';
 
 const WITHIN_MS = 350;
 
-/**
- * Keeps what is typed in the Draft's recovery row, and tidies up when the editor closes.
- * Returns a message for as long as the row can't be written.
- */
-export function useRecovery(id: string): string | null {
+export interface Recovery {
+  /** A message for as long as the row can't be written. */
+  failure: string | null;
+  /** Writes now what is waiting to be written. */
+  flush(): void;
+}
+
+/** Keeps what is typed in the Draft's recovery row, and tidies up when the editor closes. */
+export function useRecovery(id: string): Recovery {
   const { store } = useServices();
   const editor = useEditor();
   const { toast } = useOverlays();
   const [failure, setFailure] = useState<string | null>(null);
 
+  const keep = useMemo(() => {
+    function write() {
+      const state = editor.getState();
+      store.saveRecovery(id, hasChanges(state) ? JSON.stringify(state.form) : null).then(
+        () => setFailure(null),
+        (error) => setFailure(t('editor.recoveryFailed', { reason: translateError(error) })),
+      );
+    }
+    return debounce(write, WITHIN_MS, { maxWait: WITHIN_MS });
+  }, [id, editor, store]);
+
   useEffect(() => {
-    let { form } = editor.getState();
-    const keep = debounce(
-      () => {
-        store.saveRecovery(id, hasChanges(editor.getState()) ? JSON.stringify(form) : null).then(
-          () => setFailure(null),
-          (error) => setFailure(t('editor.recoveryFailed', { reason: translateError(error) })),
-        );
-      },
-      WITHIN_MS,
-      { maxWait: WITHIN_MS },
-    );
-    const unsubscribe = editor.subscribe(() => {
-      if (editor.getState().form === form) return;
-      form = editor.getState().form;
-      keep();
+    const unsubscribe = editor.subscribe(({ form }, before) => {
+      if (form !== before.form) keep();
     });
     const background = AppState.addEventListener('change', () => keep.flush());
 
@@ -47,7 +49,7 @@ export function useRecovery(id: string): string | null {
       keep.cancel();
       store.abandonEdit(id).catch((error) => toast(translateError(error)));
     };
-  }, [id, editor, store, toast]);
+  }, [id, editor, store, toast, keep]);
 
-  return failure;
+  return { failure, flush: keep.flush };
 }
