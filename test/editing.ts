@@ -211,6 +211,18 @@ export const EDITING = {
     await app.sees('receipt-row', /Issued/);
   },
 
+  async 'Edit does nothing while a Draft is being marked paid'(app) {
+    await saveDraft(app);
+    await app.tap('status-paid');
+    const release = await app.holdWrites();
+    await app.tap('confirm');
+    await app.counts('confirm', 0);
+    await app.tap('edit');
+    await release();
+    await app.sees('status', 'Paid');
+    await app.counts('save', 0);
+  },
+
   async 'Back while a Settings form saves asks nothing, and goes back once'(app) {
     await app.tap('tab-settings');
     await app.tap('numbering-setting');

@@ -14,6 +14,7 @@ import type { ScreenProps } from '../../context/routes';
 import { useServices } from '../../context/services';
 import { useMoney } from '../../context/useMoney';
 import { useTask } from '../../context/useTask';
+import type { StatusTransition } from '../../domain/status';
 import type { ReceiptWithHistory } from '../../domain/store';
 import { t } from '../../i18n';
 import { joinFields } from '../../i18n/bidi';
@@ -51,7 +52,7 @@ function Detail({
   const { send } = useSendPdf(receipt);
   const sendFile = useSendFile();
   const confirmDelete = useConfirmDelete();
-  const task = useTask<'share' | 'save' | 'print' | 'csv' | 'delete'>();
+  const task = useTask<'share' | 'save' | 'print' | 'csv' | 'edit' | 'delete' | StatusTransition>();
   const createReceipt = useNewReceipt();
   const isDraft = receipt.status === 'draft';
 
@@ -109,7 +110,7 @@ function Detail({
           </>
         )}
       </Row>
-      <StatusButtons receipt={receipt} />
+      <StatusButtons receipt={receipt} task={task} />
     </Column>
   );
 
@@ -148,7 +149,7 @@ function Detail({
         <HeaderButton
           label={t('common.edit')}
           testID="edit"
-          onPress={() => navigation.navigate('Editor', { id })}
+          onPress={() => task.run('edit', async () => navigation.navigate('Editor', { id }))}
         />
       ) : (
         <HeaderButton {...previewProps} />
@@ -168,7 +169,7 @@ function Detail({
             <Details receipt={receipt} />
             <History receipt={receipt} />
             {actions}
-            <StatusButtons receipt={receipt} terminal />
+            <StatusButtons receipt={receipt} task={task} terminal />
           </>
         }
       />

@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { useServices } from '../../context/services';
-import { useTask } from '../../context/useTask';
+import type { Task } from '../../context/useTask';
 import type { ReceiptWithLines } from '../../domain/receipt';
 import { getTransitions, isTerminal, needsLines, type StatusTransition } from '../../domain/status';
 import { t } from '../../i18n';
@@ -14,17 +14,17 @@ const TEST_IDS: Record<StatusTransition, string> = {
   voided: 'status-void',
 };
 
-/** Issue and Mark paid or, if `terminal`, Refund and Void, as far as the receipt's status allows. */
-export function StatusButtons({
-  receipt,
-  terminal = false,
-}: {
+interface StatusButtonsProps {
   receipt: ReceiptWithLines;
+  /** The screen's own task, so that nothing else starts from a status that is about to change. */
+  task: Pick<Task<StatusTransition>, 'run'>;
   terminal?: boolean;
-}) {
+}
+
+/** Issue and Mark paid or, if `terminal`, Refund and Void, as far as the receipt's status allows. */
+export function StatusButtons({ receipt, task, terminal = false }: StatusButtonsProps) {
   const { store } = useServices();
   const confirmTransition = useConfirmTransition();
-  const task = useTask<StatusTransition>();
   const transitions = getTransitions(receipt.status).filter((to) => isTerminal(to) === terminal);
   if (transitions.length === 0) return null;
 
