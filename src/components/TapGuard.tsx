@@ -2,7 +2,7 @@ import { createContext, useCallback, useEffect, useState, type ReactNode } from 
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useRequiredContext } from '../context/services';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 /** How far from the first tap the second can land. */
 const DOUBLE_TAP_SLOP = 56;
 /** What comes later than this is no answer to the tap. */

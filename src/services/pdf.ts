@@ -6,7 +6,7 @@ import {
   resolvePrintSettings,
   type ReceiptWithLines,
 } from '../domain/receipt';
-import type { ShareResult, ShareTarget } from '../native/files/types';
+import type { ShareResult, SendTarget } from '../native/files/types';
 import type { Dependencies } from './dependencies';
 
 /** Reads what all pages share, once, and returns a function that gives one receipt's source. */
@@ -37,7 +37,7 @@ export async function loadReceipt({ store }: Dependencies, id: string): Promise<
 export async function sendPdf(
   deps: Dependencies,
   receipt: ReceiptWithLines,
-  to: ShareTarget | 'print',
+  to: SendTarget,
 ): Promise<{ delivery: ShareResult; name: string }> {
   const pages = await loadPages(deps, receipt);
   if (receipt.status === 'draft') await deps.store.retireNumber(receipt.number);

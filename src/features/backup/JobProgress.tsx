@@ -2,10 +2,9 @@ import { useEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Progress } from '../../components/Notice';
+import { DOUBLE_TAP_MS } from '../../components/TapGuard';
 import { t } from '../../i18n';
 import type { JobState } from './useProgress';
-
-const DOUBLE_TAP_MS = 400;
 
 export function JobProgress({ job, stopID }: { job: JobState; stopID: string }) {
   // Stop can appear under the thumb that started the job.

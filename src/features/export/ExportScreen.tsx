@@ -5,6 +5,7 @@ import { ChipGroup } from '../../components/Chips';
 import { FormDayRange, useZodForm } from '../../components/forms/hookForm';
 import { Notice } from '../../components/Notice';
 import { BottomBar, Page } from '../../components/Page';
+import { StatusChips } from '../../components/StatusChips';
 import { useStoreQuery } from '../../context/queries';
 import type { ScreenProps } from '../../context/routes';
 import { useToday } from '../../context/useToday';
@@ -22,11 +23,6 @@ const rangeSchema = z.object(dayRangeFields).check(checkRangeOrder('from', 'to')
 const SCOPES = (['list', 'range'] as const).map((value) => ({
   value,
   label: t(`exports.${value}`),
-  testID: `export-${value}`,
-}));
-const STATUS_CHOICES = STATUSES.map((value) => ({
-  value,
-  label: t(`status.${value}`),
   testID: `export-${value}`,
 }));
 /** Drafts and voided receipts were never sales. */
@@ -57,9 +53,8 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
       {scope === 'range' && (
         <>
           <FormDayRange control={control} testID="export" />
-          <ChipGroup
-            label={t('filter.status')}
-            options={STATUS_CHOICES}
+          <StatusChips
+            testID="export"
             value={statuses}
             onSelect={(status) =>
               setStatuses(STATUSES.filter((it) => statuses.includes(it) !== (it === status)))

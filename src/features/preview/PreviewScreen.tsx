@@ -17,10 +17,11 @@ import { space } from '../../design/tokens';
 import { PAPERS } from '../../domain/paper';
 import type { ReceiptWithLines } from '../../domain/receipt';
 import { t, translateError } from '../../i18n';
+import type { SendTarget } from '../../native/files/types';
 import { PagesView } from '../../native/views/PagesView';
 import { TemplateChoices } from './TemplateChoices';
 import { usePages } from './usePages';
-import { useSendPdf, type SendTarget } from './useSendPdf';
+import { useSendPdf } from './useSendPdf';
 
 const PAPER_CHOICES = PAPERS.map((value) => ({
   value,

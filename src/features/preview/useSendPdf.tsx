@@ -5,11 +5,9 @@ import { useServices } from '../../context/services';
 import { AppError } from '../../domain/errors';
 import type { Receipt, ReceiptContent } from '../../domain/records';
 import { t } from '../../i18n';
-import type { ShareTarget } from '../../native/files/types';
+import type { SendTarget } from '../../native/files/types';
 import { loadReceipt, sendPdf } from '../../services/pdf';
 import { BusinessSheet } from './BusinessSheet';
-
-export type SendTarget = ShareTarget | 'print';
 
 /** Sends a receipt's PDF, and offers to take the business name if the page would lack one. */
 export function useSendPdf(receipt: Receipt) {

@@ -2,27 +2,21 @@ import xor from 'lodash/xor';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/Chips';
 import { FormDayRange, FormTextField, useZodForm } from '../../components/forms/hookForm';
 import { Row } from '../../components/Layout';
 import { CancelButton, Sheet, useConfirm } from '../../components/sheets/Sheet';
 import { SheetSaveButton } from '../../components/sheets/SheetSaveButton';
+import { StatusChips } from '../../components/StatusChips';
 import { useOverlays } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { useProGate } from '../../context/useProGate';
 import { useTask } from '../../context/useTask';
 import { savedViewSchema, type ReceiptFilter } from '../../domain/records';
-import { STATUSES } from '../../domain/status';
 import { isSameName } from '../../domain/text';
 import { t } from '../../i18n';
 import { criteriaSchema, toCriteriaForm, type Criteria } from './filterForm';
 import { ProFilters } from './ProFilters';
 
-const STATUS_CHOICES = STATUSES.map((value) => ({
-  value,
-  label: t(`status.${value}`),
-  testID: `filter-${value}`,
-}));
 const nameSchema = z.pick(savedViewSchema, { name: true });
 
 function ViewNameSheet({ filter, close }: { filter: ReceiptFilter; close(saved?: true): void }) {
@@ -84,9 +78,8 @@ export function FilterSheet({ filter, onApply, close }: FilterSheetProps) {
 
   return (
     <Sheet title={t('filter.title')} testID="filter-sheet">
-      <ChipGroup
-        label={t('filter.status')}
-        options={STATUS_CHOICES}
+      <StatusChips
+        testID="filter"
         value={statuses}
         onSelect={(status) => form.setValue('statuses', xor(statuses, [status]))}
       />

@@ -18,6 +18,7 @@ import type { StatusTransition } from '../../domain/status';
 import type { ReceiptWithHistory } from '../../domain/store';
 import { t } from '../../i18n';
 import { joinFields } from '../../i18n/bidi';
+import type { SendTarget } from '../../native/files/types';
 import { createReceiptCsv } from '../../services/exports';
 import { useSendPdf } from '../preview';
 import { Details, History, Items } from './ReceiptFacts';
@@ -52,11 +53,11 @@ function Detail({
   const { send } = useSendPdf(receipt);
   const sendFile = useSendFile();
   const confirmDelete = useConfirmDelete();
-  const task = useTask<'share' | 'save' | 'print' | 'csv' | 'edit' | 'delete' | StatusTransition>();
+  const task = useTask<SendTarget | 'csv' | 'edit' | 'delete' | StatusTransition>();
   const createReceipt = useNewReceipt();
   const isDraft = receipt.status === 'draft';
 
-  const sendTo = (to: 'share' | 'save' | 'print') => task.run(to, () => send(to));
+  const sendTo = (to: SendTarget) => task.run(to, () => send(to));
   const exportCsv = () => task.run('csv', async () => sendFile(await createReceiptCsv(deps, id)));
   const remove = () =>
     task.run('delete', async () => {

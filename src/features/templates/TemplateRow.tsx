@@ -9,7 +9,6 @@ import { space } from '../../design/tokens';
 import { PREVIEW_BACKGROUND } from '../../documents/pdf/html';
 import type { Template } from '../../domain/records';
 import { t } from '../../i18n';
-import { isolateText } from '../../i18n/bidi';
 import { PagesView } from '../../native/views/PagesView';
 import { useSamplePages } from './useSamplePages';
 
@@ -38,7 +37,7 @@ export function TemplateRow({ template, first, onPress }: TemplateRowProps) {
         </View>
         <Column style={styles.words}>
           <AppText kind="strong" numberOfLines={2}>
-            {isolateText(template.name)}
+            {template.name}
           </AppText>
           <AppText kind="caption" color="textMuted">
             {about}
